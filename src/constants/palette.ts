@@ -1,0 +1,61 @@
+const light = {
+  ground: '#F5F6FB',
+  card: '#FFFFFF',
+  raised: '#FFFFFF',
+  page: '#FCFBF8',
+  well: '#ECEEF6',
+  line: '#DFE2EE',
+  fieldBorder: '#7F859E',
+  ink: '#1E2238',
+  inkSecondary: '#565C76',
+  accent: '#5250E2',
+  onAccent: '#FFFFFF',
+  accentTint: '#EBEBFE',
+  highlight: '#FFEDB3',
+  highlightLine: '#A86A00',
+  verified: '#0A7150',
+  verifiedTint: '#DDF5EA',
+  changed: '#A0440A',
+  changedTint: '#FFEEE0',
+  unavailable: '#A82463',
+  unavailableTint: '#FCE7F1',
+  unchecked: '#515872',
+  uncheckedTint: '#E9EBF3',
+  danger: '#BE2233',
+  dangerTint: '#FDE9EA',
+  scrim: '#14162B',
+};
+
+export type ColorToken = keyof typeof light;
+export type Colors = Record<ColorToken, string>;
+
+const dark: Colors = {
+  ground: '#11121C',
+  card: '#1B1D2B',
+  raised: '#262939',
+  page: '#161722',
+  well: '#232636',
+  line: '#34384D',
+  fieldBorder: '#7C82A0',
+  ink: '#E6E7F2',
+  inkSecondary: '#AEB2C9',
+  accent: '#A3A6FF',
+  onAccent: '#16163A',
+  accentTint: '#2A2B55',
+  highlight: '#4A3B14',
+  highlightLine: '#F0BD4F',
+  verified: '#62D6A6',
+  verifiedTint: '#14362C',
+  changed: '#FFAE75',
+  changedTint: '#3E2819',
+  unavailable: '#F99BC4',
+  unavailableTint: '#412034',
+  unchecked: '#B6BBD2',
+  uncheckedTint: '#2E3245',
+  danger: '#FF9299',
+  dangerTint: '#452127',
+  scrim: '#04050A',
+};
+
+/** Every colour in the app. It feeds Tailwind, navigation, the icon and the launch screens. */
+export const palette = { light, dark };

@@ -1,0 +1,24 @@
+import type { ModelErrorCode } from './model';
+
+/** An error whose message is written for the user. Any other is shown in general words. */
+export class ExplainedError extends Error {}
+
+export class ModelError extends Error {
+  readonly code: ModelErrorCode;
+
+  constructor(code: ModelErrorCode, options?: ErrorOptions) {
+    super(code, options);
+    this.code = code;
+  }
+}
+
+export type PdfErrorCode = 'locked' | 'damaged';
+
+export class PdfError extends Error {
+  readonly code: PdfErrorCode;
+
+  constructor(code: PdfErrorCode, options?: ErrorOptions) {
+    super(code, options);
+    this.code = code;
+  }
+}

@@ -1,0 +1,42 @@
+export type Availability = 'available' | 'off' | 'unsupported';
+
+export interface GenerateOptions {
+  /** Caps the reply. */
+  maxChars: number;
+  signal: AbortSignal;
+}
+
+/** The device's built-in model. `generate` rejects with a `ModelError`. */
+export interface LocalModel {
+  isAvailable(): Promise<Availability>;
+  generate(prompt: string, options: GenerateOptions): Promise<string>;
+  cancel(): void;
+}
+
+export interface ModelLimits {
+  /** For prompt and reply together. */
+  contextTokens: number;
+  replyTokens: number;
+}
+
+/** `preparing`: the system is fetching its model. `downloadable`: it waits to be asked. */
+export type OffReason = 'disabled' | 'preparing' | 'downloadable';
+
+export interface ModelSupport {
+  limits(): Promise<ModelLimits>;
+  /** Null unless the model is `off`. */
+  offReason(): Promise<OffReason | null>;
+  /** Asks the system to fetch its built-in model. Progress runs from 0 to 1. */
+  requestDownload(onProgress: (fraction: number) => void): Promise<void>;
+}
+
+export type ModelErrorCode =
+  | 'declined'
+  | 'overflow'
+  | 'language'
+  | 'busy'
+  | 'background'
+  | 'unavailable'
+  | 'cancelled'
+  | 'timeout'
+  | 'failed';

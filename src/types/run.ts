@@ -1,0 +1,56 @@
+import type { PagedRange, Snippet } from './document';
+
+export type ExtractKind = 'keyPoints' | 'actionItems' | 'outline' | 'glossary';
+export type RunKind = 'summary' | 'answer' | ExtractKind;
+
+/** `before` and `after` complete the sentence, so it still shows once the text is replaced. */
+export type Citation = Snippet;
+
+/** Why a claim is unverified. */
+export type Doubt = 'noQuote' | 'slightQuote' | 'figure';
+
+export interface Claim {
+  text: string;
+  /** Empty unless the claim is supported. */
+  citations: Citation[];
+  supported: boolean;
+  doubt: Doubt | null;
+}
+
+/** Which parts of a document the model was given. */
+export interface Coverage {
+  contextChunkIndexes: number[];
+  /** The ranges of those chunks, so that a run outlives a change of chunking. */
+  contextRanges: PagedRange[];
+  chunkCount: number;
+  textLength: number;
+}
+
+export interface RunOutcome extends Coverage {
+  /**
+   * In the order shown: a first summary's lead, the other supported claims in
+   * document order, then the unverified ones.
+   */
+  items: Claim[];
+}
+
+export interface RunRequest {
+  documentId: string;
+  kind: RunKind;
+  question: string | null;
+  /** For "Read more": the summary that this run adds to. */
+  continuesRunId: string | null;
+}
+
+export interface AiRun extends RunRequest, RunOutcome {
+  id: string;
+  createdAt: string;
+  sourceHash: string;
+  status: 'pending' | 'done' | 'failed';
+  error: string | null;
+}
+
+export interface RunProgress {
+  stage: 'reading' | 'checking' | 'repairing';
+  coverage: Coverage;
+}

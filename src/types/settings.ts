@@ -1,0 +1,7 @@
+export type Scheme = 'light' | 'dark';
+export type Appearance = Scheme | 'system';
+
+export interface Settings {
+  appearance: Appearance;
+  sampleHidden: boolean;
+}
