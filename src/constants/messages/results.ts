@@ -1,0 +1,35 @@
+import type { Doubt, RunKind } from '../../types/run';
+
+export const RUN_KIND_LABELS: Record<RunKind, string> = {
+  summary: 'Summary',
+  answer: 'Answer',
+  keyPoints: 'Key points',
+  actionItems: 'Action items',
+  outline: 'Outline',
+  glossary: 'Glossary',
+};
+
+export const QUOTE_FOUND = 'Quote found';
+export const UNVERIFIED_CLAIM = 'unverified claim';
+
+export const DOUBT_LABELS: Record<Doubt, string> = {
+  noQuote: 'Its quote was not found in the passages read.',
+  slightQuote: 'Its quote is too slight to be evidence.',
+  figure: 'It states a figure that the quoted sentence lacks.',
+};
+
+export const NOTHING_VERIFIED =
+  'None of these claims is backed by a quote from the passages read.';
+
+/** Only part of a document is read, so none of these says that the document lacks anything. */
+export const EMPTY_RESULT_MESSAGES: Record<RunKind, string> = {
+  summary: 'Points to summarize were not found in the passages read.',
+  answer: 'An answer was not found in the passages read.',
+  keyPoints: 'Key points were not found in the passages read.',
+  actionItems: 'Action items were not found in the passages read.',
+  outline: 'An outline was not found in the passages read.',
+  glossary: 'Glossary terms were not found in the passages read.',
+};
+
+export const NO_MATCHING_PASSAGE =
+  'No passage matches any word of the question. Try words that the document uses.';

@@ -1,0 +1,22 @@
+import { withCommas } from '../../constants/messages/numbers';
+import {
+  EMPTY_RESULT_MESSAGES,
+  NO_MATCHING_PASSAGE,
+} from '../../constants/messages/results';
+import type { PagedRange } from '../../types/document';
+import type { AiRun } from '../../types/run';
+
+export function placeLabel({ start, end, page }: PagedRange): string {
+  const chars = `chars ${withCommas(start)}–${withCommas(end)}`;
+  return page === null ? chars : `p. ${page} · ${chars}`;
+}
+
+/** What to say of a finished run that has no claims. */
+export function emptyResultLabel({
+  kind,
+  contextRanges,
+}: Pick<AiRun, 'kind' | 'contextRanges'>): string {
+  return kind === 'answer' && contextRanges.length === 0
+    ? NO_MATCHING_PASSAGE
+    : EMPTY_RESULT_MESSAGES[kind];
+}

@@ -1,0 +1,34 @@
+import type { Reading } from './glyphs';
+
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+/** Shorter runs of capitals are abbreviations and units, such as US and MW. */
+const WORD_IN_CAPITALS = /(?:\p{Lu}\p{M}*){4}/u;
+
+function hasCapital(text: string): boolean {
+  return text !== text.toLowerCase();
+}
+
+/** A whole line in capitals, or its opening up to a colon, as in "SUMMARY: The agency…". */
+function inCapitalHeading(text: string, offset: number): boolean {
+  const lineStart = text.lastIndexOf('\n', offset) + 1;
+  const headingEnd = offset + text.slice(offset).search(/[:\n]|$/);
+  const heading = text.slice(lineStart, headingEnd);
+  return heading === heading.toUpperCase() && WORD_IN_CAPITALS.test(heading);
+}
+
+/** Whether the quote's glyph at `index` may stand for the source's, given that they are the same letter. */
+export function caseAgrees(
+  quote: Reading,
+  index: number,
+  source: Reading,
+  sourceIndex: number,
+): boolean {
+  const quoted = quote.glyphs[index];
+  const printed = source.glyphs[sourceIndex];
+  if (quoted === printed) {
+    return true;
+  }
+  return index === quote.glyphs.search(LETTER_OR_DIGIT)
+    ? hasCapital(quoted + printed)
+    : inCapitalHeading(source.visible, source.starts[sourceIndex]);
+}

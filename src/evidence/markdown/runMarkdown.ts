@@ -1,0 +1,68 @@
+import {
+  DOUBT_LABELS,
+  NOTHING_VERIFIED,
+  QUOTE_FOUND,
+  RUN_KIND_LABELS,
+  UNVERIFIED_CLAIM,
+} from '../../constants/messages/results';
+import type { AiRun, Citation, Claim } from '../../types/run';
+import { coverageLabel, mergeCoverage } from '../display/coverage';
+import { emptyResultLabel, placeLabel } from '../display/labels';
+import { reflowSnippet } from '../display/reflow';
+import { atLineStart, heading, inline, joinBlocks } from './escape';
+
+const SPACE_OR_SIGN = /[\s\p{P}\p{S}]/u;
+
+/** Markdown ignores `**` that has a sign inside it and a letter outside. */
+function padding(inside = ' ', outside = ' '): string {
+  return SPACE_OR_SIGN.test(inside) && !SPACE_OR_SIGN.test(outside) ? ' ' : '';
+}
+
+/** The whole sentence, with the quoted words in bold. */
+function citationBlock(citation: Citation): string {
+  const { before, excerpt, after } = reflowSnippet(citation);
+  const quoted = [...excerpt];
+  const sentence = [
+    inline(before.trimStart()),
+    padding(quoted[0], before.at(-1)),
+    `**${inline(excerpt.trim())}**`,
+    padding(quoted.at(-1), after[0]),
+    inline(after),
+  ].join('');
+  return [
+    `> ${atLineStart(sentence)}`,
+    '>',
+    `> — ${QUOTE_FOUND}, ${placeLabel(citation)}`,
+  ].join('\n');
+}
+
+function claimBlocks({ text, citations, supported, doubt }: Claim): string[] {
+  const statement = inline(text.trim());
+  if (supported) {
+    return [atLineStart(statement), ...citations.map(citationBlock)];
+  }
+  const reason = doubt ? ` (${DOUBT_LABELS[doubt]})` : '';
+  return [`**${UNVERIFIED_CLAIM}:** ${statement}${reason}`];
+}
+
+function notice(run: AiRun, claims: Claim[]): string {
+  if (claims.length === 0) {
+    return emptyResultLabel(run);
+  }
+  return claims.some(claim => claim.supported) ? '' : NOTHING_VERIFIED;
+}
+
+/** `runs` is one result: a run followed by its "Read more" runs. */
+export function runMarkdown(documentTitle: string, runs: AiRun[]): string {
+  const [first] = runs;
+  const claims = runs.flatMap(run => run.items);
+  const finished = runs.filter(run => run.status === 'done');
+  return joinBlocks([
+    heading(1, `${RUN_KIND_LABELS[first.kind]}: ${documentTitle}`),
+    first.question ? `Question: ${inline(first.question)}` : '',
+    coverageLabel(mergeCoverage(finished)),
+    notice(first, claims),
+    ...claims.filter(claim => claim.supported).flatMap(claimBlocks),
+    ...claims.filter(claim => !claim.supported).flatMap(claimBlocks),
+  ]);
+}

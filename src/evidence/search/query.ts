@@ -1,0 +1,23 @@
+import { foldCase } from '../text/typography';
+import { typedForm } from './typedForm';
+
+/** The form in which a text and a query are compared. */
+export function searchForm(text: string): string {
+  return foldCase(typedForm(text));
+}
+
+let latest = { query: '', form: '' };
+
+/** One query is put to many texts in a row, so the latest is kept. */
+export function queryForm(query: string): string {
+  if (query !== latest.query) {
+    latest = { query, form: searchForm(query).trim() };
+  }
+  return latest.form;
+}
+
+/** For short texts. Every text contains a blank query. */
+export function containsQuery(text: string, query: string): boolean {
+  const form = queryForm(query);
+  return form === '' || searchForm(text).includes(form);
+}
