@@ -1,7 +1,36 @@
 import './global.css';
-import { Text } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Toasts } from './src/components/common/Toasts';
+import { AppearanceProvider } from './src/context/AppearanceContext';
+import { ServicesProvider } from './src/context/ServicesContext';
+import { useSettings } from './src/hooks/useSettings';
+import { AppNavigator } from './src/navigation/AppNavigator';
 import type { Device } from './src/types/device';
 
-export default function App(_props: { device: Device }) {
-  return <Text className="font-bold text-display text-ink">Library</Text>;
+function ThemedApp() {
+  const settings = useSettings();
+  return (
+    settings && (
+      <AppearanceProvider appearance={settings.appearance}>
+        <AppNavigator />
+        <Toasts />
+      </AppearanceProvider>
+    )
+  );
+}
+
+export default function App({ device }: { device: Device }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesProvider device={device}>
+            <ThemedApp />
+          </ServicesProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
 }

@@ -12,6 +12,12 @@ import {
 const kebab = (token: string) =>
   token.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`);
 const px = (size: number) => `${size}px`;
+// Only text is sized in rem, so that a browser's text size acts as a phone's does.
+const rem = (size: number) => `${size / 16}rem`;
+
+const SPACING_STEPS = [
+  0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 8, 10, 12, 14, 16, 20, 24, 32, 40,
+];
 
 function table<Value, Result>(
   source: Record<string, Value>,
@@ -37,12 +43,16 @@ export default {
     },
     fontSize: table(typeScale, (name, [size, line]) => [
       name,
-      [px(size), px(line)] as [string, string],
+      [rem(size), rem(line)] as [string, string],
     ]),
+    spacing: {
+      ...Object.fromEntries(SPACING_STEPS.map(step => [step, px(step * 4)])),
+      px: px(1),
+      touch: px(TOUCH_TARGET),
+    },
     extend: {
       fontFamily: table(fonts, (name, face) => [name, [face]]),
       borderRadius: table(radii, (name, radius) => [name, px(radius)]),
-      spacing: { touch: px(TOUCH_TARGET) },
       maxWidth: { column: px(COLUMN_WIDTH) },
     },
   },

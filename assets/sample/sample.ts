@@ -52,6 +52,16 @@ Support grew once people had lived with the change. Before the trial, 44% of wat
 
 Older residents were the least convinced. Among people over seventy, two in five said that the steps behind the fish market had become harder to see. An inspection confirmed that the shields leave the lowest steps in shadow.
 
+### Other wildlife
+
+Students from the harbor school hung insect traps under six lamps of each kind on one night a month. Traps under amber lamps caught about half as many moths as traps under white ones. Bats, which had hunted around the white lamps, spread out along the shore instead. Nobody planned the trial to answer these questions, so the committee treats both results as hints for later work.
+
+A meter on the island measured the glow of the town each clear night. Skyglow fell by 12%, although only about a quarter of the waterfront's lamps had been changed.
+
+### Local business
+
+Shop and restaurant owners had feared that a darker quay would drive evening customers away. Counts of people on foot between eight and eleven at night were the same on both kinds of block. Three restaurants asked to keep the amber lamps when the trial ended, because diners stayed longer at outdoor tables with fewer insects around them. One boat hire firm said that its sign had become hard to read from the road, and it was allowed a small shielded light of its own.
+
 ## Limits of the study
 
 The trial covered a single fledging season, and that autumn was foggier than usual. A clear year would probably bring fewer groundings on both kinds of block. Some birds that passed over the amber blocks may simply have come down on the white blocks next door, which would make the benefit look larger than it is. Only a full conversion can settle that question.

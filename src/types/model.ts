@@ -40,3 +40,6 @@ export type ModelErrorCode =
   | 'cancelled'
   | 'timeout'
   | 'failed';
+
+/** Availability, with `off` told apart by its reason. */
+export type ModelState = Exclude<Availability, 'off'> | OffReason;

@@ -28,8 +28,8 @@ export interface Coverage {
 
 export interface RunOutcome extends Coverage {
   /**
-   * In the order shown: a first summary's lead, the other supported claims in
-   * document order, then the unverified ones.
+   * In the order shown: a first summary's lead or the most direct answer, the
+   * other supported claims in document order, then the unverified ones.
    */
   items: Claim[];
 }

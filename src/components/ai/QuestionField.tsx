@@ -1,0 +1,61 @@
+import {
+  FormProvider,
+  useFormState,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { MAX_QUESTION_LENGTH } from '../../constants/limits';
+import { questionProblem } from '../../evidence/runs/questionRule';
+import type { Result } from '../../hooks/useResult';
+import { Field } from '../common/Field';
+import { IconButton } from '../common/IconButton';
+
+interface Props {
+  form: UseFormReturn<{ question: string }>;
+  result: Result;
+}
+
+export function QuestionField({ form, result }: Props) {
+  const { control, handleSubmit } = form;
+  const { isValid } = useFormState({ control });
+  const ask = handleSubmit(({ question }) => {
+    if (result.canStart) {
+      Keyboard.dismiss();
+      result.start({ question: question.trim() });
+    }
+  });
+
+  const button = result.active
+    ? ({
+        label: 'Cancel',
+        icon: 'stop',
+        onPress: result.active.cancel,
+      } as const)
+    : ({
+        label: 'Ask',
+        icon: 'arrow-up',
+        onPress: ask,
+        disabled: !isValid || !result.canStart,
+      } as const);
+
+  return (
+    <FormProvider {...form}>
+      <Field
+        name="question"
+        label="Question"
+        placeholder="Ask about this document"
+        limit={MAX_QUESTION_LENGTH}
+        problemWith={questionProblem}
+        enterKeyHint="send"
+        // Typing replaces a question that has had its answer.
+        selectTextOnFocus={
+          result.parts[0]?.question === form.getValues('question').trim()
+        }
+        onSubmitEditing={() => ask()}
+        beside={
+          <IconButton {...button} tone="onAccent" className="bg-accent" />
+        }
+      />
+    </FormProvider>
+  );
+}

@@ -1,0 +1,59 @@
+import { counted } from '../../constants/messages/numbers';
+import type { Result } from '../../hooks/useResult';
+import type { RunProgress } from '../../types/run';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { ProgressCard } from '../common/ProgressCard';
+import { CoverageStrip } from './CoverageStrip';
+
+function stepOf(progress: RunProgress | null): string {
+  switch (progress?.stage) {
+    case undefined:
+      return 'Choosing passages';
+    case 'reading':
+      return `Reading ${counted(progress.coverage.contextRanges.length, 'passage')}`;
+    case 'checking':
+      return 'Checking quotes';
+    case 'repairing':
+      return 'Looking again for missing quotes';
+  }
+}
+
+/** The run under way, or else why the last one failed. */
+export function RunStatus({ active, failed, canStart, retry }: Result) {
+  if (active) {
+    const { progress, request, cancel } = active;
+    return (
+      <ProgressCard
+        step={stepOf(progress)}
+        detail={request.question ?? 'You can go on reading meanwhile.'}
+      >
+        {progress && <CoverageStrip coverage={progress.coverage} />}
+        {/* A question is cancelled from its own field. */}
+        {request.question === null && (
+          <Button label="Cancel" variant="tinted" onPress={cancel} />
+        )}
+      </ProgressCard>
+    );
+  }
+  return (
+    failed && (
+      <Notice
+        key={failed.id}
+        tint="danger"
+        icon="alert-circle"
+        title={failed.error ?? 'Failed'}
+        details={
+          failed.question === null ? [] : [`You asked: ${failed.question}`]
+        }
+      >
+        <Button
+          label="Retry"
+          icon="refresh"
+          disabled={!canStart}
+          onPress={() => retry(failed)}
+        />
+      </Notice>
+    )
+  );
+}

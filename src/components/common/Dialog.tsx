@@ -1,0 +1,58 @@
+import { ScrollView, View } from 'react-native';
+import { Button, type ButtonProps } from './Button';
+import { Label } from './Label';
+import { Overlay } from './Overlay';
+import { WrapRow } from './WrapRow';
+
+interface Props {
+  title: string;
+  message: string;
+  actions: ButtonProps[];
+  onDismiss(): void;
+}
+
+export function Dialog({ title, message, actions, onDismiss }: Props) {
+  return (
+    <Overlay title={title} onDismiss={onDismiss}>
+      <View className="my-auto max-h-[90%] w-[90%] max-w-[400px] self-center rounded-card border border-raised bg-raised dark:border-line">
+        <ScrollView contentContainerClassName="gap-2 p-5">
+          <Label role="heading" variant="sheet">
+            {title}
+          </Label>
+          <Label tone="inkSecondary">{message}</Label>
+          <WrapRow className="mt-3 gap-y-2">
+            {actions.map(action => (
+              <Button key={action.label} grow {...action} />
+            ))}
+          </WrapRow>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+interface ConfirmProps extends Omit<Props, 'actions'> {
+  confirmLabel?: string;
+  onConfirm(): void;
+}
+
+/** Asks before something is lost for good. */
+export function ConfirmDialog({
+  confirmLabel = 'Delete',
+  onConfirm,
+  ...dialog
+}: ConfirmProps) {
+  const confirm = () => {
+    dialog.onDismiss();
+    onConfirm();
+  };
+  return (
+    <Dialog
+      {...dialog}
+      actions={[
+        { label: 'Cancel', variant: 'tinted', onPress: dialog.onDismiss },
+        { label: confirmLabel, variant: 'danger', onPress: confirm },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { Text, type TextProps } from 'react-native';
+
+const VARIANTS = {
+  display: 'font-bold text-display',
+  empty: 'font-bold text-empty',
+  sheet: 'font-bold text-sheet',
+  lead: 'font-bold text-lead',
+  strong: 'font-semibold text-body',
+  body: 'font-sans text-body',
+  control: 'font-semibold text-secondary',
+  field: 'font-medium text-secondary',
+  secondary: 'font-sans text-secondary',
+  badge: 'font-semibold text-caption',
+  detail: 'font-medium text-caption',
+  caption: 'font-sans text-caption',
+  reading: 'font-serif text-reading',
+  readingHeading: 'font-serif text-empty',
+  quote: 'font-serif text-quote',
+};
+
+const TONES = {
+  ink: 'text-ink',
+  inkSecondary: 'text-ink-secondary',
+  accent: 'text-accent',
+  onAccent: 'text-on-accent',
+  verified: 'text-verified',
+  changed: 'text-changed',
+  unavailable: 'text-unavailable',
+  unchecked: 'text-unchecked',
+  danger: 'text-danger',
+};
+
+export type Tone = keyof typeof TONES;
+
+export interface LabelProps extends TextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+}
+
+/** All text in the app, in one of its type styles and colours. */
+export function Label({
+  variant = 'body',
+  tone = 'ink',
+  className = '',
+  ...props
+}: LabelProps) {
+  return (
+    <Text
+      className={`${VARIANTS[variant]} ${TONES[tone]} max-w-full ${className}`}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { FADE_MS } from '../../constants/scales';
+import { shadows } from '../../constants/shadows';
+import { Icon } from './Icon';
+import { Label } from './Label';
+
+/** Clears the toolbars and the Import button. */
+const HEIGHT_ABOVE_BARS = 96;
+
+function message({ type, text1, isVisible }: ToastConfigParams<unknown>) {
+  const failed = type === 'error';
+  return (
+    isVisible && (
+      <View
+        role={failed ? 'alert' : 'status'}
+        className="mx-4 max-w-column flex-row items-center gap-2 rounded-card border border-line bg-raised px-4 py-3"
+        style={shadows.floating}
+      >
+        <Icon
+          name={failed ? 'alert-circle' : 'checkmark-circle'}
+          tone={failed ? 'danger' : 'verified'}
+        />
+        <Label variant="field" className="shrink">
+          {text1}
+        </Label>
+      </View>
+    )
+  );
+}
+
+export function Toasts() {
+  return (
+    <Toast
+      config={{ success: message, error: message }}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + HEIGHT_ABOVE_BARS}
+      animationConfig={{
+        type: 'timing',
+        duration: useReducedMotion() ? 0 : FADE_MS,
+      }}
+    />
+  );
+}

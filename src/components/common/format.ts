@@ -1,0 +1,42 @@
+const DAY_MS = 86_400_000;
+
+/** In the decimal units that the 20 MB limit uses. */
+export function formatFileSize(bytes: number): string {
+  if (bytes < 1000) {
+    return `${bytes} B`;
+  }
+  const kilobytes = Math.round(bytes / 1000);
+  return kilobytes < 1000
+    ? `${kilobytes} KB`
+    : `${(bytes / 1_000_000).toFixed(1)} MB`;
+}
+
+const startOfDay = (date: Date) => new Date(date).setHours(0, 0, 0, 0);
+
+export function formatDay(iso: string, now = new Date()): string {
+  const date = new Date(iso);
+  // Rounded, since a day on which the clocks change is not 24 hours long.
+  const daysAgo = Math.round((startOfDay(now) - startOfDay(date)) / DAY_MS);
+  return (
+    ['Today', 'Yesterday'][daysAgo] ??
+    date.toLocaleDateString(undefined, {
+      month: 'short',
+      day: 'numeric',
+      year: date.getFullYear() === now.getFullYear() ? undefined : 'numeric',
+    })
+  );
+}
+
+export function formatMoment(iso: string): string {
+  const time = new Date(iso).toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+  return `${formatDay(iso)}, ${time}`;
+}
+
+/** Rounded down, so that only the whole is 100%. */
+export function formatShare(part: number, whole: number): string {
+  const percent = Math.floor((100 * part) / whole);
+  return percent === 0 && part > 0 ? 'under 1%' : `${percent}%`;
+}

@@ -1,0 +1,141 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { counted } from '../../constants/messages/numbers';
+import { useAddSample, useDeleteDocument } from '../../hooks/useDocuments';
+import { useImport } from '../../hooks/useImport';
+import { useLibrarySearch } from '../../hooks/useLibrarySearch';
+import { useChangeSettings, useSettings } from '../../hooks/useSettings';
+import type { LibraryEntry, TextRange } from '../../types/document';
+import { Button } from '../common/Button';
+import { CardList } from '../common/CardList';
+import { ConfirmDialog } from '../common/Dialog';
+import { EmptyState } from '../common/EmptyState';
+import { ErrorNotice } from '../common/Notice';
+import { SectionTitle } from '../common/SectionTitle';
+import { Spinner } from '../common/Spinner';
+import { StorageProblems } from '../common/StorageProblems';
+import { DocumentRow } from './DocumentRow';
+import { ImportStatus } from './ImportStatus';
+import { LibraryFootnote } from './LibraryFootnote';
+import { ModelNotice } from './ModelNotice';
+import { SampleCard } from './SampleCard';
+
+interface Props {
+  entries: LibraryEntry[];
+  typedQuery: string;
+  onClearSearch(): void;
+  onOpen(documentId: string, hit?: TextRange): void;
+}
+
+export function DocumentList({
+  entries,
+  typedQuery,
+  onClearSearch,
+  onOpen,
+}: Props) {
+  const { matches, query, searching, error } = useLibrarySearch(
+    entries,
+    typedQuery,
+  );
+  const importing = useImport(onOpen);
+  const addSample = useAddSample();
+  const deleteDocument = useDeleteDocument();
+  const changeSettings = useChangeSettings();
+  const sampleHidden = useSettings()?.sampleHidden;
+  const { bottom, right } = useSafeAreaInsets();
+  const [toDelete, setToDelete] = useState<LibraryEntry | null>(null);
+
+  const browsing = query === '';
+  const empty = browsing && entries.length === 0;
+  const openSample = () =>
+    addSample.mutate(undefined, { onSuccess: id => onOpen(id) });
+  const importButton = {
+    label: 'Import',
+    icon: 'add',
+    disabled: importing.busy,
+    onPress: importing.start,
+  } as const;
+
+  const header = (
+    <>
+      <ImportStatus {...importing} />
+      <StorageProblems />
+      <ErrorNotice error={error} />
+      {browsing && <ModelNotice />}
+      {browsing && !sampleHidden && (
+        <SampleCard
+          onOpen={openSample}
+          onHide={() => changeSettings({ sampleHidden: true })}
+        />
+      )}
+      {matches.length > 0 && (
+        <SectionTitle>
+          {counted(matches.length, browsing ? 'document' : 'result')}
+        </SectionTitle>
+      )}
+    </>
+  );
+
+  const footer = (
+    <View className={empty ? '' : 'pb-24'}>
+      {empty && (
+        <EmptyState
+          icon="library"
+          title="No documents yet"
+          message="Import a PDF, a text file or a Markdown note to read, summarize and quote."
+        >
+          <Button {...importButton} />
+          <Button label="Open sample" variant="tinted" onPress={openSample} />
+        </EmptyState>
+      )}
+      {searching && <Spinner label="Searching the text" />}
+      {!browsing && !searching && matches.length === 0 && (
+        <EmptyState
+          icon="search"
+          title="No matches"
+          message={`No title or text holds “${query}”.`}
+        >
+          <Button
+            label="Clear search"
+            variant="tinted"
+            onPress={onClearSearch}
+          />
+        </EmptyState>
+      )}
+      {browsing && <LibraryFootnote />}
+    </View>
+  );
+
+  return (
+    <>
+      <CardList
+        items={matches}
+        keyOf={match => match.entry.id}
+        header={header}
+        footer={footer}
+        topWhenChanged={`${importing.busy} ${query}`}
+      >
+        {match => (
+          <DocumentRow {...match} onOpen={onOpen} onDelete={setToDelete} />
+        )}
+      </CardList>
+      {!empty && (
+        <View
+          className="absolute bottom-4 right-4"
+          style={{ marginBottom: bottom, marginRight: right }}
+        >
+          <Button {...importButton} variant="floating" />
+        </View>
+      )}
+      {toDelete && (
+        <ConfirmDialog
+          title="Delete this document?"
+          message={`“${toDelete.title}” and its saved results will be removed from this device. Its clips stay on the Evidence Board.`}
+          onConfirm={() => deleteDocument(toDelete.id)}
+          onDismiss={() => setToDelete(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useServices } from '../context/ServicesContext';
+import type {
+  ConflictChoice,
+  ImportConflict,
+  ImportProgress,
+} from '../types/importing';
+import { useStoredChange } from './storedData';
+import { toastDone, toastError } from './toasts';
+
+export interface OpenConflict extends ImportConflict {
+  choose(choice: ConflictChoice): void;
+}
+
+export type Importing = ReturnType<typeof useImport>;
+
+/** One clean import opens its document. Anything else stays in the Library, where errors show. */
+export function useImport(openDocument: (id: string) => void) {
+  const { library } = useServices();
+  const [progress, setProgress] = useState<ImportProgress | null>(null);
+  const [conflict, setConflict] = useState<OpenConflict | null>(null);
+
+  const resolveConflict = (found: ImportConflict) =>
+    new Promise<ConflictChoice>(choose =>
+      setConflict({ ...found, choose }),
+    ).finally(() => setConflict(null));
+
+  const { mutate, data, variables, isPending, reset } = useStoredChange({
+    mutationFn: ({ signal }: AbortController) =>
+      library
+        .importPicked({ signal, onProgress: setProgress, resolveConflict })
+        .finally(() => setProgress(null)),
+    onSuccess: ({ documentIds, failures }, { signal }) => {
+      if (documentIds.length > 1) {
+        toastDone(`${documentIds.length} documents are in your library`);
+      } else if (
+        documentIds.length === 1 &&
+        failures.length === 0 &&
+        !signal.aborted
+      ) {
+        openDocument(documentIds[0]);
+      }
+    },
+    onError: toastError,
+  });
+
+  return {
+    start: () => mutate(new AbortController()),
+    cancel: () => variables?.abort(),
+    busy: isPending,
+    progress,
+    conflict,
+    failures: data?.failures ?? [],
+    dismissFailures: reset,
+  };
+}

@@ -1,0 +1,70 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { palette } from '../constants/palette';
+import { useScheme } from '../context/AppearanceContext';
+import { AiPanelScreen } from '../screens/AiPanelScreen';
+import { BoardScreen } from '../screens/BoardScreen';
+import { ClipDetailScreen } from '../screens/ClipDetailScreen';
+import { HistoryScreen } from '../screens/HistoryScreen';
+import { LibraryScreen } from '../screens/LibraryScreen';
+import { ReaderScreen } from '../screens/ReaderScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import type { Routes } from '../types/navigation';
+import type { Scheme } from '../types/settings';
+
+const Stack = createStackNavigator<Routes>();
+
+function navigationTheme(scheme: Scheme): Theme {
+  const { accent, ground, card, ink, line, danger } = palette[scheme];
+  return {
+    dark: scheme === 'dark',
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: accent,
+      background: ground,
+      card,
+      text: ink,
+      border: line,
+      notification: danger,
+    },
+  };
+}
+
+const THEMES = {
+  light: navigationTheme('light'),
+  dark: navigationTheme('dark'),
+};
+
+export function AppNavigator() {
+  const still = useReducedMotion();
+  return (
+    <NavigationContainer
+      theme={THEMES[useScheme()]}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        // In a browser a detached list loses its place.
+        detachInactiveScreens={Platform.OS !== 'web'}
+        screenOptions={{
+          headerShown: false,
+          cardStyle: { flex: 1 },
+          animation: still ? 'none' : undefined,
+        }}
+      >
+        <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="Reader" component={ReaderScreen} />
+        <Stack.Screen name="AiPanel" component={AiPanelScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="Board" component={BoardScreen} />
+        <Stack.Screen name="ClipDetail" component={ClipDetailScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

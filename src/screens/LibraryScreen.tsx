@@ -1,0 +1,48 @@
+import { useCallback, useDeferredValue, useState } from 'react';
+import { Loaded } from '../components/common/Loaded';
+import { Screen } from '../components/common/Screen';
+import { DocumentList } from '../components/library/DocumentList';
+import { LibraryHeader } from '../components/library/LibraryHeader';
+import { useDocuments } from '../hooks/useDocuments';
+import type { TextRange } from '../types/document';
+import type { ScreenProps } from '../types/navigation';
+
+export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
+  const documents = useDocuments();
+  const [query, setQuery] = useState('');
+  const settledQuery = useDeferredValue(query);
+
+  const openDocument = useCallback(
+    (documentId: string, hit?: TextRange) => {
+      // A long import may end after the user has moved on to another screen.
+      if (navigation.isFocused()) {
+        navigation.navigate('Reader', {
+          documentId,
+          visit: hit && { ranges: [hit], index: 0, from: 'search' },
+        });
+      }
+    },
+    [navigation],
+  );
+
+  return (
+    <Screen>
+      <LibraryHeader
+        query={query}
+        onChangeQuery={setQuery}
+        onOpenBoard={() => navigation.navigate('Board')}
+        onOpenSettings={() => navigation.navigate('Settings')}
+      />
+      <Loaded query={documents} subject="the library">
+        {entries => (
+          <DocumentList
+            entries={entries}
+            typedQuery={settledQuery}
+            onClearSearch={() => setQuery('')}
+            onOpen={openDocument}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { Header } from '../components/common/Header';
+import { Loaded } from '../components/common/Loaded';
+import { Screen } from '../components/common/Screen';
+import { Reader } from '../components/reader/Reader';
+import { useDocument } from '../hooks/useDocuments';
+import { useSavedPosition } from '../hooks/useReadingPosition';
+import type { PanelTab, ScreenProps } from '../types/navigation';
+
+export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>) {
+  const { documentId, visit } = route.params;
+  const stored = useDocument(documentId);
+  const position = useSavedPosition(documentId);
+
+  const openPanel = (tab: PanelTab) =>
+    navigation.navigate(
+      'AiPanel',
+      { documentId, tab, summarizeIfNone: tab === 'summary' },
+      // Returns to the panel that a citation came from.
+      { pop: true, merge: true },
+    );
+
+  return (
+    <Screen>
+      {!stored.data && <Header title="Reader" />}
+      <Loaded query={stored} subject="the document">
+        {source =>
+          !position.isPending && (
+            <Reader
+              source={source}
+              savedOffset={position.data ?? 0}
+              visit={visit}
+              onChangeVisit={next => navigation.setParams({ visit: next })}
+              onReturn={navigation.goBack}
+              onOpenPanel={openPanel}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import type { Device } from '../types/device';
+import type { Services } from '../types/services';
+import { createDataServices } from './createDataServices';
+import { createRunner } from './model/runner';
+
+export function createServices(device: Device): Services {
+  const data = createDataServices(device);
+  return {
+    ...data,
+    generate: createRunner(device, data),
+    copyText: device.copyText,
+    shareText: device.shareSheet.shareText,
+    rememberLaunchAppearance: device.rememberLaunchAppearance,
+    requestDownload: device.modelSupport.requestDownload,
+    async modelState() {
+      const availability = await device.model.isAvailable();
+      return availability === 'off'
+        ? ((await device.modelSupport.offReason()) ?? 'disabled')
+        : availability;
+    },
+  };
+}
