@@ -1,0 +1,43 @@
+/** Weighing a chunk takes time, so a long stretch offers only some of its chunks. */
+const CANDIDATES_PER_STRETCH = 6;
+/** An abstract or summary lies near the start, so the first stretch offers these too. */
+const OPENING_CHUNKS = 8;
+
+/**
+ * Cuts items into `count` stretches, or one each when there are fewer. The opening
+ * and the close say most, so their stretches are shorter: each inner one takes up to
+ * half an item more than its share, which still leaves no gap longer than two shares.
+ */
+export function cutIntoStretches<Item>(items: Item[], count: number): Item[][] {
+  const total = items.length;
+  if (total <= count) {
+    return items.map(item => [item]);
+  }
+  const width = Math.min((total - 1) / (count - 1), total / count + 0.5);
+  const edge = (at: number) => Math.round(total / 2 + (at - count / 2) * width);
+  return Array.from({ length: count }, (_, at) =>
+    items.slice(
+      at === 0 ? 0 : edge(at),
+      at === count - 1 ? total : edge(at + 1),
+    ),
+  );
+}
+
+function spread(indexes: number[]): number[] {
+  if (indexes.length <= CANDIDATES_PER_STRETCH) {
+    return indexes;
+  }
+  const step = (indexes.length - 1) / (CANDIDATES_PER_STRETCH - 1);
+  return Array.from(
+    { length: CANDIDATES_PER_STRETCH },
+    (_, at) => indexes[Math.round(at * step)],
+  );
+}
+
+/** The chunk indexes that each of `count` stretches offers. */
+export function offeredByStretch(indexes: number[], count: number): number[][] {
+  return cutIntoStretches(indexes, count).map((stretch, at) => {
+    const opening = at === 0 ? OPENING_CHUNKS : 0;
+    return [...stretch.slice(0, opening), ...spread(stretch.slice(opening))];
+  });
+}
