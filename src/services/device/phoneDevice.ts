@@ -1,0 +1,31 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Platform } from 'react-native';
+import { randomUUID } from 'react-native-quick-crypto';
+import NativeLocalModel from '../../../specs/NativeLocalModel';
+import type { Device } from '../../types/device';
+import { createNativeModel } from '../model/nativeModel';
+import { APPLE_MODEL, GEMINI_NANO } from '../model/phoneModels';
+import { rememberLaunchAppearance } from './launchAppearance';
+import { phoneFiles } from './phoneFiles';
+import { phoneHasher } from './phoneHasher';
+import { phonePdfText } from './phonePdfText';
+import { phonePicker } from './phonePicker';
+import { phoneShareSheet } from './phoneShareSheet';
+
+export function createPhoneDevice(): Device {
+  const mostToAsk = Platform.OS === 'ios' ? APPLE_MODEL : GEMINI_NANO;
+  return {
+    files: phoneFiles,
+    picker: phonePicker,
+    pdfText: phonePdfText,
+    hasher: phoneHasher,
+    shareSheet: phoneShareSheet,
+    keyValues: createAsyncStorage('citelamp'),
+    ...createNativeModel(NativeLocalModel, mostToAsk),
+    copyText: async text => Clipboard.setString(text),
+    rememberLaunchAppearance,
+    newId: () => randomUUID(),
+    now: () => new Date(),
+  };
+}

@@ -1,0 +1,82 @@
+import type { Spec as ModelBridge } from '../../../specs/NativeLocalModel';
+import { ModelError } from '../../types/errors';
+import type {
+  Availability,
+  GenerateOptions,
+  LocalModel,
+  ModelLimits,
+  ModelSupport,
+  OffReason,
+} from '../../types/model';
+import {
+  MODEL_ERROR_CODES,
+  OFF_REASONS,
+  rejectionCode,
+} from '../device/bridgeWords';
+import { createLocalModel } from './createLocalModel';
+
+/** Low, for faithful quotes. At 0, Regenerate would repeat itself. */
+const TEMPERATURE = 0.2;
+/** Assumed when the system does not say. */
+const SMALLEST_WINDOW = 4096;
+
+function offReasonOf(status: string): OffReason | null {
+  return OFF_REASONS.find(reason => reason === status) ?? null;
+}
+
+function availabilityOf(status: string): Availability {
+  if (status === 'available') {
+    return status;
+  }
+  return offReasonOf(status) ? 'off' : 'unsupported';
+}
+
+function throwModelError(error: unknown): never {
+  const code = rejectionCode(error, MODEL_ERROR_CODES) ?? 'failed';
+  throw new ModelError(code, { cause: error });
+}
+
+/** The phone's built-in model, reached through the app's native module. */
+export function createNativeModel(
+  bridge: ModelBridge,
+  mostToAsk: ModelLimits,
+): { model: LocalModel; modelSupport: ModelSupport } {
+  const { contextTokens, replyTokens } = mostToAsk;
+  let requestCount = 0;
+
+  function request(prompt: string, { maxChars, signal }: GenerateOptions) {
+    const requestId = String(++requestCount);
+    // A token is a character or more, so tokens past `maxChars` would only be cut off.
+    const maxTokens = Math.min(replyTokens, maxChars);
+    signal.addEventListener('abort', () => bridge.cancel(requestId));
+    return bridge
+      .generate(requestId, prompt, maxTokens, TEMPERATURE)
+      .catch(throwModelError);
+  }
+
+  async function limits(): Promise<ModelLimits> {
+    const reported = await bridge.contextTokens().catch(() => 0);
+    return {
+      contextTokens: Math.min(reported || SMALLEST_WINDOW, contextTokens),
+      replyTokens,
+    };
+  }
+
+  function requestDownload(onProgress: (fraction: number) => void) {
+    const progress = bridge.onDownloadProgress(({ doneBytes, totalBytes }) =>
+      onProgress(totalBytes > 0 ? Math.min(doneBytes / totalBytes, 1) : 0),
+    );
+    return bridge
+      .download()
+      .catch(throwModelError)
+      .finally(() => progress.remove());
+  }
+
+  const isAvailable = () => bridge.status().then(availabilityOf);
+  const offReason = () => bridge.status().then(offReasonOf, () => null);
+
+  return {
+    model: createLocalModel({ isAvailable, request }),
+    modelSupport: { limits, offReason, requestDownload },
+  };
+}

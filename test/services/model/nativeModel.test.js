@@ -1,0 +1,137 @@
+import { createNativeModel } from '../../../src/services/model/nativeModel';
+import {
+  APPLE_MODEL,
+  GEMINI_NANO,
+} from '../../../src/services/model/phoneModels';
+import { ModelError } from '../../../src/types/errors';
+import { createFakeBridge, nativeRejection } from '../../support/fakeModels';
+
+function setUp(options, mostToAsk = GEMINI_NANO) {
+  const bridge = createFakeBridge(options);
+  const { model, modelSupport } = createNativeModel(bridge, mostToAsk);
+  const generate = (maxChars = 5000) =>
+    model.generate('A prompt.', {
+      maxChars,
+      signal: new AbortController().signal,
+    });
+  return { bridge, model, modelSupport, generate };
+}
+
+describe('availability', () => {
+  test.each([
+    ['disabled', 'off', 'disabled'],
+    ['preparing', 'off', 'preparing'],
+    ['something new', 'unsupported', null],
+  ])('the status "%s" is %s', async (status, availability, reason) => {
+    const { model, modelSupport } = setUp({ status });
+    expect(await model.isAvailable()).toBe(availability);
+    expect(await modelSupport.offReason()).toBe(reason);
+  });
+
+  test('a phone that throws when asked is unsupported, until it answers', async () => {
+    const { bridge, model, modelSupport } = setUp();
+    bridge.status.mockRejectedValue(nativeRejection('failed'));
+    expect(await model.isAvailable()).toBe('unsupported');
+    expect(await modelSupport.offReason()).toBeNull();
+
+    bridge.status.mockResolvedValue('available');
+    expect(await model.isAvailable()).toBe('available');
+  });
+});
+
+describe('a request', () => {
+  test.each([
+    [5000, GEMINI_NANO.replyTokens],
+    [80, 80],
+  ])(
+    'with maxChars %i asks for at most %i tokens',
+    async (maxChars, maxTokens) => {
+      const { bridge, generate } = setUp();
+      await generate(maxChars);
+      expect(bridge.generate).toHaveBeenCalledWith(
+        expect.any(String),
+        'A prompt.',
+        maxTokens,
+        0.2,
+      );
+      expect(bridge.cancel).not.toHaveBeenCalled();
+    },
+  );
+
+  test.each([
+    'declined',
+    'overflow',
+    'language',
+    'busy',
+    'background',
+    'unavailable',
+  ])('keeps the error code "%s"', async errorCode => {
+    await expect(setUp({ errorCode }).generate()).rejects.toStrictEqual(
+      new ModelError(errorCode),
+    );
+  });
+
+  test('reports any other rejection as failed', async () => {
+    await expect(
+      setUp({ errorCode: 'EUNSPECIFIED' }).generate(),
+    ).rejects.toMatchObject({ code: 'failed' });
+  });
+});
+
+describe('limits', () => {
+  test.each([
+    ["Apple's model", 4096, 4096, APPLE_MODEL],
+    ["Apple's model", 8192, 8192, APPLE_MODEL],
+    ["Apple's model", 0, 4096, APPLE_MODEL],
+    ['Gemini Nano', 2048, 2048, GEMINI_NANO],
+  ])(
+    '%s reporting %i tokens is given %i',
+    async (_, reported, contextTokens, mostToAsk) => {
+      const { bridge, modelSupport } = setUp({}, mostToAsk);
+      bridge.contextTokens.mockResolvedValue(reported);
+      expect(await modelSupport.limits()).toEqual({
+        ...mostToAsk,
+        contextTokens,
+      });
+    },
+  );
+
+  test("Gemini Nano's prompt stays below 4,000 tokens whatever its window", async () => {
+    const { bridge, modelSupport } = setUp();
+    bridge.contextTokens.mockResolvedValue(8192);
+    const { contextTokens, replyTokens } = await modelSupport.limits();
+    expect(contextTokens - replyTokens).toBeLessThan(4000);
+  });
+
+  test('a window that cannot be read is taken to be 4,096 tokens', async () => {
+    const { bridge, modelSupport } = setUp({}, APPLE_MODEL);
+    bridge.contextTokens.mockRejectedValue(nativeRejection('busy'));
+    expect((await modelSupport.limits()).contextTokens).toBe(4096);
+  });
+});
+
+describe('a download', () => {
+  test('reports fractions from 0 to 1, and none once it has ended', async () => {
+    const { bridge, modelSupport } = setUp();
+    bridge.download.mockImplementation(async () => {
+      bridge.emitProgress(10, 0);
+      bridge.emitProgress(50, 200);
+      bridge.emitProgress(210, 200);
+    });
+    const fractions = [];
+    await modelSupport.requestDownload(fraction => fractions.push(fraction));
+    bridge.emitProgress(100, 200);
+    expect(fractions).toEqual([0, 0.25, 1]);
+  });
+
+  test('that fails rejects with a ModelError and stops listening', async () => {
+    const { bridge, modelSupport } = setUp();
+    bridge.download.mockRejectedValue(nativeRejection('unavailable'));
+    const onProgress = jest.fn();
+    await expect(
+      modelSupport.requestDownload(onProgress),
+    ).rejects.toBeInstanceOf(ModelError);
+    bridge.emitProgress(1, 2);
+    expect(onProgress).not.toHaveBeenCalled();
+  });
+});
