@@ -1,0 +1,20 @@
+import type { ModelErrorCode } from '../../types/model';
+import { MAX_QUESTION_LENGTH, RUN_TIME_LIMIT_MS } from '../limits';
+
+export const MODEL_ERROR_MESSAGES: Record<ModelErrorCode, string> = {
+  declined: 'The model declined this request.',
+  overflow: 'Even one passage of this document is too long for the model.',
+  language: 'The model on this device does not support this language.',
+  busy: 'The model is busy or has reached its usage limit. Try again later.',
+  background:
+    'The model stopped when you left Citelamp. Keep the app open and try again.',
+  unavailable: 'The model on this device is not available right now.',
+  cancelled: 'The request was canceled.',
+  timeout: `The model did not finish within ${RUN_TIME_LIMIT_MS / 1000} seconds.`,
+  failed: 'The model did not give a usable reply.',
+};
+
+export const QUESTION_MESSAGES = {
+  empty: 'Type a question.',
+  tooLong: `Shorten the question to ${MAX_QUESTION_LENGTH} characters or fewer.`,
+};
