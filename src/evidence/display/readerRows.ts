@@ -1,11 +1,10 @@
 import type { SourceText, TextRange } from '../../types/document';
-import { codePointEdge } from '../text/codePoints';
+import { chunkEdge } from '../chunking/chunkEdge';
 import { blocksAround } from '../text/layout/blocks';
-import type { BlockStyle } from '../text/layout/lines';
-import { pageAt } from '../text/pages';
-import { sentenceBreaks, wordBreaks } from '../text/sentenceBreaks';
+import type { BlockStyle } from '../text/layout/line';
+import { countUpTo } from '../text/offsets';
 import { widen } from '../text/snippet';
-import { reflowBlock } from './reflow';
+import { typesetBlock } from './reflow';
 
 export type ReaderPart =
   | { kind: 'page'; page: number; start: number }
@@ -41,9 +40,7 @@ function rowStart(source: SourceText, index: number): number {
   return (
     nearest(blocks.map(block => block.start)) ??
     nearest(blocks.flatMap(block => block.lines.map(line => line.start))) ??
-    nearest(sentenceBreaks(text, reach).map(space => space.end)) ??
-    nearest(wordBreaks(text, reach).map(space => space.end)) ??
-    codePointEdge(text, target)
+    chunkEdge(text, target, reach)
   );
 }
 
@@ -54,11 +51,9 @@ export function rowIndexAt(source: SourceText, offset: number): number {
 }
 
 function pageMarkers(pageStarts: number[], row: TextRange): ReaderPart[] {
-  const [pagesBefore, pagesThrough] = [row.start, row.end].map(
-    offset => pageAt(pageStarts, offset - 1) ?? 0,
-  );
+  const pagesBefore = countUpTo(pageStarts, row.start - 1);
   return pageStarts
-    .slice(pagesBefore, pagesThrough)
+    .slice(pagesBefore, countUpTo(pageStarts, row.end - 1))
     .map((start, i) => ({ kind: 'page', page: pagesBefore + i + 1, start }));
 }
 
@@ -69,7 +64,7 @@ function paragraphs(source: SourceText, row: TextRange): ReaderPart[] {
     if (start >= end) {
       return [];
     }
-    const display = reflowBlock(source.text, block).slice(
+    const display = typesetBlock(source.text, block).slice(
       start - block.start,
       end - block.start,
     );

@@ -1,6 +1,6 @@
-import type { Snippet, TextRange } from '../../types/document';
-import { type Block, blocksAround } from '../text/layout/blocks';
-import { HEADING_MARK, SYMBOL_BULLETS } from '../text/layout/lines';
+import type { Snippet } from '../../types/document';
+import { type Block, blocksOfExcerpt } from '../text/layout/blocks';
+import { HEADING_MARK, SYMBOL_BULLETS } from '../text/layout/line';
 import { CJK, DASHES, SOFT_HYPHEN } from '../text/typography';
 
 type SnippetText = Pick<Snippet, 'before' | 'excerpt' | 'after'>;
@@ -11,7 +11,7 @@ const TIGHT_JOIN = new RegExp(`\\S[${DASHES}${SOFT_HYPHEN}].$|[${CJK}]{2}$`);
 const MARKED_HEADING = new RegExp(`^${HEADING_MARK}`);
 const SYMBOL_BULLET = new RegExp(`^[${SYMBOL_BULLETS}]`);
 const WRAP = /\s{2,}|\n/g;
-const WRAP_IN_QUOTE = /\s*\n\s*(?:> +)*/g;
+const WRAP_IN_QUOTE = /\n\s*(?:> +)*/g;
 /** The dots that lead to a page number would fill several lines of a phone. */
 const LEADER = /\.(?: ?\.){5,}/g;
 
@@ -26,38 +26,46 @@ function joinAt(space: string, offset: number, line: string): string {
   return standIn(isTight ? '' : ' ', space);
 }
 
-function reflowLine(line: string): string {
-  return line
-    .replace(line.startsWith('> ') ? WRAP_IN_QUOTE : WRAP, joinAt)
-    .replace(LEADER, dots => standIn('…', dots))
-    .replace(SYMBOL_BULLET, '•');
+function unwrap(line: string): string {
+  return line.replace(line.startsWith('> ') ? WRAP_IN_QUOTE : WRAP, joinAt);
 }
 
-/** Rewrites each of the parts, and keeps the text between them. */
-function rewrite<Part extends TextRange>(
-  text: string,
-  { start, end }: TextRange,
-  parts: Part[],
-  show: (part: Part) => string,
-): string {
-  const shown = parts.map(
-    (part, i) =>
-      text.slice(parts[i - 1]?.end ?? start, part.start) + show(part),
-  );
-  return shown.join('') + text.slice(parts.at(-1)?.end ?? start, end);
+/** Keeps the block's length, so that offsets map one to one. */
+function reflow(text: string, { start, style, lines }: Block): string {
+  // A first line is shown without its indent, so the others lose as much.
+  const indent = start === lines[0].start ? lines[0].indent : '';
+  return lines
+    .map((line, i) => {
+      const lead = text
+        .slice(lines[i - 1]?.end ?? start, line.start)
+        .replace(`\n${indent}`, lineStart => standIn('\n', lineStart));
+      const content = text.slice(line.start, line.end);
+      return lead + (style === 'verbatim' ? content : unwrap(content));
+    })
+    .join('');
 }
 
-/** The block as it is shown. It keeps its length, so that offsets map one to one. */
-export function reflowBlock(text: string, block: Block): string {
-  if (block.style === 'verbatim') {
-    return text.slice(block.start, block.end);
+/** The block as the Reader shows it, at the same length. */
+export function typesetBlock(text: string, block: Block): string {
+  const shown = reflow(text, block);
+  switch (block.style) {
+    case 'heading':
+      return shown.replace(MARKED_HEADING, mark => standIn('', mark));
+    case 'prose':
+      return shown
+        .replace(LEADER, dots => standIn('…', dots))
+        .replace(SYMBOL_BULLET, '•');
+    case 'verbatim':
+      return shown;
   }
-  const shown = rewrite(text, block, block.lines, ({ start, end }) =>
-    reflowLine(text.slice(start, end)),
-  );
-  return block.style === 'heading'
-    ? shown.replace(MARKED_HEADING, mark => standIn('', mark))
-    : shown;
+}
+
+function reflowExcerpt(text: string): string {
+  let shown = '';
+  for (const block of blocksOfExcerpt(text)) {
+    shown += text.slice(shown.length, block.start) + reflow(text, block);
+  }
+  return shown + text.slice(shown.length);
 }
 
 /** For display only: the parts no longer have the source's lengths. */
@@ -66,15 +74,12 @@ export function reflowSnippet({
   excerpt,
   after,
 }: SnippetText): SnippetText {
-  const text = before + excerpt + after;
-  const whole = { start: 0, end: text.length };
-  const blocks = blocksAround({ text, pageStarts: [] }, whole);
-  const shown = rewrite(text, whole, blocks, block => reflowBlock(text, block));
+  const shown = reflowExcerpt(before + excerpt + after);
   const part = (start: number, length: number) =>
     shown.slice(start, start + length).replaceAll(NO_WIDTH, '');
   return {
-    before: part(0, before.length),
+    before: part(0, before.length).trimStart(),
     excerpt: part(before.length, excerpt.length),
-    after: part(before.length + excerpt.length, after.length),
+    after: part(before.length + excerpt.length, after.length).trimEnd(),
   };
 }

@@ -1,22 +1,25 @@
 import { codePointEdge } from '../text/codePoints';
-import { CJK_LETTERS } from '../text/scripts';
 import {
+  CURRENCIES,
+  DIGITS,
   HYPHENS,
   INVISIBLES,
   SHORT_DASHES,
   SINGLE_QUOTES,
   SOFT_HYPHEN,
+  SPACED_LETTERS,
 } from '../text/typography';
 
-/** Chinese, Japanese, Thai, Lao, Burmese and Khmer show no edges between words. */
-const UNSPACED = `${CJK_LETTERS}\\u0E00-\\u0EFF\\u1000-\\u109F\\u1780-\\u17FF\\u{20000}-\\u{3FFFF}`;
-
 const UNSEEN = `[${INVISIBLES}${SOFT_HYPHEN}]*`;
-const WORD = `(?![${UNSPACED}])[\\p{L}\\p{M}\\p{Nd}]`;
-const DIGIT = '\\p{Nd}';
+const LETTER = `[${SPACED_LETTERS}]`;
+const DIGIT = `[${DIGITS}]`;
+const WORD = `[${SPACED_LETTERS}${DIGITS}]`;
+/** Accents, and the marks of Thai, kana and emoji, which belong to the character before. */
+const COMBINING =
+  '[\\u0300-\\u036F\\u0E31\\u0E34-\\u0E3A\\u0E47-\\u0E4E\\u3099\\u309A\\uFE0F\\uFF9E\\uFF9F]';
 const RAISED = '[²³¹\\u2070-\\u209F]';
-const NUMERAL = '[〇零一二三四五六七八九十百千万萬亿億兆]';
-const THIN_SPACE = '[ \\u00A0\\u2009\\u202F]';
+const HAN_NUMERAL = '[〇零一二三四五六七八九十百千万萬亿億兆]';
+const SPACE = '[ \\u00A0\\u2009\\u202F]';
 
 /** Matches at each place between the parts, where they occur in a row. */
 function within(...parts: string[]): string {
@@ -31,7 +34,7 @@ function within(...parts: string[]): string {
 }
 
 function anyOf(...patterns: string[]): (text: string, at: number) => boolean {
-  const pattern = new RegExp(patterns.join('|'), 'uy');
+  const pattern = new RegExp(patterns.join('|'), 'y');
   return (text, at) => {
     pattern.lastIndex = at;
     return pattern.test(text);
@@ -40,36 +43,41 @@ function anyOf(...patterns: string[]): (text: string, at: number) => boolean {
 
 /** Whether a space at this place would split a word or a number. */
 export const insideWord = anyOf(
-  '[\\p{M}\\uFF9E\\uFF9F]',
+  COMBINING,
   within(WORD, WORD),
   // non-toxic, 5–10, can't, m/s, 10^2, R&D, snake_case
-  within(WORD, `(?:[${SHORT_DASHES}${SINGLE_QUOTES}/^*&@]|_+)`, WORD),
+  within(WORD, `(?:[${SHORT_DASHES}${SINGLE_QUOTES}/^*&@]|__?)`, WORD),
   within(WORD, `[${HYPHENS}${SOFT_HYPHEN}]`, ' *\\n\\s*', WORD),
   // example.org
-  within(WORD, '\\.', '\\p{Ll}'),
-  // 1.5, 1,500, 10:30 and .5
+  within(WORD, '\\.', '[a-z]'),
+  // 1.5, 1,500, 10:30, .5
   within(DIGIT, '[.,:·．٫٬]', DIGIT),
-  within('(?<![\\p{L}\\p{Pe}\\p{Pf}."])\\.', DIGIT),
+  within('(?<![^\\s(=<>+-])\\.', DIGIT),
 );
 
+/** Whether a cut at this place would part a number from its sign, exponent or unit. */
 const insideQuantity = anyOf(
-  // -5, $5, <5, 10^-3
+  // -5, -$5, <5, $ 5
   within(
     `(?:(?<!-)[${SHORT_DASHES}]|[+±<>≤≥~≈＋＜＞负負])`,
-    `[\\p{Sc}.]?${DIGIT}`,
+    `[${CURRENCIES}.]?${DIGIT}`,
   ),
-  within(`(?<!${DIGIT} ?)[\\p{Sc}−]`, `${THIN_SPACE}?`, DIGIT),
-  within(WORD, '\\^', `[${SHORT_DASHES}({]`),
+  within(`(?<!${DIGIT}${SPACE}?)[${CURRENCIES}−]`, `${SPACE}?`, DIGIT),
   // 5%, 5 %, 5°C, 5 €, 5½, 18+, C++
-  within(DIGIT, `${THIN_SPACE}?`, `(?:[%‰％°℃℉′″¼-¾⅐-⅞]|\\p{Sc}(?!${DIGIT}))`),
+  within(
+    DIGIT,
+    `${SPACE}?`,
+    `(?:[%‰％°℃℉′″¼-¾⅐-⅞]|[${CURRENCIES}](?! ?${DIGIT}))`,
+  ),
   within('°', '[CFK]'),
-  within('\\+', '\\+'),
-  within(WORD, `[+#](?!${WORD})`),
+  within(`(?:${WORD}|\\+)`, `[+#](?!${WORD})`),
   // 10 000
-  within(`(?<![\\d.,])\\d{1,3}`, THIN_SPACE, '\\d{3}(?!\\d)'),
-  // 10² and km². After a longer word, a raised digit marks a footnote.
-  within(`(?:${DIGIT}|${RAISED}|(?<!\\p{L})(?:${WORD}){1,2})`, RAISED),
-  within(`(?:${DIGIT}|${NUMERAL})`, NUMERAL),
+  within('(?<![\\d.,])\\d{1,3}', SPACE, '\\d{3}(?!\\d)'),
+  // 10^-3, 10², km². After a longer word, a raised digit marks a footnote.
+  within(WORD, '\\^', `[${SHORT_DASHES}({]`),
+  within(`(?:${DIGIT}|${RAISED}|(?<!${LETTER})${LETTER}{1,2})`, RAISED),
+  // 十五, 5万
+  within(`(?:${DIGIT}|${HAN_NUMERAL})`, HAN_NUMERAL),
 );
 
 /** Whether a quote may start or end here. */

@@ -1,13 +1,15 @@
 import type { TextRange } from '../../types/document';
 import { HANGUL } from '../text/scripts';
 import {
-  ALPHABETIC,
+  CURRENCIES,
+  DIGITS,
   HYPHENS,
   INVISIBLES,
   plainForms,
   plainPunctuation,
   SHORT_DASHES,
   SOFT_HYPHEN,
+  SPACED_LETTERS,
 } from '../text/typography';
 import { insideWord } from './edges';
 import type { Reading } from './glyphs';
@@ -19,49 +21,54 @@ export interface Gap extends TextRange {
 
 const INVISIBLE = new RegExp(`[${INVISIBLES}]`, 'g');
 const SOFT_HYPHENS = new RegExp(SOFT_HYPHEN, 'g');
+const LINK_TARGET = /\](?:\(.*\)|\[.*\])/;
 const BROKEN_WORD = new RegExp(
-  `^[${ALPHABETIC}](?:${SOFT_HYPHEN}|[${HYPHENS}${SOFT_HYPHEN}] *\\n\\s*)[${ALPHABETIC}]$`,
+  `[${SPACED_LETTERS}](?:${SOFT_HYPHEN}|[${HYPHENS}${SOFT_HYPHEN}] *\\n\\s*)[${SPACED_LETTERS}]$`,
 );
 /** Korean lines break inside words as well as between them. */
-const BROKEN_HANGUL = new RegExp(`^[${HANGUL}]\\n[${HANGUL}]$`);
+const BROKEN_HANGUL = new RegExp(`[${HANGUL}]\\n[${HANGUL}]$`);
+/** A short dash that touches the number after it and nothing before it. */
 const MINUS = new RegExp(
-  `(?:^|[\\s(=:,;^])[${SHORT_DASHES}][\\p{Nd}\\p{Sc}.]$`,
-  'u',
+  `(?<![${SPACED_LETTERS}\\d%)\\]”’-])[${SHORT_DASHES}][${DIGITS}${CURRENCIES}.]$`,
 );
 /** After these, ' and " may be feet and inches, or primes. */
 const DIGIT_OR_LONE_LETTER = /\d$|(?:^|\s)[a-z]$/;
 
-function asTyped(gap: string): string {
-  return plainPunctuation(plainForms(gap))
+function asTyped(gap: string, inPlace: string): string {
+  const typed = plainPunctuation(plainForms(gap))
     .replace(SOFT_HYPHENS, '')
     .replace(/\s+/g, ' ');
+  return MINUS.test(inPlace) ? typed.replace(/-$/, '−') : typed;
 }
 
-/** What is left of a gap that stands between words, once style is set aside. */
-function essence(gap: string, before: string, after: string): string {
-  let signs = asTyped(gap);
-  if (MINUS.test(before + gap + after)) {
-    signs = signs.replace(/-$/, '−');
-  }
+/** The gap's signs alone, whatever their spacing and style. */
+function signsOf(typed: string, before: string, after: string): string {
+  let signs = typed;
   // Two hyphens are a dash, but not in --force or 5--3.
-  if (!/ --$|--\d/.test(/\d/.test(after) ? signs + after : signs)) {
+  if (!typed.endsWith(/\d/.test(after) ? '--' : ' --')) {
     signs = signs.replace(/-+/g, '-');
   }
-  if (!DIGIT_OR_LONE_LETTER.test(before) || signs.startsWith(' ')) {
+  if (typed.startsWith(' ') || !DIGIT_OR_LONE_LETTER.test(before)) {
     signs = signs.replaceAll('"', "'");
   }
-  return signs.replaceAll(' ', '');
+  return `signs:${signs.replaceAll(' ', '')}`;
 }
 
-/** Every spelling that this gap may be taken for. */
+/** Every spelling that the gap may be taken for: with its markup, without, and without a link's target. */
 function spellings({ reading, start, end }: Gap): string[] {
   const { raw, visible } = reading;
   const before = visible.slice(Math.max(0, start - 2), start);
   const after = visible.charAt(end);
-  return [raw, visible].flatMap(text => {
-    const gap = text.slice(start, end).replace(INVISIBLE, '');
-    const typed = asTyped(gap);
+  const written = raw.slice(start, end);
+  const forms = new Set([
+    written,
+    written.replace(LINK_TARGET, ']'),
+    visible.slice(start, end),
+  ]);
+  return [...forms].flatMap(form => {
+    const gap = form.replace(INVISIBLE, '');
     const inPlace = before.slice(-1) + gap + after;
+    const typed = asTyped(gap, inPlace);
     if (BROKEN_WORD.test(inPlace)) {
       return [typed, '', '-'];
     }
@@ -69,10 +76,7 @@ function spellings({ reading, start, end }: Gap): string[] {
       return [typed, ''];
     }
     const spacingIsFree = typed.includes('-') || !insideWord(visible, start);
-    // Brackets keep an essence from equalling the empty gap inside a word.
-    return spacingIsFree
-      ? [typed, `(${essence(gap, before, after)})`]
-      : [typed];
+    return spacingIsFree ? [typed, signsOf(typed, before, after)] : [typed];
   });
 }
 
@@ -84,7 +88,7 @@ export function gapsAgree(quoted: Gap, printed: Gap): boolean {
   if (rawText(quoted) === rawText(printed)) {
     return true;
   }
-  // There is no gap at all between the glyphs of one ligature.
+  // The glyphs of a ligature overlap, so there is no place at all between them.
   const [ours, theirs] = [quoted, printed].map(gap =>
     gap.end < gap.start ? [''] : spellings(gap),
   );

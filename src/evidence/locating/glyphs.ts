@@ -34,8 +34,11 @@ const GLYPH_RUN = new RegExp(
 const ACCENTED_CHARACTER = /[^][\u0300-\u036F\uDC00-\uDFFF]*/g;
 const ASCII = /^[!-~]+$/;
 
+/** İ stays whole, because its dot is no accent: it is the capital of i. */
 function spellOut(text: string): string {
-  return ASCII.test(text) ? text : plainForms(text).normalize('NFD');
+  return ASCII.test(text)
+    ? text
+    : plainForms(text).normalize('NFD').replaceAll('I\u0307', 'İ');
 }
 
 export function readGlyphs(

@@ -3,6 +3,8 @@ import type { Reading } from './glyphs';
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 /** Shorter runs of capitals are abbreviations and units, such as US and MW. */
 const WORD_IN_CAPITALS = /(?:\p{Lu}\p{M}*){4}/u;
+/** 5 mW is not 5 MW, even in a heading. */
+const UNIT_PREFIX = /\d[a-z][A-Z]/;
 
 function hasCapital(text: string): boolean {
   return text !== text.toLowerCase();
@@ -28,7 +30,11 @@ export function caseAgrees(
   if (quoted === printed) {
     return true;
   }
-  return index === quote.glyphs.search(LETTER_OR_DIGIT)
-    ? hasCapital(quoted + printed)
-    : inCapitalHeading(source.visible, source.starts[sourceIndex]);
+  if (index === quote.glyphs.search(LETTER_OR_DIGIT)) {
+    return hasCapital(quoted + printed);
+  }
+  return (
+    inCapitalHeading(source.visible, source.starts[sourceIndex]) &&
+    !UNIT_PREFIX.test(quote.glyphs.slice(index - 1, index + 2))
+  );
 }

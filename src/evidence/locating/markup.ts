@@ -13,17 +13,17 @@ const CODE = '```[^`]+```|(?<![\\w`])`[^`\\n]+`';
  * 2*3*4, snake_case, *args and __init__() keep theirs.
  */
 const EMPHASIS = new RegExp(
-  `${CODE}|(\\*{1,3}|_{1,3})(?<=(?:^|[${EDGE}(\\[>])\\1)(?![\\s*_]\\1|\\s|\\1)` +
-    `(${IN_PARAGRAPH}{0,600}?[^\\s\\\\])\\1(?=$|[${EDGE})\\]<,;:!?…]|\\.(?!\\w))`,
+  `${CODE}|(\\*{1,3}|_{1,3})(?<=(?:^|[${EDGE}(\\[>])\\1)(?!\\s|\\1)` +
+    `(${IN_PARAGRAPH}{0,400}?[^\\s\\\\])\\1(?=$|[${EDGE})\\]<,;:!?…]|\\.(?!\\w))`,
   'g',
 );
 
 const ADDRESS =
-  '(?=[^\\s)]*[./#:]|[A-Za-z]{3})(?![\\d.]+\\))(?:[^\\s()]|\\([^\\s()]*\\)){1,600}';
+  '(?=[^\\s)]{0,80}[./#:]|[A-Za-z]{3})(?![\\d.]+\\))(?:[^\\s()]|\\([^\\s()]*\\)){1,600}';
 const TARGET = `\\(${ADDRESS}(?: "[^"\\n]*")?\\)|\\[[^\\[\\]\\n]{0,80}\\]`;
-/** A label has more than digits and follows no name, unlike [1][2] and cell[i][j]. */
+/** A label has more than digits and follows no name, unlike [1][2], [A][B] and cell[i][j]. */
 const LINK = new RegExp(
-  `${CODE}|(?<![A-Za-z\\d\\])])(!?\\[)(?![\\d\\s,${DASHES}]*\\])([^\\[\\]]{1,300})\\](?:${TARGET})`,
+  `${CODE}|(?<![A-Za-z\\d\\])])(!?\\[)(?![\\d\\s,${DASHES}]*\\]|[ -~]{1,2}\\]\\[)([^\\[\\]]{1,300})\\](?:${TARGET})`,
   'g',
 );
 

@@ -23,7 +23,7 @@ function citationBlock(citation: Citation): string {
   const { before, excerpt, after } = reflowSnippet(citation);
   const quoted = [...excerpt];
   const sentence = [
-    inline(before.trimStart()),
+    inline(before),
     padding(quoted[0], before.at(-1)),
     `**${inline(excerpt.trim())}**`,
     padding(quoted.at(-1), after[0]),

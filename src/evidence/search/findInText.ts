@@ -1,6 +1,6 @@
 import type { Snippet, SourceText, TextRange } from '../../types/document';
 import { codePointEdge } from '../text/codePoints';
-import { pageAt } from '../text/pages';
+import { countUpTo } from '../text/offsets';
 import { snippetAt } from '../text/snippet';
 import { queryForm, searchForm } from './query';
 import { printedAt, seamAfter } from './typedForm';
@@ -45,7 +45,7 @@ function traceBack(
   { text, textStarts, formStarts }: SearchableText,
   formIndex: number,
 ): TextRange {
-  const block = (pageAt(formStarts, formIndex) ?? 1) - 1;
+  const block = countUpTo(formStarts, formIndex) - 1;
   const origin = textStarts[block];
   const { start, end } = printedAt(
     text.slice(origin, textStarts[block + 1]),

@@ -1,26 +1,28 @@
 import type { Snippet, SourceText, TextRange } from '../../types/document';
-import { type Block, blocksAround } from './layout/blocks';
-import { BULLET, HEADING_MARK } from './layout/lines';
-import { startsInLowerCase } from './layout/wrapping';
-import { sentenceBreaks, wordBreaks } from './sentenceBreaks';
+import { blocksAround } from './layout/blocks';
+import {
+  BULLET,
+  endsSentence,
+  groupLines,
+  HEADING_MARK,
+  type Line,
+  opensItem,
+  spanOf,
+  startsInLowerCase,
+} from './layout/line';
+import { sentenceBreaks } from './sentenceBreaks';
 import { snippetAt, widen } from './snippet';
 
 /** How much of an endless sentence is kept on each side. */
 const REACH = 500;
-const LEADING_MARK = new RegExp(`^(?:${BULLET}|${HEADING_MARK}|> (?!\\d))\\s*`);
+const LEADING_MARK = new RegExp(`^(?:${BULLET}|${HEADING_MARK})\\s*`);
 
-/** The parts of a block that no sentence leaves. In prose, a line in lower case goes on from the one above. */
-function runsOf(text: string, { style, lines }: Block): TextRange[] {
-  const runs: TextRange[] = [];
-  for (const { start, end } of lines) {
-    const last = runs.at(-1);
-    if (last && style === 'prose' && startsInLowerCase({ text: text[start] })) {
-      last.end = end;
-    } else {
-      runs.push({ start, end });
-    }
-  }
-  return runs;
+/** A sentence can outlast a break that looks meant, as in verse or a ragged column. */
+function carriesSentenceOn(line: Line, above: Line): boolean {
+  const sameProse =
+    line.style === 'prose' && above.style === 'prose' && !line.standsApart;
+  const brokeOff = !endsSentence(above) && /\n|[,，、]$/.test(above.text);
+  return sameProse && !opensItem(line) && (startsInLowerCase(line) || brokeOff);
 }
 
 function sentenceAt(text: string, runs: TextRange[], at: number): TextRange {
@@ -38,25 +40,30 @@ function sentenceAt(text: string, runs: TextRange[], at: number): TextRange {
   };
 }
 
+/** As far from the range as context may go, less any word that this would cut. */
+function reachAround(text: string, range: TextRange): TextRange {
+  const { start, end } = widen(text, range, REACH);
+  const firstSpace = text.slice(start, range.start).indexOf(' ');
+  const lastSpace = text.slice(range.end, end).lastIndexOf(' ');
+  return {
+    start: start === 0 ? start : start + firstSpace + 1,
+    end: end === text.length || lastSpace < 0 ? end : range.end + lastSpace,
+  };
+}
+
 /** The range inside its whole sentence, which stops at the edge of a page, heading or list item. */
 export function inSentence(source: SourceText, range: TextRange): Snippet {
   const { text } = source;
-  const limit = widen(text, range, REACH);
-  const runs = blocksAround(source, limit).flatMap(block =>
-    runsOf(text, block),
-  );
-  let { start } = sentenceAt(text, runs, range.start);
-  let { end } = sentenceAt(text, runs, range.end - 1);
-  if (start < limit.start) {
-    const spaces = wordBreaks(text, { start: limit.start, end: range.start });
-    start = spaces.at(0)?.end ?? limit.start;
-  }
-  if (end > limit.end) {
-    const spaces = wordBreaks(text, { start: range.end, end: limit.end });
-    end = spaces.at(-1)?.start ?? limit.end;
-  }
+  const reach = reachAround(text, range);
+  const lines = blocksAround(source, reach).flatMap(block => block.lines);
+  const runs = groupLines(lines, carriesSentenceOn).map(spanOf);
+  const { start } = sentenceAt(text, runs, range.start);
+  const { end } = sentenceAt(text, runs, range.end - 1);
   return snippetAt(source, range, {
-    start: Math.min(start, range.start),
-    end: Math.max(end, range.end),
+    start: Math.min(
+      range.start,
+      range.start - start > REACH ? reach.start : start,
+    ),
+    end: Math.max(range.end, end - range.end > REACH ? reach.end : end),
   });
 }

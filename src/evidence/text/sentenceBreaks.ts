@@ -3,7 +3,7 @@ import type { TextRange } from '../../types/document';
 const CLOSERS = `["'”’»)\\]」』）*_]*`;
 /** End punctuation with its closing marks and any footnote number, then the space after it. */
 const STOP = new RegExp(
-  `([.!?…؟।]${CLOSERS}(?:(?<=[a-z]{3}\\W+)\\d{1,2})?(?=\\s)|[。！？︒]+${CLOSERS})\\s*`,
+  `([.!?…؟।]${CLOSERS}(?:(?<=[a-z]{3}\\W{1,3})\\d{1,2})?(?=\\s)|[。！？︒]+${CLOSERS})\\s*`,
   'g',
 );
 
@@ -44,14 +44,4 @@ export function sentenceBreaks(text: string, range: TextRange): TextRange[] {
       start: range.start + index + punctuation.length,
       end: range.start + index + stop.length,
     }));
-}
-
-export function wordBreaks(text: string, range: TextRange): TextRange[] {
-  return Array.from(
-    text.slice(range.start, range.end).matchAll(/\s+/g),
-    ({ 0: space, index }) => ({
-      start: range.start + index,
-      end: range.start + index + space.length,
-    }),
-  );
 }

@@ -1,6 +1,9 @@
-import { CJK_LETTERS, CJK_PUNCTUATION } from './scripts';
+import { CJK_LETTERS, CJK_PUNCTUATION, HANGUL } from './scripts';
 
-/** Character class bodies for the ways in which print differs from typing. */
+/**
+ * Character class bodies for the ways in which print differs from typing. They
+ * name no Unicode property: Babel expands those for Hermes in literals only.
+ */
 
 export const HYPHENS = '\\-\\u2010\\u2011';
 export const SOFT_HYPHEN = '\\u00AD';
@@ -18,8 +21,16 @@ export const INVISIBLES =
 /** Chinese and Japanese text, with the punctuation of vertical setting. */
 export const CJK = `${CJK_LETTERS}${CJK_PUNCTUATION}\\uFE10-\\uFE19\\uFE30-\\uFE4F`;
 
-/** Letters of the scripts that hyphenate. */
-export const ALPHABETIC = 'A-Za-z\\u00C0-\\u1FFF\\uFB00-\\uFB06';
+/** Letters and accents of the scripts that put spaces between words, so not Chinese, Japanese or Thai. */
+export const SPACED_LETTERS = [
+  'A-Za-zªµºÀ-ÖØ-öø-\\u0373\\u1E00-\\u1FFFＡ-Ｚａ-ｚ\\uFB00-\\uFDFB\\uFE70-\\uFEFC',
+  // Greek to Arabic, then the scripts of India, Georgia and Ethiopia, less their punctuation.
+  '\\u0386-\\u0588\\u0591-\\u05F2\\u0620-\\u065F\\u066E-\\u06D3\\u06D5-\\u0963',
+  '\\u0971-\\u0DF3\\u10A0-\\u10FF\\u1200-\\u135F',
+  HANGUL,
+].join('');
+export const DIGITS = '0-9０-９\\u0660-\\u0669\\u06F0-\\u06F9\\u0966-\\u096F';
+export const CURRENCIES = '$¢-¥\\u20A0-\\u20C0＄￡￥';
 
 /**
  * Ligatures, the ellipsis, and full-width, vertical and joined forms. Unicode's

@@ -1,0 +1,191 @@
+import { placesMessage } from '../../src/constants/messages/clips';
+import { topicsOf, visibleClips } from '../../src/evidence/clips/boardFilter';
+import {
+  clipBytes,
+  fitsOnBoard,
+  serializeClips,
+} from '../../src/evidence/clips/capacity';
+import { createClip, withNotes } from '../../src/evidence/clips/createClip';
+import {
+  noteProblem,
+  passageProblem,
+  topicProblem,
+} from '../../src/evidence/clips/fieldRules';
+import {
+  clipStatus,
+  verifyClip,
+  withVerification,
+} from '../../src/evidence/clips/verification';
+import { ExplainedError } from '../../src/types/errors';
+import { aClip, HASH } from '../support/clips';
+import { pdfText } from '../support/sourceTexts';
+
+const NOW = new Date('2027-02-01T08:30:00.000Z');
+const MIB = 1_048_576;
+
+describe('field rules count code points', () => {
+  test.each([
+    ['passage', passageProblem, 3, 2],
+    ['topic', topicProblem, 60, 61],
+    ['note', noteProblem, 2000, 2001],
+  ])('%s', (_, problem, allowed, refused) => {
+    expect(problem('🌊'.repeat(allowed))).toBeUndefined();
+    expect(problem('🌊'.repeat(refused))).toContain(
+      allowed.toLocaleString('en-US'),
+    );
+  });
+});
+
+describe('making a clip', () => {
+  const source = {
+    ...pdfText(['One lamp.', 'Two lamps.']),
+    id: 'document',
+    title: 'Harbor report',
+    textHash: HASH,
+  };
+  const draft = {
+    quote: 'lamp',
+    occurrenceIndex: 2,
+    topic: 'Cost ',
+    note: 'n',
+  };
+  const create = change =>
+    createClip({ ...draft, ...change }, source, { id: 'clip', now: NOW });
+
+  test('records the chosen occurrence, unchecked', () => {
+    expect(create()).toEqual(
+      aClip({
+        occurrenceIndex: 2,
+        start: 15,
+        end: 19,
+        page: 2,
+        topic: 'Cost',
+        note: 'n',
+        createdAt: NOW.toISOString(),
+        updatedAt: NOW.toISOString(),
+      }),
+    );
+  });
+
+  test.each([
+    [{ quote: 'la' }, 'at least 3'],
+    [{ quote: 'Lamp' }, 'No exact match (case-sensitive)'],
+    [{ occurrenceIndex: 0 }, 'No exact match'],
+    [{ occurrenceIndex: 3 }, 'No exact match'],
+    [{ topic: 't'.repeat(61) }, 'topic'],
+  ])('refuses %j', (change, message) => {
+    expect(() => create(change)).toThrow(ExplainedError);
+    expect(() => create(change)).toThrow(message);
+  });
+
+  test('an edit changes the topic, the note and the time alone', () => {
+    const notes = { topic: 'Cost', note: 'Ask the port.' };
+    expect(withNotes(aClip(), { ...notes, quote: 'other' }, NOW)).toEqual(
+      aClip({ ...notes, updatedAt: NOW.toISOString() }),
+    );
+    expect(() =>
+      withNotes(aClip(), { topic: '', note: 'n'.repeat(2001) }, NOW),
+    ).toThrow('note');
+  });
+});
+
+describe("the board's capacity", () => {
+  const unavailable = clip =>
+    withVerification(clip, { status: 'unavailable' }, NOW);
+
+  /** One clip, mostly of three-byte characters, whose file has this size once it is verified. */
+  function clipOfBytes(bytes) {
+    const room = bytes - clipBytes([unavailable(aClip({ quote: '' }))]);
+    return aClip({
+      quote: '灯'.repeat(Math.floor(room / 3)) + 'a'.repeat(room % 3),
+    });
+  }
+
+  test('is 256 clips', () => {
+    expect(fitsOnBoard(Array(256).fill(aClip()))).toBe(true);
+    expect(fitsOnBoard(Array(257).fill(aClip()))).toBe(false);
+  });
+
+  test('counts the UTF-8 bytes of the stored file', () => {
+    const clips = [aClip({ note: 'é灯🌊"\n\uD83C' })];
+    expect(JSON.parse(serializeClips(clips))).toEqual({ version: 1, clips });
+    expect(clipBytes(clips)).toBe(Buffer.byteLength(serializeClips(clips)));
+  });
+
+  test('is 1,048,576 bytes and not one more', () => {
+    const full = [unavailable(clipOfBytes(MIB))];
+    expect(Buffer.byteLength(serializeClips(full))).toBe(MIB);
+    expect(fitsOnBoard(full)).toBe(true);
+    expect(fitsOnBoard([unavailable(clipOfBytes(MIB + 1))])).toBe(false);
+  });
+
+  test('keeps room for a verification to come', () => {
+    const tooLargeOnceVerified = [clipOfBytes(MIB + 1)];
+    expect(clipBytes(tooLargeOnceVerified)).toBeLessThan(MIB);
+    expect(fitsOnBoard(tooLargeOnceVerified)).toBe(false);
+    expect(fitsOnBoard([clipOfBytes(MIB)])).toBe(true);
+  });
+});
+
+describe('verification', () => {
+  test.each([
+    ['a missing document', null, { status: 'unavailable' }],
+    ['the same text', ['The lamp', HASH], { status: 'verified' }],
+    ['a new hash', ['The lamp', 'new'], { status: 'changed', places: 1 }],
+    ['a different slice', ['A lamp', HASH], { status: 'changed', places: 1 }],
+    ['a lost quote', ['The Lamp', 'new'], { status: 'changed', places: 0 }],
+    [
+      '40 places',
+      ['lamp'.repeat(40), 'new'],
+      { status: 'changed', places: 40 },
+    ],
+  ])('of %s', (_, now, expected) => {
+    const current = now && { text: now[0], hash: now[1] };
+    expect(verifyClip(aClip(), current)).toEqual({
+      ...expected,
+      currentHash: current?.hash,
+    });
+    expect(clipStatus(aClip(), current)).toBe(expected.status);
+  });
+
+  test('records the status and time, and never moves the clip', () => {
+    const result = verifyClip(aClip(), { text: 'lamp', hash: 'new' });
+    expect(withVerification(aClip(), result, NOW)).toEqual(
+      aClip({ status: 'changed', lastVerifiedAt: NOW.toISOString() }),
+    );
+  });
+
+  test('reports the places in words', () => {
+    expect([0, 1, 1200].map(placesMessage)).toEqual([
+      'Quote not found',
+      'Quote found at 1 place',
+      'Quote found at 1,200 places',
+    ]);
+  });
+});
+
+describe('the visible board', () => {
+  const clips = [
+    aClip({ id: 'a', topic: 'Methods', quote: 'yearly inspec-\ntion' }),
+    aClip({ id: 'b', topic: 'costs', note: 'Inspection (fees)' }),
+    aClip({ id: 'c', topic: 'Methods' }),
+    aClip({ id: 'd' }),
+  ];
+
+  test('lists each topic once, in alphabetical order', () => {
+    expect(topicsOf(clips)).toEqual(['costs', 'Methods']);
+  });
+
+  test.each([
+    ['', null, 'abcd'],
+    [' ', 'Methods', 'ac'],
+    ['inspection', null, 'ab'],
+    ['inspection', 'Methods', 'a'],
+    ['METH', null, 'ac'],
+    ['(fee', null, 'b'],
+    ['Harbor', null, ''],
+  ])('for %j in topic %j is %j', (query, topic, ids) => {
+    const visible = visibleClips(clips, { query, topic });
+    expect(visible.map(clip => clip.id).join('')).toBe(ids);
+  });
+});
