@@ -24,5 +24,6 @@ export default defineConfig({
     // The app is one bundle, as on a phone, and is served from this computer.
     chunkSizeWarningLimit: Infinity,
     reportCompressedSize: false,
+    rolldownOptions: { checks: { bundlerTimings: false } },
   },
 });
