@@ -8,9 +8,9 @@ export interface Sentence {
   heading: string | null;
 }
 
-const LINE_MARK = /^(?:[-*+•>]\s*|\[[ x]\] |\d{1,2}[.)] )+/;
+const LINE_MARK = /^(?:[-*+•>#]\s*|\[[ x]\] |\d{1,2}[.)] )+/;
 const FINISHED = /[.!。！।]["'”’»)」』]*$/;
-const HEADING = /^(?:[\d.]+ )?[\p{Lu}\p{Lo}][^.!?:;,。！？，]{1,50}$/u;
+const HEADING = /^[#\d. ]*([\p{Lu}\p{Lo}][^.!?:;,。！？，]{1,50})$/u;
 const OPENS_A_STATEMENT = /^[\p{Lu}\p{Lo}]/u;
 const LEANS_ON_CONTEXT =
   /^(?:It|Its|This|That|These|Those|They|He|She|I|And|But|So|Then|Of|For example|Such|Yeah|Okay)\b/;
@@ -28,9 +28,7 @@ function splitLine(line: string): string[] {
 export function sentencesOf(passage: string): Sentence[] {
   let heading: string | null = null;
   return passage.split('\n').flatMap(line => {
-    if (HEADING.test(line)) {
-      heading = line.replace(/^[\d. ]+/, '');
-    }
+    heading = HEADING.exec(line)?.[1] ?? heading;
     return splitLine(line.replace(LINE_MARK, '')).map(text => ({
       text,
       terms: keyTerms(text),

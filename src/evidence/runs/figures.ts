@@ -23,6 +23,14 @@ const FIGURE = new RegExp(
   `(${DIGITS}|${WORDS})((?: ?(?:${SCALE.source}))*)`,
   'g',
 );
+const A_BEFORE_SCALE = new RegExp(`\\ba(?= (?:${SCALE.source}))`, 'g');
+/** On its own, "one" is more often a pronoun than a figure. */
+const LONE_ONE = new RegExp(
+  `(?<!ty[- ])\\bone\\b(?! (?:${SCALE.source}))`,
+  'g',
+);
+/** Arabic and Persian digits start a row of 16 code points; Devanagari and Bengali start at its seventh. */
+const OTHER_DIGITS = /[\u0660-\u0669\u06F0-\u06F9\u0966-\u096F\u09E6-\u09EF]/g;
 const PERCENT =
   /%|per ?cent|prozent|pour ?cent|por ?c(?:i?ento)|процент|百分之/;
 
@@ -45,12 +53,19 @@ function canonical(number: string, scales: string): string {
   return Number.isNaN(value) ? number : String(value);
 }
 
+function asAsciiDigit(digit: string): string {
+  const code = digit.charCodeAt(0);
+  return String((code < 0x900 ? code : code - 6) % 16);
+}
+
 function plain(text: string): string {
   return text
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[\u2010-\u2013\u2212]/g, '-')
-    .replace(/\s+/g, ' ');
+    .replace(OTHER_DIGITS, asAsciiDigit)
+    .replace(/\s+/g, ' ')
+    .replace(A_BEFORE_SCALE, 'one');
 }
 
 function figuresIn(text: string): string[] {
@@ -62,11 +77,7 @@ function figuresIn(text: string): string[] {
 
 /** Whether the evidence has every figure that the claim states. */
 export function hasFiguresOf(claim: string, evidence: string): boolean {
-  // On its own, "one" is more often a pronoun than a figure.
-  const stated = plain(claim).replace(
-    /(?<!ty[- ])\bone\b(?! (?:hundred|thousand|\w+illion))/g,
-    '',
-  );
+  const stated = plain(claim).replace(LONE_ONE, '');
   const known = figuresIn(plain(evidence));
   return figuresIn(stated).every(figure => known.includes(figure));
 }

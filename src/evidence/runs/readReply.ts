@@ -20,6 +20,8 @@ const draftSchema = z.object({
  * because repair would close a cut-off one and pass it off as whole.
  */
 const CLOSED_OBJECT = /\{(?:[^{}"]|"(?:[^"\\]|\\[^])*")*\}/g;
+const QUOTE_VALUE =
+  /("quote"\s*:\s*")((?:(?!"\s*:)[^])*?)(?="\s*,\s*"claim"\s*:)/g;
 const ESCAPED_LIST = /"\s*\[(?:\s|\\n)*\{(?:\s|\\n)*\\"/;
 const ESCAPE = /\\(?:["\\/bfnrt]|u[0-9a-fA-F]{4})/g;
 
@@ -30,10 +32,32 @@ function unwrapList(reply: string): string {
     : reply.slice(start).replace(ESCAPE, escape => JSON.parse(`"${escape}"`));
 }
 
+/** Models copy dialogue with its quote marks unescaped, where repair would end the string. */
+function escapeQuoteMarks(json: string): string {
+  return json.replace(
+    QUOTE_VALUE,
+    (_, key: string, quote: string) =>
+      key + quote.replace(/\\[^]|"/g, mark => (mark === '"' ? '\\"' : mark)),
+  );
+}
+
+/** Repair comes second, as it misreads some valid strings that hold brackets. */
+function parseObject(json: string): object {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return JSON.parse(jsonrepair(json));
+  }
+}
+
 function draftsIn(json: string): Draft[] {
-  return (json.match(CLOSED_OBJECT) ?? []).flatMap(object => {
+  return (escapeQuoteMarks(json).match(CLOSED_OBJECT) ?? []).flatMap(object => {
     try {
-      return [draftSchema.parse(JSON.parse(jsonrepair(object)))];
+      const fields = Object.entries(parseObject(object)).map(([key, value]) => [
+        key.toLowerCase(),
+        value,
+      ]);
+      return [draftSchema.parse(Object.fromEntries(fields))];
     } catch {
       return [];
     }

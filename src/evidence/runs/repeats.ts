@@ -27,6 +27,9 @@ function differsInFact(claim: string, earlier: string): boolean {
 
 /** Whether the claim adds nothing to an earlier one. */
 export function repeats(claim: Claim, earlier: Claim): boolean {
+  if (claim.supported && !earlier.supported) {
+    return false;
+  }
   const share = sharedShare(keyTerms(claim.text), keyTerms(earlier.text));
   const limit = quoteSameWords(claim, earlier)
     ? REPEAT_SHARE_ON_ONE_QUOTE

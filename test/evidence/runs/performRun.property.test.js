@@ -1,0 +1,134 @@
+import fc from 'fast-check';
+import { countWords } from '../../../src/evidence/runs/wording';
+import { awkwardText, SEEDED, splitsPair } from '../../support/awkwardText';
+import { finishRun, replyOf, textsOf } from '../../support/scriptedRun';
+import { pdfText, textFile } from '../../support/sourceTexts';
+
+/** Every few words the text has a mark of its own, which shows where a prompt's words came from. */
+const MARK = /zq\d+x/g;
+
+const sources = fc
+  .tuple(
+    fc.array(awkwardText(6), { minLength: 1, maxLength: 30, size: 'max' }),
+    fc.array(fc.nat(120), { minLength: 1, maxLength: 8 }),
+    fc.boolean(),
+  )
+  .map(([pieces, pageSizes, isPdf]) => {
+    let n = 0;
+    const pages = pageSizes.map(size =>
+      Array.from(
+        { length: size },
+        () => ` zq${++n}x lamp ${pieces[n % pieces.length]}`,
+      ).join(''),
+    );
+    return isPdf ? pdfText(pages) : textFile(pages.join(''));
+  });
+
+/** Quotes from anywhere in the text and from nowhere, in a reply that may be cut off. */
+function repliesTo(text) {
+  const words = text.split(/(?= )/);
+  const excerpt = fc
+    .tuple(fc.nat(words.length), fc.integer({ min: 1, max: 12 }))
+    .map(([at, length]) => words.slice(at, at + length).join(''));
+  const entry = fc.oneof(
+    excerpt.map(quote => [quote, quote]),
+    fc.tuple(
+      fc.oneof(excerpt, fc.string({ unit: 'binary' })),
+      awkwardText(200),
+    ),
+  );
+  return fc
+    .tuple(fc.array(entry, { maxLength: 12, size: 'max' }), fc.nat(40))
+    .map(
+      ([entries, cut]) =>
+        replyOf(['', 'Unquoted.']) +
+        replyOf(...entries).slice(0, -cut || undefined),
+    );
+}
+
+const runs = sources.chain(source =>
+  fc.record({
+    source: fc.constant(source),
+    kind: fc.constantFrom(
+      'summary',
+      'summary',
+      'answer',
+      'actionItems',
+      'glossary',
+    ),
+    limits: fc
+      .constantFrom(1200, 2000, 4096)
+      .map(contextTokens => ({ contextTokens, replyTokens: 450 })),
+    script: fc.tuple(
+      repliesTo(source.text),
+      fc.oneof(repliesTo(source.text), fc.string()),
+    ),
+  }),
+);
+
+const isWithin = (ranges, start, end) =>
+  Array.from({ length: end - start }, (_, i) => start + i).every(at =>
+    ranges.some(range => range.start <= at && at < range.end),
+  );
+
+function forAnyRun(check) {
+  return fc.assert(
+    fc.asyncProperty(runs, async options => {
+      const question = options.kind === 'answer' ? 'Which lamp?' : null;
+      check(await finishRun({ ...options, question }), options);
+    }),
+    { ...SEEDED, numRuns: 60 },
+  );
+}
+
+test("every citation is the source's own slice, from the chunks sent, on its right page", async () => {
+  let seen = 0;
+  await forAnyRun(
+    ({ items, contextRanges }, { source: { text, pageStarts } }) => {
+      for (const { start, end, page, before, excerpt, after } of items.flatMap(
+        item => item.citations,
+      )) {
+        seen++;
+        expect(excerpt).toBe(text.slice(start, end));
+        expect(before + excerpt + after).toBe(
+          text.slice(start - before.length, end + after.length),
+        );
+        expect(isWithin(contextRanges, start, end)).toBe(true);
+        expect(splitsPair(text, start) || splitsPair(text, end)).toBe(false);
+        expect(page).toBe(
+          pageStarts.filter(offset => offset <= start).length || null,
+        );
+      }
+    },
+  );
+  expect(seen).toBeGreaterThan(50);
+});
+
+test('no prompt holds document text from outside the chunks sent', async () => {
+  let partlyRead = 0;
+  await forAnyRun(
+    ({ requests, contextRanges, chunkCount }, { source: { text } }) => {
+      partlyRead += contextRanges.length < chunkCount;
+      // A repair repeats the model's own statements, which here may quote anything.
+      const sent = requests
+        .map(({ prompt }) => prompt.replace(/^Statement.*$/gm, ''))
+        .join('\n');
+      const outside = (sent.match(MARK) ?? []).filter(mark => {
+        const start = text.indexOf(mark);
+        return !isWithin(contextRanges, start, start + mark.length);
+      });
+      expect(outside).toEqual([]);
+    },
+  );
+  expect(partlyRead).toBeGreaterThan(20);
+});
+
+test('cited claims come first, and a summary has at most seven claims and 150 words', () =>
+  forAnyRun((run, { kind }) => {
+    const cited = run.items.map(item => item.citations.length > 0);
+    expect(run.items.map(item => item.supported)).toEqual(cited);
+    expect(cited).toEqual([...cited].sort().reverse());
+    const summary = kind === 'summary' ? textsOf(run) : [];
+    expect(summary.length).toBeLessThanOrEqual(7);
+    expect(countWords(summary.join(' '))).toBeLessThanOrEqual(150);
+  }));
