@@ -1,5 +1,9 @@
 export const MAX_FILE_BYTES = 20_000_000;
 
+/** A small PDF can unpack to far more text than its size suggests. */
+export const MAX_PDF_PAGES = 10_000;
+export const MAX_PDF_CHARACTERS = 20_000_000;
+
 /** Typed limits count code points. */
 export const MIN_PASSAGE_LENGTH = 3;
 export const MAX_TOPIC_LENGTH = 60;
