@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { basename, resolve } from 'node:path';
+import type { Device, PickedFile } from '../../src/types/device';
+import { createStandInModel } from '../../test/support/standInModel';
+import { nodePdfText } from '../pdf/nodePdfText';
+import { createMemoryKeyValues } from './memoryKeyValues';
+import { createNodeFiles } from './nodeFiles';
+import { nodeHasher } from './nodeHasher';
+
+interface NodeDevice extends Device {
+  /** Sets the files that the picker returns next. */
+  queuePick(paths: string[]): void;
+}
+
+/** The file is read where it lies, so there is no copy to clear. */
+export function pickedFileAt(path: string): PickedFile {
+  return { name: basename(path), size: null, copy: async () => resolve(path) };
+}
+
+/** Files are kept under `rootDir`. Settings last as long as the device object. */
+export function createNodeDevice(rootDir: string): NodeDevice {
+  const picks: string[][] = [];
+  const ignore = async () => {};
+  return {
+    ...createStandInModel({}),
+    files: createNodeFiles(rootDir),
+    picker: {
+      pick: async () => (picks.shift() ?? []).map(pickedFileAt),
+      clearCopies: ignore,
+    },
+    queuePick: paths => picks.push(paths),
+    pdfText: nodePdfText,
+    hasher: nodeHasher,
+    shareSheet: { shareText: ignore, shareMarkdownFile: ignore },
+    keyValues: createMemoryKeyValues(),
+    copyText: ignore,
+    rememberLaunchAppearance: ignore,
+    newId: randomUUID,
+    now: () => new Date(),
+  };
+}
