@@ -10,8 +10,18 @@ export interface ReleaseBundle {
   bytecodeBytes: number;
 }
 
+interface IndexedSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const HERMESC_DIR = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMESC_DIR}/hermesc`;
+
+function modulesIn({ sections }: IndexedSourceMap): string[] {
+  return sections
+    .flatMap(section => section.map.sources)
+    .map(path => relative('.', path));
+}
 
 /** Bundles and compiles as the phone builds do. Throws if Metro or Hermes refuses. */
 export function buildReleaseBundle(platform: Platform): ReleaseBundle {
@@ -30,12 +40,9 @@ export function buildReleaseBundle(platform: Platform): ReleaseBundle {
       `--sourcemap-output=${map}`,
     ]);
     run(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, script]);
-    const { sources }: { sources: string[] } = JSON.parse(
-      readFileSync(map, 'utf8'),
-    );
     return {
       code: readFileSync(script, 'utf8'),
-      modules: sources.map(path => relative('.', path)),
+      modules: modulesIn(JSON.parse(readFileSync(map, 'utf8'))),
       bytecodeBytes: statSync(bytecode).size,
     };
   });

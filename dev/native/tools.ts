@@ -1,15 +1,18 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 /** Returns what the program printed. A failure throws, with its error output. */
 export function run(program: string, args: string[]): string {
-  return execFileSync(program, args, {
+  const { status, stdout, stderr, error } = spawnSync(program, args, {
     encoding: 'utf8',
-    stdio: 'pipe',
     maxBuffer: Infinity,
   });
+  if (status !== 0) {
+    throw error ?? new Error(`${args.join(' ')} failed:\n${stderr || stdout}`);
+  }
+  return stdout;
 }
 
 export function reactNative(args: string[]): string {

@@ -5,11 +5,12 @@ import { ESLint } from 'eslint';
 // Before adding a name, find it in Hermes or in React Native's InitializeCore.
 const ON_PHONES = `
   AbortController Array ArrayBuffer Boolean DataView Date Error Float32Array
-  Float64Array Infinity Int32Array Intl JSON Map Math NaN Number Object Promise
-  RangeError RegExp Set String Symbol TextEncoder TypeError Uint8Array
-  Uint16Array Uint32Array WeakMap WeakSet cancelAnimationFrame clearInterval
-  clearTimeout decodeURIComponent encodeURIComponent parseInt
-  requestAnimationFrame setInterval setTimeout undefined
+  Float64Array Infinity Int16Array Int32Array Int8Array Intl JSON Map Math NaN
+  Number Object Promise Proxy RangeError Reflect RegExp Set String Symbol
+  SyntaxError TextEncoder TypeError Uint16Array Uint32Array Uint8Array
+  Uint8ClampedArray WeakMap WeakSet cancelAnimationFrame clearInterval
+  clearTimeout decodeURIComponent encodeURIComponent isFinite isNaN parseFloat
+  parseInt queueMicrotask requestAnimationFrame setInterval setTimeout undefined
 `.match(/\w+/g);
 
 function globalsUsedByTheApp() {
