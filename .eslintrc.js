@@ -42,6 +42,17 @@ const colourLiterals = [
   message: 'Take colours from src/constants/palette.ts.',
 }));
 
+const PROPERTY_ESCAPE = '/\\\\[pP]\\{/';
+
+const runtimeUnicodeProperties = [
+  `Literal:not([regex])[value=${PROPERTY_ESCAPE}]`,
+  `TemplateElement[value.raw=${PROPERTY_ESCAPE}]`,
+].map(selector => ({
+  selector,
+  message:
+    'Babel expands Unicode properties for Hermes in regex literals only.',
+}));
+
 const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const NOT_ON_PHONES = [
   'window',
@@ -78,7 +89,11 @@ module.exports = {
       rules: {
         // A log line could carry a document's text off the phone.
         'no-console': 'error',
-        'no-restricted-syntax': ['error', ...colourLiterals],
+        'no-restricted-syntax': [
+          'error',
+          ...colourLiterals,
+          ...runtimeUnicodeProperties,
+        ],
         'no-restricted-globals': [
           'error',
           ...NETWORK.map(name => ({

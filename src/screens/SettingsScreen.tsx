@@ -37,6 +37,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <ModelExplainer />
         <SectionTitle>Evidence Board storage</SectionTitle>
         <BoardUsage />
+        <Label variant="secondary" tone="inkSecondary" className="px-1">
+          Nothing is backed up. Share the board to keep a copy.
+        </Label>
         {sampleHidden && (
           <Card>
             <SettingRow

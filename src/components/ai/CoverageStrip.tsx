@@ -17,6 +17,21 @@ interface Props {
   citations?: TextRange[];
 }
 
+export function CoverageCells({ coverage, citations = [] }: Props) {
+  return (
+    <View aria-hidden testID="coverage" className="h-5 flex-row gap-0.5">
+      {coverageCells(coverage, citations).map(({ read, cited }, index) => (
+        <View key={index} className="flex-1 items-center justify-end gap-0.5">
+          {cited && <Dot />}
+          <View
+            className={`w-full rounded-sm ${read ? 'h-3 bg-accent' : 'h-2 bg-line'}`}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function CoverageStrip({ coverage, citations = [] }: Props) {
   const share = formatShare(
     coverage.contextChunkIndexes.length,
@@ -24,16 +39,7 @@ export function CoverageStrip({ coverage, citations = [] }: Props) {
   );
   return (
     <View className="gap-1.5 px-1">
-      <View aria-hidden testID="coverage" className="h-5 flex-row gap-0.5">
-        {coverageCells(coverage, citations).map(({ read, cited }, index) => (
-          <View key={index} className="flex-1 items-center justify-end gap-0.5">
-            {cited && <Dot />}
-            <View
-              className={`w-full rounded-sm ${read ? 'h-3 bg-accent' : 'h-2 bg-line'}`}
-            />
-          </View>
-        ))}
-      </View>
+      <CoverageCells coverage={coverage} citations={citations} />
       <WrapRow className="justify-between">
         <Label variant="detail">
           {coverageLabel(coverage)} · {share}

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import {
   FormProvider,
   useFormState,
@@ -25,6 +26,17 @@ export function QuestionField({ form, result }: Props) {
     }
   });
 
+  // A question stays in the field until it has been put to the model and answered.
+  const [answer] = result.parts;
+  useEffect(() => {
+    if (
+      answer?.contextRanges.length &&
+      answer.question === form.getValues('question').trim()
+    ) {
+      form.reset();
+    }
+  }, [answer, form]);
+
   const button = result.active
     ? ({
         label: 'Cancel',
@@ -47,10 +59,6 @@ export function QuestionField({ form, result }: Props) {
         limit={MAX_QUESTION_LENGTH}
         problemWith={questionProblem}
         enterKeyHint="send"
-        // Typing replaces a question that has had its answer.
-        selectTextOnFocus={
-          result.parts[0]?.question === form.getValues('question').trim()
-        }
         onSubmitEditing={() => ask()}
         beside={
           <IconButton {...button} tone="onAccent" className="bg-accent" />

@@ -4,7 +4,7 @@ import type { RunProgress } from '../../types/run';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { ProgressCard } from '../common/ProgressCard';
-import { CoverageStrip } from './CoverageStrip';
+import { CoverageCells } from './CoverageStrip';
 
 function stepOf(progress: RunProgress | null): string {
   switch (progress?.stage) {
@@ -28,7 +28,7 @@ export function RunStatus({ active, failed, canStart, retry }: Result) {
         step={stepOf(progress)}
         detail={request.question ?? 'You can go on reading meanwhile.'}
       >
-        {progress && <CoverageStrip coverage={progress.coverage} />}
+        {progress && <CoverageCells coverage={progress.coverage} />}
         {/* A question is cancelled from its own field. */}
         {request.question === null && (
           <Button label="Cancel" variant="tinted" onPress={cancel} />

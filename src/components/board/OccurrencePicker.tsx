@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { placeLabel } from '../../evidence/display/labels';
+import { matchPreview } from '../../evidence/display/matchPreview';
 import type { Snippet } from '../../types/document';
 import { Label } from '../common/Label';
 import { MarkedText } from '../common/MarkedText';
@@ -17,7 +18,7 @@ export const OccurrencePicker = memo(
   ({ occurrences, chosen, onChoose }: Props) => (
     <View role="radiogroup" aria-label="Occurrences" className="gap-2">
       {occurrences.map((occurrence, index) => {
-        const { before, excerpt, after, start } = occurrence;
+        const preview = matchPreview(occurrence);
         const checked = occurrence === chosen;
         const heading = `Occurrence ${index + 1} · ${placeLabel(occurrence)}`;
         return (
@@ -25,8 +26,8 @@ export const OccurrencePicker = memo(
             key={index}
             role="radio"
             aria-checked={checked}
-            label={`${heading}: ${before}${excerpt}${after}`}
-            onPress={() => onChoose(start)}
+            label={`${heading}: ${preview.before}${preview.excerpt}${preview.after}`}
+            onPress={() => onChoose(occurrence.start)}
             className={`flex-row gap-3 rounded-control border p-3 ${checked ? 'border-accent bg-accent-tint' : 'border-line bg-card'}`}
           >
             <RadioMark checked={checked} />
@@ -34,7 +35,7 @@ export const OccurrencePicker = memo(
               <Label variant="badge" tone="inkSecondary">
                 {heading}
               </Label>
-              <MarkedText snippet={occurrence} />
+              <MarkedText snippet={preview} />
             </View>
           </Touchable>
         );

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
+import { matchPreview } from '../../evidence/display/matchPreview';
 import type { LibraryMatch } from '../../hooks/useLibrarySearch';
 import type { LibraryEntry, TextRange } from '../../types/document';
 import { Card } from '../common/Card';
@@ -53,7 +54,7 @@ export const DocumentRow = memo(({ entry, hit, onOpen, onDelete }: Props) => {
                 {facts}
               </Label>
             </WrapRow>
-            {hit && <MarkedText snippet={hit} />}
+            {hit && <MarkedText snippet={matchPreview(hit)} />}
             {!hit && entry.lead !== null && (
               <Label variant="secondary" tone="inkSecondary" numberOfLines={2}>
                 {entry.lead}

@@ -26,7 +26,7 @@ function ConflictDialog({ kind, fileName, existing, choose }: OpenConflict) {
   ) : (
     <Dialog
       title="Same title, different text"
-      message={`“${existing.title}” is already in your library. Replacing it keeps its clips and results, and marks them as made from an earlier version.`}
+      message={`“${existing.title}” is already in your library. Replacing it removes its old text. Its clips and results stay, marked as from that earlier version.`}
       onDismiss={skip}
       actions={[
         {
@@ -50,7 +50,7 @@ export function ImportStatus({
 }: Importing) {
   return (
     <>
-      {progress && (
+      {progress && !conflict && (
         <ProgressCard
           step={
             progress.fileCount > 1

@@ -35,10 +35,8 @@ export function RowList({
   const [recentRows] = useState(
     () => new LRUCache<number, ReaderPart[]>({ max: 16 }),
   );
-  const { rows, startIndex, extendUp, extendDown } = useRowWindow(
-    landing.row,
-    rowCount(source.text),
-  );
+  const rows = rowCount(source.text);
+  const rowWindow = useRowWindow(landing.row, rows);
 
   const partsOf = useCallback(
     (row: number) => {
@@ -63,9 +61,19 @@ export function RowList({
 
   function reportPosition({
     contentOffset,
+    contentSize,
     layoutMeasurement,
   }: NativeScrollEvent) {
     if (!list.current) {
+      return;
+    }
+    const bottom = contentOffset.y + layoutMeasurement.height;
+    if (
+      bottom >= contentSize.height - 1 &&
+      rowWindow.data.at(-1) === rows - 1
+    ) {
+      // The last lines can never be scrolled up to the reading line.
+      onMove(source.text.length - 1);
       return;
     }
     const { computeVisibleIndices, getFirstItemOffset, getLayout } =
@@ -81,7 +89,7 @@ export function RowList({
       index++
     ) {
       const offset = offsetAtDepth(
-        partsOf(rows[index]),
+        partsOf(rowWindow.data[index]),
         part => partHeights.get(partKey(part)),
         line - (getLayout(index)?.y ?? 0),
       );
@@ -94,15 +102,13 @@ export function RowList({
   return (
     <FlashList
       {...useScrollProps()}
+      {...rowWindow}
       ref={list}
       testID="source-text"
-      data={rows}
       keyExtractor={String}
       renderItem={renderRow}
-      initialScrollIndex={startIndex}
+      initialScrollIndex={0}
       initialScrollIndexParams={{ viewOffset: landing.depth }}
-      onStartReached={extendUp}
-      onEndReached={extendDown}
       onScroll={event => reportPosition(event.nativeEvent)}
       contentContainerStyle={styles.content}
     />

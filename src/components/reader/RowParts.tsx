@@ -74,7 +74,7 @@ export function RowParts({
               accessible={false}
               tabIndex={-1}
               onLongPress={() => onLongPress?.(part)}
-              className="py-2 web:cursor-auto"
+              className={`pb-2 web:cursor-auto ${part.style === 'heading' ? 'pt-5' : 'pt-2'}`}
             >
               <Label
                 variant={TYPE_STYLES[part.style]}

@@ -1,22 +1,38 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
-const REACH = 200;
+const REACH = 120;
+/** FlashList holds its place under added rows only once its first scroll is 100 ms old. */
+const SETTLE_MS = 250;
 
 /**
- * The rows given to the list: those near the start, and more as an edge comes
- * close. A whole 20 MB text is tens of millions of points tall, beyond what
- * browsers and 32-bit layout can place exactly. Most books fit in one window.
+ * The rows given to the list, with the props that make more of them.
+ *
+ * The landing row is the first until the list has settled on it: below rows
+ * of guessed height, FlashList can miss by thousands of lines. And rows are
+ * added only as an edge comes near, since 20 MB of text is taller than
+ * browsers and 32-bit layout can place exactly.
  */
-export function useRowWindow(startRow: number, rowCount: number) {
-  const [from, setFrom] = useState(Math.max(0, startRow - REACH));
-  const [to, setTo] = useState(Math.min(rowCount, startRow + REACH));
+export function useRowWindow(landingRow: number, rowCount: number) {
+  const [loaded, setLoaded] = useState(false);
+  const [above, setAbove] = useState(0);
+  const [below, setBelow] = useState(REACH);
+  const from = Math.max(0, landingRow - above);
+  const to = Math.min(rowCount, landingRow + below);
+
+  useEffect(() => {
+    if (loaded) {
+      const timer = setTimeout(() => setAbove(REACH), SETTLE_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [loaded]);
+
   return {
-    rows: useMemo(
+    data: useMemo(
       () => Array.from({ length: to - from }, (_, i) => from + i),
       [from, to],
     ),
-    startIndex: Math.min(startRow, REACH),
-    extendUp: () => setFrom(Math.max(0, from - REACH)),
-    extendDown: () => setTo(Math.min(rowCount, to + REACH)),
+    onLoad: () => setLoaded(true),
+    onStartReached: () => setAbove(above && above + REACH),
+    onEndReached: () => setBelow(below + REACH),
   };
 }

@@ -27,7 +27,7 @@ export function IntelligenceCard() {
       <SettingRow
         icon="lock-closed"
         title="Stays on this device"
-        detail="No account, analytics, ads or cloud backup"
+        detail="No account, analytics or ads"
       />
     </Card>
   );
