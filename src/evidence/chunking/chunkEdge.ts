@@ -7,6 +7,24 @@ const BREAKS = [
   /\s+|[，、；：]/g,
 ];
 
+/** Infinity when nothing matches. */
+function nearestMatchEnd(
+  text: string,
+  pattern: RegExp,
+  target: number,
+): number {
+  let nearest = Infinity;
+  pattern.lastIndex = 0;
+  while (
+    pattern.lastIndex <= target &&
+    pattern.test(text) &&
+    Math.abs(pattern.lastIndex - target) < Math.abs(nearest - target)
+  ) {
+    nearest = pattern.lastIndex;
+  }
+  return nearest;
+}
+
 /** The sentence break nearest to `target` inside `within`, else the nearest word break. */
 export function chunkEdge(
   text: string,
@@ -14,14 +32,10 @@ export function chunkEdge(
   within: TextRange,
 ): number {
   const nearby = text.slice(within.start, within.end);
-  const distance = (offset: number) => Math.abs(offset - target);
   for (const pattern of BREAKS) {
-    const offsets = Array.from(
-      nearby.matchAll(pattern),
-      match => within.start + match.index + match[0].length,
-    );
-    if (offsets.length > 0) {
-      return offsets.reduce((a, b) => (distance(b) < distance(a) ? b : a));
+    const nearest = nearestMatchEnd(nearby, pattern, target - within.start);
+    if (nearest !== Infinity) {
+      return within.start + nearest;
     }
   }
   return codePointEdge(text, target);

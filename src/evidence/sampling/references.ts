@@ -12,15 +12,31 @@ const MARKS = {
 /** About how densely a reference list is marked. */
 const CHARACTERS_PER_MARK = 75;
 
-/** About how much of a chunk, from 0 to 1, is a reference list. */
-export function referenceShare(text: string): number {
-  const count = (pattern: RegExp) => text.match(pattern)?.length ?? 0;
-  if (count(YEAR) < MIN_YEARS) {
-    return 0;
-  }
-  const counts = Object.values(MARKS).map(count);
+const HEADING =
+  /^[^a-z\n]{0,8}(?:Appendix \w\W+)?(?:References|REFERENCES|Bibliograph(?:y|ie)|BIBLIOGRAPHY|Works Cited|Literatur(?:verzeichnis)?|参考文献)[ *:]*$/m;
+
+function count(text: string, pattern: RegExp): number {
+  return text.match(pattern)?.length ?? 0;
+}
+
+function markedLength(text: string): number {
+  const counts = Object.values(MARKS).map(pattern => count(text, pattern));
   const all = counts.reduce((sum, each) => sum + each);
   // Notes can be full of dates, links or initials, but references mix them.
   const marks = Math.min(all, 3 * (all - Math.max(...counts)));
-  return Math.min(1, (marks * CHARACTERS_PER_MARK) / text.length);
+  return marks * CHARACTERS_PER_MARK;
+}
+
+function lengthUnderHeading(text: string): number {
+  const start = text.search(HEADING);
+  return start === -1 ? 0 : text.length - start;
+}
+
+/** About how much of a chunk, from 0 to 1, is a reference list. */
+export function referenceShare(text: string): number {
+  if (count(text, YEAR) < MIN_YEARS) {
+    return 0;
+  }
+  const length = Math.max(markedLength(text), lengthUnderHeading(text));
+  return Math.min(1, length / text.length);
 }

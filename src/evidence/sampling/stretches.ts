@@ -1,5 +1,6 @@
 /** Weighing a chunk takes time, so a long stretch offers only some of its chunks. */
-const CANDIDATES_PER_STRETCH = 6;
+const MOST_PER_STRETCH = 6;
+const MOST_IN_ALL = 60;
 /** An abstract or summary lies near the start, so the first stretch offers these too. */
 const OPENING_CHUNKS = 8;
 
@@ -23,21 +24,23 @@ export function cutIntoStretches<Item>(items: Item[], count: number): Item[][] {
   );
 }
 
-function spread(indexes: number[]): number[] {
-  if (indexes.length <= CANDIDATES_PER_STRETCH) {
+function spread(indexes: number[], length: number): number[] {
+  if (indexes.length <= length) {
     return indexes;
   }
-  const step = (indexes.length - 1) / (CANDIDATES_PER_STRETCH - 1);
-  return Array.from(
-    { length: CANDIDATES_PER_STRETCH },
-    (_, at) => indexes[Math.round(at * step)],
-  );
+  const step = (indexes.length - 1) / (length - 1);
+  return Array.from({ length }, (_, at) => indexes[Math.round(at * step)]);
 }
 
 /** The chunk indexes that each of `count` stretches offers. */
 export function offeredByStretch(indexes: number[], count: number): number[][] {
+  const share = Math.max(2, Math.floor(MOST_IN_ALL / count));
+  const length = Math.min(share, MOST_PER_STRETCH);
   return cutIntoStretches(indexes, count).map((stretch, at) => {
     const opening = at === 0 ? OPENING_CHUNKS : 0;
-    return [...stretch.slice(0, opening), ...spread(stretch.slice(opening))];
+    return [
+      ...stretch.slice(0, opening),
+      ...spread(stretch.slice(opening), length),
+    ];
   });
 }

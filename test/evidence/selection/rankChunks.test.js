@@ -1,0 +1,116 @@
+import fc from 'fast-check';
+import { chunkAt } from '../../../src/evidence/chunking/chunks';
+import { rankChunks } from '../../../src/evidence/ranking/rankChunks';
+import { textFile } from '../../support/sourceTexts';
+import { anyText, prose, SEEDED } from './documents';
+
+const amidProse = (...sentences) =>
+  textFile(['', ...sentences, ''].join(` ${prose(3000)}`));
+
+test.each([
+  ['a plural', 'Which batteries?', 'One battery failed.'],
+  ['a singular', 'Which city?', 'Two cities flooded.'],
+  ['a tense', 'Who is dredging?', 'They dredged it.'],
+  ['a doubled consonant', 'Who was running?', 'They run it.'],
+  ['a German compound', 'Welche Gebühr?', 'Die Hafengebühren steigen.'],
+  ['a Russian case', 'Где река?', 'Мост через реку закрыт.'],
+  ['a Greek accent that moves', 'Ποιο πρόβλημα;', 'Τα προβλήματα λύθηκαν.'],
+  ['a Turkish capital', 'izmir nerede?', 'İZMİR limanı kapalı.'],
+  ['an Arabic article', 'أين الميناء؟', 'وصلنا لميناء صغير.'],
+  ['Chinese', '港口的预算是多少？', '今年预算为三百万元。'],
+  ['a Chinese word of one character', '猫在哪里？', '那只猫睡了。'],
+  ['Japanese', 'フェリーはいつ？', '朝のフェリーが出る。'],
+  ['Latin letters inside Chinese', '什么是GPS？', '船用GPS定位。'],
+  ['a Korean particle', '예산은 얼마입니까?', '올해 예산이 늘었다.'],
+  ['Thai', 'งบประมาณเท่าไร', 'ปีนี้งบประมาณเพิ่มขึ้น'],
+  ['a ligature', 'Which office?', 'The ofﬁce shut.'],
+  ['a hyphen at a line end', 'Which inspection?', 'An in-\nspection followed.'],
+  ['a soft hyphen', 'Which inspection?', 'An in\u00ADspection followed.'],
+  ['an accent left out', 'Zurich?', 'She left Zürich.'],
+  [
+    'signs that mean something in a pattern',
+    'What is (\\d+ [tonnage*?',
+    'Its tonnage rose.',
+  ],
+])('finds the passage despite %s', async (_, question, sentence) => {
+  const [best] = await rankChunks(amidProse(sentence), question);
+  expect(best.text).toContain(sentence);
+});
+
+test.each([
+  ['unknown words', 'Zebra stripes?'],
+  ['no words', '?! 😀'],
+  ['a short word inside another', 'art'],
+  ['a number inside another', '19'],
+])('a question of %s matches nothing', async (_, question) => {
+  expect(
+    await rankChunks(amidProse('The chart dates from 1919.'), question),
+  ).toEqual([]);
+});
+
+test('a rare word outweighs common ones', async () => {
+  const [best] = await rankChunks(
+    amidProse('An otter slept.'),
+    'Has the keeper painted the otter on a wet day?',
+  );
+  expect(best.text).toContain('otter');
+});
+
+test('two of the words outweigh one repeated', async () => {
+  const source = amidProse(
+    'otter '.repeat(12),
+    'An otter met a heron.',
+    'heron '.repeat(12),
+  );
+  const [best] = await rankChunks(source, 'otter heron');
+  expect(best.text).toContain('An otter met a heron.');
+});
+
+test('gives six chunks at most, the earlier of equals first', async () => {
+  const source = { text: 'otter '.repeat(3525), pageStarts: [0, 2000] };
+  const chunks = await rankChunks(source, 'otter');
+  expect(chunks.map(({ index, page }) => [index, page])).toEqual([
+    [0, 1],
+    [1, 1],
+    [2, 2],
+    [3, 2],
+    [4, 2],
+    [5, 2],
+  ]);
+});
+
+test('a long scan pauses at least every 20,000 characters', async () => {
+  const pause = jest.fn(async () => {});
+  await rankChunks(textFile(prose(400_000)), 'ferry', pause);
+  expect(pause.mock.calls.length).toBeGreaterThanOrEqual(20);
+});
+
+test('a pause that rejects ends the scan', async () => {
+  const pause = jest.fn().mockRejectedValue(new Error('cancelled'));
+  await expect(
+    rankChunks(textFile(prose(400_000)), 'ferry', pause),
+  ).rejects.toThrow('cancelled');
+  expect(pause).toHaveBeenCalledTimes(1);
+});
+
+test('any question on any text gives distinct chunks of that text', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      anyText,
+      fc.string({ unit: 'binary' }),
+      async (text, noise) => {
+        const source = textFile(text);
+        const chunks = await rankChunks(
+          source,
+          `${noise} ${text.slice(0, 30)}`,
+        );
+        const indexes = [...new Set(chunks.map(chunk => chunk.index))].slice(
+          0,
+          6,
+        );
+        expect(chunks).toEqual(indexes.map(index => chunkAt(source, index)));
+      },
+    ),
+    { ...SEEDED, numRuns: 50 },
+  );
+});
