@@ -84,6 +84,13 @@ describe("the document's wording", () => {
     ).toBe(printed);
   });
 
+  test('is found in a long CJK document when it crosses several lines', () => {
+    const printed =
+      '小镇用一年的时间试验较暗的路灯能否保\n护海鸟同时又不让街道变得不安全志愿者每\n晚巡查两次';
+    const text = '港口的灯光在夜间变暗。\n'.repeat(50_000) + printed;
+    expect(documentWording(text, printed.replaceAll('\n', ''))).toBe(printed);
+  });
+
   test('always has an exact match itself', () => {
     fc.assert(
       fc.property(awkwardText(200), awkwardText(2), (text, passage) => {

@@ -67,6 +67,15 @@ describe('in a PDF', () => {
     expect(shownPage(...lines)).toEqual([lines.join(' ')]);
   });
 
+  test('an abbreviation at the end of a line ends no paragraph', () => {
+    const lines = [
+      'The number of birds that were found on the last night was',
+      'checked against the records that were kept by Dr.',
+      'Hale of the harbor office, and the two were found to agree.',
+    ];
+    expect(shownPage(...lines)).toEqual([lines.join(' ')]);
+  });
+
   test('rows of figures keep their lines', () => {
     const rows = ['Amber blocks 94 17 41.5%', 'White blocks 294 19 70.0%'];
     expect(shownPage(...WRAPPED, ...rows)).toEqual([

@@ -21,6 +21,8 @@ describe('search finds what the user sees', () => {
     ['office', 'ofﬁce'],
     ['ofﬁce', 'office'],
     ['the tide came', 'The  TIDE\ncame'],
+    ['tide came', 'tide\n> came'],
+    ['x > 5', 'x > 5'],
     ['  tide ', 'tide'],
     ["can't", 'can’t'],
     ['"low fuel"', '‘‘LOW FUEL’’'],
@@ -83,6 +85,13 @@ test('a phrase is found at its exact range wherever it lies in a long text', asy
     }),
     SEEDED,
   );
+});
+
+test('a phrase at the very end is found at any length of text', async () => {
+  for (let length = 990; length < 1010; length++) {
+    const hit = await find(textFile(`${'x'.repeat(length)} \n a`), 'x a');
+    expect(hit.excerpt).toBe('x \n a');
+  }
 });
 
 test('preparing a long text pauses, and stops when a pause rejects', async () => {

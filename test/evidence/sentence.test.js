@@ -22,6 +22,7 @@ describe('the sentence around "lamp" is the part in ⟦ ⟧', () => {
     '⟦No light (e.g. Type 4, cf. Fig. 2) beats a lamp in the U.S. Navy.⟧ It held.',
     '⟦Reed et al. (2019) tried lamp No. 5, oil, etc. and gave up.⟧ It held.',
     'They had oil, wicks, etc. ⟦The lamp held.⟧',
+    'Costs fell.[3] ⟦The lamp is under Docket No. HB-12.⟧ It held.',
     'The answer was no. ⟦The lamp held.⟧',
     'It ended in 2019. ⟦Each lamp drew 1.5 kW at example.org.⟧ 12 failed.',
     'Costs fell.3 ⟦The lamp held.4⟧ Birds came.',

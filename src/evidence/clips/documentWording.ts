@@ -3,14 +3,14 @@ import { CJK_LETTERS, HANGUL } from '../text/scripts';
 
 const STEP = 4000;
 /** How much text may be retyped for one keystroke. */
-const BUDGET = 400_000;
-const MAX_CLUES = 12;
+const BUDGET = 200_000;
+const MAX_CLUES = 8;
 /** A line's end may break one clue. A stretch that lacks two is tried last. */
 const UNLIKELY = 2;
 
-/** Short runs that print leaves as they are typed. */
+/** Short runs that print leaves as they are typed. A CJK line can break anywhere, so its runs are shorter. */
 const CLUE = new RegExp(
-  `[A-Za-z\\d\\u0370-\\u0E7F${CJK_LETTERS}${HANGUL}]{2,5}`,
+  `[A-Za-z\\d\\u0370-\\u0E7F]{2,5}|[${CJK_LETTERS}${HANGUL}]{2}`,
   'g',
 );
 const MAYBE_LIGATURE = /f+[il]?/g;

@@ -46,7 +46,7 @@ export const insideWord = anyOf(
   COMBINING,
   within(WORD, WORD),
   // non-toxic, 5–10, can't, m/s, 10^2, R&D, snake_case
-  within(WORD, `(?:[${SHORT_DASHES}${SINGLE_QUOTES}/^*&@]|__?)`, WORD),
+  within(WORD, `(?:[${SHORT_DASHES}${SINGLE_QUOTES}/^&@]|[*_]{1,3})`, WORD),
   within(WORD, `[${HYPHENS}${SOFT_HYPHEN}]`, ' *\\n\\s*', WORD),
   // example.org
   within(WORD, '\\.', '[a-z]'),

@@ -30,7 +30,9 @@ export function caseAgrees(
   if (quoted === printed) {
     return true;
   }
-  if (index === quote.glyphs.search(LETTER_OR_DIGIT)) {
+  // The first letter may be a ligature, which has several glyphs.
+  const first = sourceIndex - index + quote.glyphs.search(LETTER_OR_DIGIT);
+  if (source.starts[sourceIndex] === source.starts[first]) {
     return hasCapital(quoted + printed);
   }
   return (

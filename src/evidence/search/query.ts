@@ -11,7 +11,8 @@ let latest = { query: '', form: '' };
 /** One query is put to many texts in a row, so the latest is kept. */
 export function queryForm(query: string): string {
   if (query !== latest.query) {
-    latest = { query, form: searchForm(query).trim() };
+    // The line break makes a leading "> " drop out, as it does in a text.
+    latest = { query, form: searchForm(`\n${query}`).trim() };
   }
   return latest.form;
 }

@@ -18,6 +18,7 @@ const GAP = `\\s${DASHES}${SOFT_HYPHEN}${INVISIBLES}`;
 const FORM = `${SINGLE_QUOTES}${DOUBLE_QUOTES}${PRINTED_FORMS}ßẞ`;
 /** Accents, kana voicing marks and the later parts of a Hangul syllable. */
 const COMBINING = '\\u0300-\\u036F\\u1160-\\u11FF\\u3099\\u309A\\uFF9E\\uFF9F';
+const BLOCK_QUOTE_MARKS = '(?:(?<=\\n)(?:> +)+)';
 const PLAIN = `[^${GAP}${FORM}${COMBINING}]`;
 
 /**
@@ -27,7 +28,7 @@ const PLAIN = `[^${GAP}${FORM}${COMBINING}]`;
  */
 const STEP = new RegExp(
   `((?:${PLAIN}+ (?=${PLAIN})){0,200}${PLAIN}*(?![${COMBINING}]))` +
-    `([${GAP}]+|[${SINGLE_QUOTES}]{2}|[^][${COMBINING}]*|$)`,
+    `([${GAP}]+${BLOCK_QUOTE_MARKS}?|[${SINGLE_QUOTES}]{2}|[^][${COMBINING}]*|$)`,
   'g',
 );
 const PLAIN_PAIR = new RegExp(`${PLAIN}{2}`);
@@ -40,6 +41,7 @@ const CJK_PAIR = new RegExp(`[${CJK}]{2}`);
 
 function retypeAlone(printed: string): string {
   return plainPunctuation(plainForms(printed.replace(HIDDEN, '')))
+    .replace(/> +/g, '')
     .replace(/^(-+) *\n\s*/, '$1')
     .replace(/\s+/g, ' ')
     .replace(/[ßẞ]/, 'ss')
@@ -107,5 +109,6 @@ export function printedAt(text: string, index: number): TextRange {
 /** A place soon after `offset` at which the text can be cut without changing its typed form. */
 export function seamAfter(text: string, offset: number): number {
   const pair = text.slice(offset, offset + SEAM_REACH).search(PLAIN_PAIR);
-  return codePointEdge(text, Math.min(offset + pair + 1, text.length));
+  const seam = offset + (pair < 0 ? SEAM_REACH : pair + 1);
+  return codePointEdge(text, Math.min(seam, text.length));
 }

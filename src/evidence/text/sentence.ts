@@ -15,6 +15,7 @@ import { snippetAt, widen } from './snippet';
 
 /** How much of an endless sentence is kept on each side. */
 const REACH = 500;
+const LONGEST_WORD = 30;
 const LEADING_MARK = new RegExp(`^(?:${BULLET}|${HEADING_MARK})\\s*`);
 
 /** A sentence can outlast a break that looks meant, as in verse or a ragged column. */
@@ -43,11 +44,12 @@ function sentenceAt(text: string, runs: TextRange[], at: number): TextRange {
 /** As far from the range as context may go, less any word that this would cut. */
 function reachAround(text: string, range: TextRange): TextRange {
   const { start, end } = widen(text, range, REACH);
-  const firstSpace = text.slice(start, range.start).indexOf(' ');
-  const lastSpace = text.slice(range.end, end).lastIndexOf(' ');
+  const head = text.slice(start, start + LONGEST_WORD);
+  const tail = text.slice(end - LONGEST_WORD, end);
+  const cutWord = end === text.length ? '' : (/\s\S*$/.exec(tail)?.[0] ?? '');
   return {
-    start: start === 0 ? start : start + firstSpace + 1,
-    end: end === text.length || lastSpace < 0 ? end : range.end + lastSpace,
+    start: start === 0 ? 0 : start + head.search(/\s/) + 1,
+    end: end - cutWord.length,
   };
 }
 
@@ -60,10 +62,7 @@ export function inSentence(source: SourceText, range: TextRange): Snippet {
   const { start } = sentenceAt(text, runs, range.start);
   const { end } = sentenceAt(text, runs, range.end - 1);
   return snippetAt(source, range, {
-    start: Math.min(
-      range.start,
-      range.start - start > REACH ? reach.start : start,
-    ),
-    end: Math.max(range.end, end - range.end > REACH ? reach.end : end),
+    start: Math.min(range.start, Math.max(start, reach.start)),
+    end: Math.max(range.end, Math.min(end, reach.end)),
   });
 }

@@ -3,13 +3,14 @@ import type { TextRange } from '../../types/document';
 const CLOSERS = `["'”’»)\\]」』）*_]*`;
 /** End punctuation with its closing marks and any footnote number, then the space after it. */
 const STOP = new RegExp(
-  `([.!?…؟।]${CLOSERS}(?:(?<=[a-z]{3}\\W{1,3})\\d{1,2})?(?=\\s)|[。！？︒]+${CLOSERS})\\s*`,
+  `([.!?…؟।]${CLOSERS}(?:(?<=[a-z]{3}\\W{1,3})\\d{1,2}|(?:\\[\\d+\\])+)?(?=\\s)|[。！？︒]+${CLOSERS})\\s*`,
   'g',
 );
 
-/** Initials, dotted forms such as U.S. and e.g., titles, and the number of a list item. */
-const ABBREVIATION =
-  /(?:^|[\s.(“"])(?:[A-Z]|[a-z]\. ?[a-z]|[vzd]|Mrs?|Ms|Dr|Prof|St|Sr|Sra|Mme|Messrs|Gen|Gov|Sen|Rep|Rev|Capt|Mt|Pub|vs|cf|viz|bzw|vgl|ggf|sog)$|^\s*[\d.]{1,8}$/;
+/** Initials, dotted forms such as U.S. and e.g., and titles. */
+export const ABBREVIATION =
+  /(?:^|[\s.(“"])(?:[A-Z]|[a-z]\. ?[a-z]|[vzd]|Mrs?|Ms|Dr|Prof|St|Sr|Sra|Mme|Messrs|Gen|Gov|Sen|Rep|Rev|Capt|Mt|Pub|No|Fig|vs|cf|viz|bzw|vgl|ggf|sog)$/;
+const ITEM_NUMBER = /^[\d.]{1,8}$/;
 /** These can end a sentence too, so they count only before a number or a bracket. */
 const REFERENCE =
   /\b(?:nos?|nr|figs?|eqs?|secs?|ch|art|vol|pp?|para|tab|ref|abb|stat|al|etc|inc|ltd|co|corp|approx|ca?|est|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)$/i;
@@ -26,6 +27,7 @@ function endsSentence(text: string, stop: number, next: number): boolean {
   const before = text.slice(Math.max(0, stop - LOOK_BACK), stop);
   const isAbbreviated =
     ABBREVIATION.test(before) ||
+    ITEM_NUMBER.test(before) ||
     (/[\d([$§]/.test(following) && REFERENCE.test(before));
   return text[stop] !== '.' || !isAbbreviated;
 }

@@ -2,7 +2,7 @@ import type { Snippet, SourceText, TextRange } from '../../types/document';
 import { codePointEdge } from './codePoints';
 import { pageAt } from './pages';
 
-const CONTEXT_LENGTH = 40;
+export const CONTEXT_LENGTH = 40;
 
 /** The range with up to `margin` more on each side. */
 export function widen(

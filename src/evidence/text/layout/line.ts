@@ -1,4 +1,5 @@
 import type { TextRange } from '../../../types/document';
+import { ABBREVIATION } from '../sentenceBreaks';
 
 export type BlockStyle = 'prose' | 'heading' | 'verbatim';
 
@@ -29,14 +30,20 @@ const LABELLED =
   /^(?:(?:\(?(?:\d{1,3}|[A-Za-z]|[ivx]{2,4})[.)]|\[[^\]]{1,40}\]:?|[–—]|[*_]*[A-Za-z]\w+(?: [A-Z]\w+)?[*_]*:[*_]*)\s|[一二三四五六七八九十\d]{1,3}[、．](?!\d)|（.{1,2}）)/;
 /** End punctuation, closing marks, and perhaps the number of a footnote. */
 const FINISHED = /[.!?:…。！？：؟।]["'”’»)\]」』）*_]*(?:(?<!\d.) ?\d{1,3})?$/;
+const TAIL_LENGTH = 24;
 
 /** A pattern that ends in `$` is tried at every character, so it gets the line's end alone. */
 export function endsWith(pattern: RegExp, { text }: Line): boolean {
-  return pattern.test(text.slice(-24));
+  return pattern.test(text.slice(-TAIL_LENGTH));
 }
 
 export function endsSentence(line: Line): boolean {
   return endsWith(FINISHED, line);
+}
+
+/** Its last word could end a sentence, but more often leads on to a name or a number. */
+export function endsInAbbreviation({ text }: Line): boolean {
+  return text.endsWith('.') && ABBREVIATION.test(text.slice(-TAIL_LENGTH, -1));
 }
 
 export function isBulleted({ text }: Line): boolean {

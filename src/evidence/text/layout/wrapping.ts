@@ -1,6 +1,7 @@
 import { CJK, DASHES, SOFT_HYPHEN } from '../typography';
 import { isSubsectionTitle, looksLikeTitle } from './headings';
 import {
+  endsInAbbreviation,
   endsSentence,
   endsWith,
   isBulleted,
@@ -21,6 +22,7 @@ const FULL = { midSentence: 0.55, unsure: 0.8, afterSentence: 0.93 };
 
 const ENDS_ITEM = /;(?: and| or)?$|, (?:and|or)$/;
 const HYPHENATED = new RegExp(`[^\\s${DASHES}][${DASHES}${SOFT_HYPHEN}]$`);
+const SMALL_WORD = / [a-z]{1,4}$/;
 const CONTENTS_ENTRY = /(?:\. ?){4} ?\w+$/;
 /** An HTML tag, or the empty line of a block quote. */
 const MARKUP_LINE = /^<[/!]?[a-z-]+[ >]|^>$/;
@@ -99,7 +101,7 @@ function fillsColumn(
 ): boolean {
   const full = fullness(line, next, nearby);
   const isWide = line.width >= WIDE_LINE;
-  if (endsSentence(line) || opensItem(next)) {
+  if ((endsSentence(line) && !endsInAbbreviation(line)) || opensItem(next)) {
     const goesOn = startsInLowerCase(next) && isWide;
     return (
       full > (goesOn ? FULL.unsure : FULL.afterSentence) && showWrapping(nearby)
@@ -118,7 +120,8 @@ function fillsColumn(
   if (leadsOn && (startsInLowerCase(next) || line.text.endsWith(','))) {
     return full > FULL.midSentence;
   }
-  return full > FULL.unsure && (isWide || (leadsOn && showWrapping(nearby)));
+  const brokeOff = endsWith(SMALL_WORD, line) || showWrapping(nearby);
+  return full > FULL.unsure && (isWide || (leadsOn && brokeOff));
 }
 
 /** The lines that end only because their column did. */
