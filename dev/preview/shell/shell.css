@@ -41,7 +41,7 @@
 .preview-banner {
   display: flex;
   flex-wrap: wrap;
-  align-items: center;
+  align-items: baseline;
   justify-content: center;
   column-gap: 12px;
   padding: 0 8px;
