@@ -91,7 +91,7 @@ test('Occurrence cap', async ({ page }) => {
 test('Verified clip', async ({ page }) => {
   await importAndOpen(page, await orchardPdf());
   await saveClip(page, { passage: 'nine nights', topic: 'Methods' });
-  await press(page, 'Back', 'Evidence Board', /Methods, Unchecked$/, 'Verify');
+  await press(page, 'Back', 'Evidence Board', /Unchecked, Methods$/, 'Verify');
   await expect(text(page, /^Verified$/)).toBeVisible();
   await expect(byId(page, 'Range')).toHaveText('Rangechars 214–225');
   await expect(byId(page, 'Page')).toHaveText('Page2');

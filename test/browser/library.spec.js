@@ -108,7 +108,7 @@ test('Delete all data needs DELETE typed, and leaves a fresh install', async ({
   await press(page, 'Hide sample');
   await importAndOpen(page, FIELD_NOTES);
   await saveClip(page, { passage: 'two gauges' });
-  await press(page, 'Back', 'Settings', 'Delete all data');
+  await press(page, 'Back', 'Settings', /^Delete all data/);
   await field(page, 'Type DELETE to confirm').fill('delete');
   await expect(button(page, 'Delete everything')).toBeDisabled();
   await field(page, 'Type DELETE to confirm').fill('DELETE');

@@ -125,7 +125,7 @@ test('Read more adds claims under an unchanged summary as the coverage grows', a
 
   await press(page, 'Context used');
   await expect(byId(page, 'context-passage')).toHaveCount(await passagesRead());
-  await press(page, /^Passage 5,/);
+  await byId(page, 'context-passage').nth(4).click();
   await expect(byId(page, 'highlight').first()).toBeInViewport();
 });
 

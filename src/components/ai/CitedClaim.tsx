@@ -4,10 +4,11 @@ import { placeLabel } from '../../evidence/display/labels';
 import type { Citation, Claim } from '../../types/run';
 import { Badge } from '../common/Badge';
 import { CitationNumber } from '../common/CitationNumber';
+import { spoken } from '../common/format';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Label } from '../common/Label';
-import { MarkedText } from '../common/MarkedText';
+import { MarkedText, shownText } from '../common/MarkedText';
 import { Touchable } from '../common/Touchable';
 import { WrapRow } from '../common/WrapRow';
 
@@ -54,7 +55,8 @@ function Evidence({
   return links.live ? (
     <Touchable
       testID="citation"
-      label={`Citation ${number}, ${place}, ${QUOTE_FOUND}: ${citation.before}“${citation.excerpt}”${citation.after}`}
+      label={spoken(shownText(citation), String(number), place, QUOTE_FOUND)}
+      accessibilityHint="Opens the document at these words"
       onPress={() => links.open(citation)}
       className="gap-2"
     >

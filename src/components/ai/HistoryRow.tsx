@@ -3,7 +3,7 @@ import { RUN_KIND_LABELS } from '../../constants/messages/results';
 import type { AiRun, RunKind } from '../../types/run';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
-import { formatMoment } from '../common/format';
+import { formatMoment, spoken } from '../common/format';
 import type { IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
@@ -48,7 +48,7 @@ export function HistoryRow({ run, currentHash, onOpen, onDelete }: Props) {
   return (
     <Card className="flex-row items-center pr-1">
       <Touchable
-        label={[title, time, ...badges.map(badge => badge.label)].join(', ')}
+        label={spoken(title, time, ...badges.map(badge => badge.label))}
         onPress={onOpen}
         className="flex-1 flex-row items-center gap-3 p-3"
       >

@@ -1,31 +1,29 @@
-import { View } from 'react-native';
 import { CLIP_STATUS_LABELS } from '../../constants/messages/clips';
 import type { Clip } from '../../types/clip';
 import { Card } from '../common/Card';
+import { spoken } from '../common/format';
 import { Label } from '../common/Label';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
 import { WrapRow } from '../common/WrapRow';
-import { Quote } from './Quote';
+import { Quote, shownQuote } from './Quote';
 import { StatusBadge } from './StatusBadge';
 
 export function ClipCard({ clip, onPress }: { clip: Clip; onPress(): void }) {
   const { quote, documentTitle, topic, status, page } = clip;
+  const words = shownQuote(quote);
+  const source =
+    page === null ? documentTitle : `${documentTitle} · p. ${page}`;
   return (
     <Touchable
       testID="clip"
-      label={[quote, documentTitle, topic, CLIP_STATUS_LABELS[status]]
-        .filter(Boolean)
-        .join(', ')}
+      label={spoken(words, source, CLIP_STATUS_LABELS[status], topic)}
       onPress={onPress}
     >
       <Card className="gap-2 p-4">
-        <View className="border-l-2 border-highlight-line pl-3">
-          <Quote numberOfLines={3}>{quote}</Quote>
-        </View>
+        <Quote numberOfLines={3}>{words}</Quote>
         <Label variant="detail" tone="inkSecondary">
-          {documentTitle}
-          {page !== null && ` · p. ${page}`}
+          {source}
         </Label>
         <WrapRow className="gap-y-1">
           <StatusBadge status={status} />

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useDeleteClip, useVerifyClip } from '../../hooks/useClips';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useVisit } from '../../hooks/useVisit';
@@ -13,7 +12,7 @@ import { WrapRow } from '../common/WrapRow';
 import { ClipFacts } from './ClipFacts';
 import { ClipNotesForm } from './ClipNotesForm';
 import { HashCaption } from './HashCaption';
-import { Quote } from './Quote';
+import { Quote, shownQuote } from './Quote';
 import { StatusBadge } from './StatusBadge';
 import { Verdict } from './Verdict';
 
@@ -31,11 +30,9 @@ export function ClipDetail({ clip }: { clip: Clip }) {
     <ScrollColumn>
       <Card className="items-start gap-3 p-4">
         <StatusBadge status={clip.status} />
-        <View className="max-w-full border-l-2 border-highlight-line pl-3">
-          <Quote selectable variant="reading">
-            {clip.quote}
-          </Quote>
-        </View>
+        <Quote selectable variant="reading">
+          {shownQuote(clip.quote)}
+        </Quote>
       </Card>
       <WrapRow className="gap-y-2">
         <Button

@@ -4,7 +4,7 @@ import { placeLabel } from '../../evidence/display/labels';
 import { matchPreview } from '../../evidence/display/matchPreview';
 import type { Snippet } from '../../types/document';
 import { Label } from '../common/Label';
-import { MarkedText } from '../common/MarkedText';
+import { MarkedText, shownText } from '../common/MarkedText';
 import { RadioMark } from '../common/RadioMark';
 import { Touchable } from '../common/Touchable';
 
@@ -26,7 +26,7 @@ export const OccurrencePicker = memo(
             key={index}
             role="radio"
             aria-checked={checked}
-            label={`${heading}: ${preview.before}${preview.excerpt}${preview.after}`}
+            label={`${heading}: ${shownText(preview)}`}
             onPress={() => onChoose(occurrence.start)}
             className={`flex-row gap-3 rounded-control border p-3 ${checked ? 'border-accent bg-accent-tint' : 'border-line bg-card'}`}
           >

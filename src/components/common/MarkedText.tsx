@@ -34,3 +34,9 @@ export function MarkedText({ snippet, markTestID, numberOfLines }: Props) {
     </Label>
   );
 }
+
+/** What `MarkedText` shows, for the name of a control that holds it. */
+export function shownText(snippet: Snippet): string {
+  const { before, excerpt, after } = reflowSnippet(snippet);
+  return before + excerpt + after;
+}

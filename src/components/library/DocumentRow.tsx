@@ -6,11 +6,11 @@ import type { LibraryMatch } from '../../hooks/useLibrarySearch';
 import type { LibraryEntry, TextRange } from '../../types/document';
 import { Card } from '../common/Card';
 import { DOCUMENT_KINDS } from '../common/documentKinds';
-import { formatDay, formatFileSize } from '../common/format';
+import { formatDay, formatFileSize, spoken } from '../common/format';
 import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
 import { Label } from '../common/Label';
-import { MarkedText } from '../common/MarkedText';
+import { MarkedText, shownText } from '../common/MarkedText';
 import { Tag } from '../common/Tag';
 import { WrapRow } from '../common/WrapRow';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -26,15 +26,21 @@ const ACTIONS = [{ name: 'activate' }, { name: 'delete', label: 'Delete' }];
 export const DocumentRow = memo(({ entry, hit, onOpen, onDelete }: Props) => {
   const kind = DOCUMENT_KINDS[entry.kind];
   const facts = `${formatDay(entry.importedAt)} · ${formatFileSize(entry.byteSize)}`;
+  const preview = hit && matchPreview(hit);
   const open = () => onOpen(entry.id, hit);
   const remove = () => onDelete(entry);
   return (
     <SwipeToDelete itemId={entry.id} onDelete={remove}>
       <Pressable
         accessibilityRole="button"
-        accessibilityLabel={[entry.title, kind.name, facts, entry.lead]
-          .filter(Boolean)
-          .join(', ')}
+        testID="document"
+        accessibilityLabel={spoken(
+          entry.title,
+          kind.badge,
+          entry.isSample && 'Sample',
+          facts,
+          preview ? shownText(preview) : entry.lead,
+        )}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' ? remove() : open()
@@ -54,7 +60,7 @@ export const DocumentRow = memo(({ entry, hit, onOpen, onDelete }: Props) => {
                 {facts}
               </Label>
             </WrapRow>
-            {hit && <MarkedText snippet={matchPreview(hit)} />}
+            {preview && <MarkedText snippet={preview} />}
             {!hit && entry.lead !== null && (
               <Label variant="secondary" tone="inkSecondary" numberOfLines={2}>
                 {entry.lead}

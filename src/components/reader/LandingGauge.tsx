@@ -70,6 +70,7 @@ export function LandingGauge({ source, offset, onMeasured }: Props) {
   return (
     <View
       aria-hidden
+      testID="landing-gauge"
       className="flex-1 overflow-hidden opacity-0"
       onLayout={measure('screen')}
     >

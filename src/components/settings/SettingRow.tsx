@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { spoken } from '../common/format';
 import { Icon, type IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
 import { Label } from '../common/Label';
@@ -41,7 +42,7 @@ export function SettingRow({
     </View>
   );
   return onPress ? (
-    <Touchable label={title} onPress={onPress}>
+    <Touchable label={spoken(title, detail)} onPress={onPress}>
       {row}
     </Touchable>
   ) : (

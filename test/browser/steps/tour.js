@@ -206,7 +206,7 @@ const TOUR = {
     await openApp(page);
     await press(page, 'Settings');
     await stop('settings', text(page, '38 of 256'));
-    await press(page, 'Delete all data');
+    await press(page, /^Delete all data/);
     await field(page, 'Type DELETE to confirm').fill('delete');
     await stop('delete-all', text(page, 'capital letters'));
     await editStoredFile(page, 'clips.json', json =>

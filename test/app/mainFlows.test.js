@@ -1,0 +1,110 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createMemoryDevice } from '../support/memoryDevice';
+import { phone } from '../support/native/phone';
+import { createStandInModel } from '../support/standInModel';
+import {
+  actOnDocument,
+  choose,
+  launch,
+  layOutReader,
+  press,
+  type,
+} from './appDriver';
+
+const REPORT = {
+  name: 'Bridge report.pdf',
+  pages: [
+    'The bridge was inspected in April.',
+    'Two cables show deep rust and must be replaced. The other cables are sound.',
+  ],
+};
+const QUOTE = 'Two cables show deep rust';
+const REPLY = JSON.stringify([
+  { quote: QUOTE, claim: 'The bridge needs new cables.' },
+]);
+
+async function importReport(standIn) {
+  const device = await launch(createMemoryDevice(createStandInModel(standIn)));
+  device.queuePick(REPORT);
+  await press('Import');
+  await screen.findByText('Page 2');
+  return device;
+}
+
+test('a PDF is summarized, followed to its words, and found after a relaunch', async () => {
+  const device = await importReport({ replies: [REPLY] });
+  await press('Summarize', /p\. 2 · chars 36–61/);
+  await layOutReader();
+  expect(await screen.findByTestId('highlight')).toHaveTextContent(QUOTE);
+  await press('Back to summary', 'Copy', 'Share');
+  await screen.findByText('Copied');
+  expect(device.copied).toEqual([expect.stringContaining(`**${QUOTE}**`)]);
+  expect(device.sharedTexts).toEqual(device.copied);
+
+  screen.unmount();
+  await launch(device);
+  expect(
+    await screen.findByText('The bridge needs new cables.'),
+  ).toBeOnTheScreen();
+  await actOnDocument('activate');
+  await press('Summarize');
+  expect(await screen.findByTestId('excerpt')).toHaveTextContent(QUOTE);
+});
+
+test('a question is answered with its context, and kept in History', async () => {
+  await importReport({ replies: [REPLY] });
+  await press('Ask');
+  await type('Question', 'Which cables have rust?');
+  await press('Ask', 'Context used');
+  expect(await screen.findByTestId('context-passage')).toHaveTextContent(
+    /p\. 1 · chars 0–/,
+  );
+  await press('History');
+  expect(
+    await screen.findByRole('button', {
+      name: /^Which cables have rust\?, Today/,
+    }),
+  ).toBeOnTheScreen();
+});
+
+test('a clip is saved, verified, shared, and kept when its document is deleted', async () => {
+  const device = await importReport();
+  await press('Clip evidence');
+  await type('Passage', 'cables');
+  expect(screen.getByLabelText('Passage')).toHaveProp('autoCorrect', false);
+  await choose(/^Occurrence 2/);
+  await type('Topic', 'Methods');
+  await press('Save');
+  await screen.findByText('Clip saved');
+  await press('Back', 'Evidence Board', /^cables/, 'Verify');
+  expect(await screen.findByText('Verified')).toBeOnTheScreen();
+  await press('Back', 'Share');
+  await waitFor(() =>
+    expect(device.sharedFiles[0].text).toContain(
+      '— Bridge report, p. 2, chars 94–100',
+    ),
+  );
+
+  await press('Back');
+  await actOnDocument('delete');
+  await press('Delete');
+  await screen.findByText('No documents yet');
+  await press('Evidence Board');
+  expect(await screen.findByText('Unavailable')).toBeOnTheScreen();
+});
+
+test('the model is asked for again when the app returns to the front', async () => {
+  const device = await importReport({ mode: 'off' });
+  await press('Summarize');
+  expect(
+    await screen.findByText(/^On-device intelligence is off/),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Summarize' })).toBeDisabled();
+
+  await phone.setAppState('background');
+  device.model.isAvailable = async () => 'available';
+  await phone.setAppState('active');
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Summarize' })).toBeEnabled(),
+  );
+});
