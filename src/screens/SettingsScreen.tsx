@@ -38,7 +38,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <SectionTitle>Evidence Board storage</SectionTitle>
         <BoardUsage />
         <Label variant="secondary" tone="inkSecondary" className="px-1">
-          Nothing is backed up. Share the board to keep a copy.
+          Nothing is backed up, so a lost phone means lost clips. Share the
+          board to keep a copy.
         </Label>
         {sampleHidden && (
           <Card>

@@ -98,7 +98,7 @@ test('a swipe deletes a document only after confirmation', async ({ page }) => {
 test('a hidden sample comes back through Settings', async ({ page }) => {
   await press(page, 'Hide sample');
   await expect(text(page, 'See a cited summary')).toBeHidden();
-  await press(page, 'Settings', 'Show sample', 'Back');
+  await press(page, 'Settings', /^Show sample/, 'Back');
   await expect(text(page, 'See a cited summary')).toBeVisible();
 });
 

@@ -4,8 +4,11 @@ import {
   USE_DOCUMENT_WORDING,
 } from '../../constants/messages/clips';
 import { documentWording } from '../../evidence/clips/documentWording';
+import { useRested } from '../../hooks/useRested';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
+
+const TYPING_REST_MS = 300;
 
 interface Props {
   text: string;
@@ -14,9 +17,11 @@ interface Props {
 }
 
 export function NoMatchNotice({ text, passage, onUseWording }: Props) {
+  // Too slow for every keystroke in a long text.
+  const rested = useRested(passage, TYPING_REST_MS);
   const wording = useMemo(
-    () => documentWording(text, passage),
-    [text, passage],
+    () => rested && documentWording(text, rested),
+    [text, rested],
   );
   return (
     <Notice tint="changed" icon="warning" title={NO_EXACT_MATCH}>

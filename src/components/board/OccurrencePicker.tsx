@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { placeLabel } from '../../evidence/display/labels';
 import { matchPreview } from '../../evidence/display/matchPreview';
 import type { Snippet } from '../../types/document';
@@ -7,6 +7,7 @@ import { Label } from '../common/Label';
 import { MarkedText, shownText } from '../common/MarkedText';
 import { RadioMark } from '../common/RadioMark';
 import { Touchable } from '../common/Touchable';
+import { useScrollProps } from '../common/useScrollProps';
 
 interface Props {
   occurrences: Snippet[];
@@ -16,7 +17,15 @@ interface Props {
 
 export const OccurrencePicker = memo(
   ({ occurrences, chosen, onChoose }: Props) => (
-    <View role="radiogroup" aria-label="Occurrences" className="gap-2">
+    // Scrolls by itself, so that 32 rows do not bury the topic and note.
+    <ScrollView
+      {...useScrollProps()}
+      nestedScrollEnabled
+      role="radiogroup"
+      aria-label="Occurrences"
+      className="max-h-[300px] shrink-0 grow-0"
+      contentContainerClassName="gap-2"
+    >
       {occurrences.map((occurrence, index) => {
         const preview = matchPreview(occurrence);
         const checked = occurrence === chosen;
@@ -40,6 +49,6 @@ export const OccurrencePicker = memo(
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   ),
 );

@@ -72,11 +72,7 @@ export function ImportStatus({
           details={[message]}
         >
           {index === failures.length - 1 && (
-            <Button
-              label="Dismiss"
-              variant="dangerTinted"
-              onPress={dismissFailures}
-            />
+            <Button label="Dismiss" onPress={dismissFailures} />
           )}
         </Notice>
       ))}

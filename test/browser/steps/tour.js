@@ -221,7 +221,7 @@ const TOUR = {
       text(page, 'Some saved data could not be read'),
     );
     await press(page, 'Hide sample', 'Settings');
-    await stop('settings-ai-off', button(page, 'Show sample'));
+    await stop('settings-ai-off', button(page, /^Show sample/));
   },
 };
 
