@@ -3,6 +3,7 @@ import { name as componentName } from '../../app.json';
 import { appTargetFiles } from '../../dev/native/iosBuild';
 import { holds, readNativeSources } from '../../dev/native/sources';
 import { version } from '../../package.json';
+import { APP_VERSION } from '../../src/constants/version';
 import { fonts } from '../../src/constants/scales';
 import { IOS_APP, readPlist, readText } from '../support/nativeProjects';
 
@@ -36,9 +37,10 @@ test('iOS is told what a Markdown file is, so that the picker offers it', () => 
   ]);
 });
 
-test("both apps have the package's version", () => {
+test("both apps and Settings have the package's version", () => {
   const gradle = readText('android/app/build.gradle');
   const xcode = readText('ios/Citelamp.xcodeproj/project.pbxproj');
+  expect(APP_VERSION).toBe(version);
   expect(gradle.match(/(?<=versionName ").*(?=")/g)).toEqual([version]);
   expect(xcode.match(/(?<=MARKETING_VERSION = ).*(?=;)/g)).toEqual([
     version,
