@@ -35,7 +35,22 @@ export default {
   content: ['./App.tsx', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // A weight is chosen by its font family.
+    fontWeight: false,
+    // Each of these sets variables on every element, which slows a change of theme severalfold.
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+    transform: false,
+  },
   theme: {
     colors: {
       transparent: 'transparent',

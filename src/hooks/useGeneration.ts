@@ -1,7 +1,5 @@
 import {
-  skipToken,
   useMutationState,
-  useQuery,
   useQueryClient,
   type Mutation,
   type QueryClient,
@@ -10,6 +8,7 @@ import { useServices } from '../context/ServicesContext';
 import type { RunProgress, RunRequest } from '../types/run';
 import { useStoredChange } from './storedData';
 import { toastError } from './toasts';
+import { useProgress } from './useProgress';
 
 interface Job {
   request: RunRequest;
@@ -68,10 +67,7 @@ export function useActiveRun(slot: Slot): ActiveRun | null {
   const job = useMutationState({ filters: underWay, select: jobOf }).find(
     fills(slot),
   );
-  const { data: progress = null } = useQuery<RunProgress | null>({
-    queryKey: progressKey(slot),
-    queryFn: skipToken,
-  });
+  const progress = useProgress<RunProgress>(progressKey(slot));
   return job
     ? { request: job.request, progress, cancel: () => job.controller.abort() }
     : null;

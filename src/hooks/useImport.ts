@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import type {
@@ -7,6 +8,7 @@ import type {
 } from '../types/importing';
 import { useStoredChange } from './storedData';
 import { toastDone, toastError } from './toasts';
+import { useProgress } from './useProgress';
 
 export interface OpenConflict extends ImportConflict {
   choose(choice: ConflictChoice): void;
@@ -14,10 +16,16 @@ export interface OpenConflict extends ImportConflict {
 
 export type Importing = ReturnType<typeof useImport>;
 
+const progressKey = ['progress', 'import'];
+
+export const useImportProgress = () => useProgress<ImportProgress>(progressKey);
+
 /** One clean import opens its document. Anything else stays in the Library, where errors show. */
 export function useImport(openDocument: (id: string) => void) {
   const { library } = useServices();
-  const [progress, setProgress] = useState<ImportProgress | null>(null);
+  const client = useQueryClient();
+  const setProgress = (progress: ImportProgress | null) =>
+    client.setQueryData(progressKey, progress);
   const [conflict, setConflict] = useState<OpenConflict | null>(null);
 
   const resolveConflict = (found: ImportConflict) =>
@@ -48,7 +56,6 @@ export function useImport(openDocument: (id: string) => void) {
     start: () => mutate(new AbortController()),
     cancel: () => variables?.abort(),
     busy: isPending,
-    progress,
     conflict,
     failures: data?.failures ?? [],
     dismissFailures: reset,

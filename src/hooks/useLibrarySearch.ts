@@ -1,8 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { titleMatches } from '../evidence/search/titleMatches';
 import type { LibraryEntry, Snippet } from '../types/document';
+import { useRested } from './useRested';
+
+const LONGEST_STALE_MS = 200;
 
 export interface LibraryMatch {
   entry: LibraryEntry;
@@ -13,21 +16,22 @@ export interface LibraryMatch {
 export function useLibrarySearch(entries: LibraryEntry[], typed: string) {
   const { library } = useServices();
   const query = typed.trim();
-  const {
-    data: hits,
-    isFetching,
-    error,
-  } = useQuery({
+  const { data, isPlaceholderData, isFetching, error } = useQuery({
     // An import or a replacement puts a new date first, and is searched too.
     queryKey: ['search', query, entries[0]?.importedAt],
     enabled: query !== '',
     gcTime: 0,
+    placeholderData: keepPreviousData,
     queryFn: ({ signal, client, queryKey }) =>
       library.searchText(query, {
         signal,
         onPartial: partial => client.setQueryData(queryKey, partial),
       }),
   });
+
+  // The last query's hits stay for a moment, or the list would empty and refill at each keystroke.
+  const overdue = useRested(isPlaceholderData || null, LONGEST_STALE_MS);
+  const hits = query === '' || overdue ? undefined : data;
 
   const matches = useMemo(() => {
     const byTitle: LibraryMatch[] = [];

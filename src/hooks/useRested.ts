@@ -6,7 +6,10 @@ export function useRested<Value>(value: Value, restMs: number): Value | null {
 
   useEffect(() => {
     const timer = setTimeout(() => setRested(value), restMs);
-    return () => clearTimeout(timer);
+    return () => {
+      clearTimeout(timer);
+      setRested(null);
+    };
   }, [value, restMs]);
 
   return rested === value ? rested : null;

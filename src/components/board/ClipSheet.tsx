@@ -29,14 +29,16 @@ export function ClipSheet({ source, prefill, onClose }: Props) {
     mode: 'onChange',
   });
   const { isValid, isDirty } = form.formState;
-  const typed = form.watch('quote');
-  const { passage, occurrences, noMatch, hasMore, chosen, choose } =
-    useOccurrences(source, typed, prefilled ? prefill.start : null);
+  const passage = form.watch('quote');
+  const { occurrences, noMatch, hasMore, chosen, choose } = useOccurrences(
+    source,
+    passage,
+    prefilled ? prefill.start : null,
+  );
   const addClip = useAddClip();
   const [leaving, setLeaving] = useState(false);
 
-  const occurrenceIndex =
-    chosen?.excerpt === typed ? occurrences.indexOf(chosen) + 1 : 0;
+  const occurrenceIndex = chosen ? occurrences.indexOf(chosen) + 1 : 0;
   const save = form.handleSubmit(fields =>
     addClip.mutate(
       { ...fields, documentId: source.id, occurrenceIndex },

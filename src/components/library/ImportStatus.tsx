@@ -1,4 +1,8 @@
-import type { Importing, OpenConflict } from '../../hooks/useImport';
+import {
+  useImportProgress,
+  type Importing,
+  type OpenConflict,
+} from '../../hooks/useImport';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { Meter } from '../common/Meter';
@@ -42,12 +46,12 @@ function ConflictDialog({ kind, fileName, existing, choose }: OpenConflict) {
 }
 
 export function ImportStatus({
-  progress,
   conflict,
   failures,
   cancel,
   dismissFailures,
 }: Importing) {
+  const progress = useImportProgress();
   return (
     <>
       {progress && !conflict && (

@@ -6,13 +6,14 @@ import { Label } from '../common/Label';
 import { WrapRow } from '../common/WrapRow';
 
 const NARROWEST_WITH_DRAWING = 390;
+const TILTED = { transform: [{ rotate: '6deg' }] };
 
 function CitedPageDrawing() {
   return (
     <View aria-hidden className="mr-1 justify-center">
       <View
-        className="w-20 rotate-6 gap-2 rounded-preview bg-card py-3"
-        style={shadows.card}
+        className="w-20 gap-2 rounded-preview bg-card py-3"
+        style={[shadows.card, TILTED]}
       >
         <View className="ml-3 h-1.5 w-8 rounded-full bg-accent" />
         <View className="mx-3 h-1 rounded-full bg-line" />

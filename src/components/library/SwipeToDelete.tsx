@@ -25,26 +25,26 @@ export function SwipeToDelete({ itemId, onDelete, children }: Props) {
     }
   }, [itemId, openFor]);
 
+  // The button exists only while it shows: its gestures would slow every row.
   const deleteButton = () => (
-    <View
-      aria-hidden={openFor === null}
-      className={`flex-row pl-2 ${openFor === null ? 'web:invisible' : ''}`}
-    >
-      <Pressable
-        accessibilityRole="button"
-        accessibilityLabel="Delete"
-        onPress={() => {
-          swipeable.current?.close();
-          onDelete();
-        }}
-      >
-        <View className="grow items-center justify-center gap-1 rounded-card bg-danger px-5">
-          <Icon name="trash" tone="onAccent" />
-          <Label variant="badge" tone="onAccent">
-            Delete
-          </Label>
-        </View>
-      </Pressable>
+    <View className="min-w-24 flex-row justify-end pl-2">
+      {openFor !== null && (
+        <Pressable
+          accessibilityRole="button"
+          accessibilityLabel="Delete"
+          onPress={() => {
+            swipeable.current?.close();
+            onDelete();
+          }}
+        >
+          <View className="grow items-center justify-center gap-1 rounded-card bg-danger min-w-[88px] px-1">
+            <Icon name="trash" tone="onAccent" />
+            <Label variant="badge" tone="onAccent">
+              Delete
+            </Label>
+          </View>
+        </Pressable>
+      )}
     </View>
   );
 

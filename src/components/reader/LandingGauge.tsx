@@ -19,7 +19,7 @@ function upTo(parts: ReaderPart[], offset: number): ReaderPart[] {
   return parts
     .filter(part => part.start <= offset)
     .map(part =>
-      part.kind === 'page'
+      part.kind === 'page' || part.end <= offset
         ? part
         : {
             ...part,

@@ -1,22 +1,30 @@
 import { MAX_OCCURRENCES } from '../../constants/limits';
-import type { Snippet, SourceText } from '../../types/document';
+import type { Snippet, SourceText, TextRange } from '../../types/document';
 import { snippetAt } from '../text/snippet';
 
-/** Such a passage could only match half of a character. */
-const BROKEN_EDGE = /^[\uDC00-\uDFFF]|[\uD800-\uDBFF]$/;
+/** Such a passage could only match nothing, or half of a character. */
+const UNMATCHABLE = /^$|^[\uDC00-\uDFFF]|[\uD800-\uDBFF]$/;
 
-/** Visits exact, non-overlapping matches from left to right, and returns how many. */
+const ANYWHERE: TextRange = { start: 0, end: Infinity };
+
+interface Occurrences {
+  occurrences: Snippet[];
+  hasMore: boolean;
+}
+
+/** Visits exact, non-overlapping matches that begin in `starts`, from left to right, and returns how many. */
 function scan(
   text: string,
   passage: string,
+  starts: TextRange,
   limit: number,
   visit?: (start: number) => void,
 ): number {
-  if (passage === '' || BROKEN_EDGE.test(passage)) {
+  if (UNMATCHABLE.test(passage)) {
     return 0;
   }
   let count = 0;
-  for (let from = 0; count < limit; count++) {
+  for (let from = starts.start; from < starts.end && count < limit; count++) {
     const start = text.indexOf(passage, from);
     if (start < 0) {
       break;
@@ -28,19 +36,38 @@ function scan(
 }
 
 export function countOccurrences(text: string, passage: string): number {
-  return scan(text, passage, Infinity);
+  return scan(text, passage, ANYWHERE, Infinity);
 }
 
 export function findOccurrences(
   source: SourceText,
   passage: string,
-): { occurrences: Snippet[]; hasMore: boolean } {
+  starts = ANYWHERE,
+): Occurrences {
   const found: Snippet[] = [];
-  scan(source.text, passage, MAX_OCCURRENCES + 1, start =>
+  scan(source.text, passage, starts, MAX_OCCURRENCES + 1, start =>
     found.push(snippetAt(source, { start, end: start + passage.length })),
   );
   return {
     occurrences: found.slice(0, MAX_OCCURRENCES),
     hasMore: found.length > MAX_OCCURRENCES,
+  };
+}
+
+/** For a passage that is being typed: as it grows, it can begin only among its earlier matches. */
+export function createOccurrenceFinder(source: SourceText) {
+  let earlier = { passage: '', starts: ANYWHERE };
+  return (passage: string): Occurrences => {
+    const hasGrown =
+      passage.startsWith(earlier.passage) && !UNMATCHABLE.test(earlier.passage);
+    const found = findOccurrences(
+      source,
+      passage,
+      hasGrown ? earlier.starts : ANYWHERE,
+    );
+    const start = found.occurrences[0]?.start ?? 0;
+    const end = found.hasMore ? Infinity : (found.occurrences.at(-1)?.end ?? 0);
+    earlier = { passage, starts: { start, end } };
+    return found;
   };
 }
