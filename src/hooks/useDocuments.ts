@@ -11,11 +11,13 @@ export function useDocuments() {
   return useQuery({ queryKey: storedKey('documents'), queryFn: library.list });
 }
 
+/** Apart from the other stored data, since only an import changes a text. */
+export const textKey = (id: string) => ['text', id];
+
 export function useDocument(id: string) {
   const { library } = useServices();
   return useQuery({
-    // Not refreshed with the rest: a text changes only from the Library, when no screen holds it.
-    queryKey: ['text', id],
+    queryKey: textKey(id),
     gcTime: 0,
     structuralSharing: false,
     queryFn: async () => {

@@ -8,6 +8,7 @@ import type {
 } from '../types/importing';
 import { useStoredChange } from './storedData';
 import { toastDone, toastError } from './toasts';
+import { textKey } from './useDocuments';
 import { useProgress } from './useProgress';
 
 export interface OpenConflict extends ImportConflict {
@@ -39,6 +40,8 @@ export function useImport(openDocument: (id: string) => void) {
         .importPicked({ signal, onProgress: setProgress, resolveConflict })
         .finally(() => setProgress(null)),
     onSuccess: ({ documentIds, failures }, { signal }) => {
+      // A document can be opened while its replacement is being read.
+      documentIds.forEach(id => client.resetQueries({ queryKey: textKey(id) }));
       if (documentIds.length > 1) {
         toastDone(`${documentIds.length} documents are in your library`);
       } else if (

@@ -9,6 +9,8 @@ export interface ClipNotes {
 
 export interface ClipDraft extends ClipNotes {
   documentId: string;
+  /** Of the text in which the occurrence was chosen. */
+  sourceHash: string;
   quote: string;
   /** Which occurrence of the quote is meant, from 1. */
   occurrenceIndex: number;
@@ -17,7 +19,6 @@ export interface ClipDraft extends ClipNotes {
 export interface Clip extends ClipDraft, PagedRange {
   id: string;
   documentTitle: string;
-  sourceHash: string;
   createdAt: string;
   updatedAt: string;
   status: ClipStatus;

@@ -4,12 +4,11 @@ import type { ExtractKind } from './run';
 
 /** A trip into the Reader to look at some ranges, and the way back. */
 export interface Visit {
-  ranges: TextRange[];
+  /** A range is not highlighted once it no longer holds its `excerpt`. */
+  ranges: (TextRange & { excerpt?: string })[];
   index: number;
   /** What a range is called where there are several: "Citation 2 of 3". */
   noun?: 'Citation' | 'Passage';
-  /** For a clip: the words that its range held, which a replaced text may not. */
-  quote?: string;
   from: 'summary' | 'answer' | 'list' | 'clip' | 'search';
 }
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createMemoryDevice } from '../support/memoryDevice';
 import { phone } from '../support/native/phone';
 import { createStandInModel } from '../support/standInModel';
@@ -55,7 +55,7 @@ test('a question is answered with its context, and kept in History', async () =>
   await importReport({ replies: [REPLY] });
   await press('Ask');
   await type('Question', 'Which cables have rust?');
-  await press('Ask', 'Context used');
+  await press('Ask the model', 'Context used');
   expect(await screen.findByTestId('context-passage')).toHaveTextContent(
     /p\. 1 · chars 0–/,
   );
@@ -107,4 +107,43 @@ test('the model is asked for again when the app returns to the front', async () 
   await waitFor(() =>
     expect(screen.getByRole('button', { name: 'Summarize' })).toBeEnabled(),
   );
+});
+
+/** Makes a call of the device wait until the returned function is called. */
+function hold(seam, method) {
+  const original = seam[method];
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  seam[method] = (...args) => released.then(() => original(...args));
+  return release;
+}
+
+test('a clip being typed outlives the result that it came from', async () => {
+  const later = JSON.stringify([{ quote: QUOTE, claim: 'Rust was found.' }]);
+  const device = await importReport({ replies: [REPLY, later] });
+  await press('Summarize');
+  await screen.findByTestId('citation');
+  const answer = hold(device.model, 'generate');
+  await press('Regenerate', 'Clip citation 1');
+  await type('Note', 'Ask for a quote.');
+  answer();
+  await screen.findByText('Rust was found.', { includeHiddenElements: true });
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Ask for a quote.');
+});
+
+test('a document opened during its replacement shows the new text', async () => {
+  const device = await importReport();
+  await press('Back');
+  device.queuePick({ ...REPORT, pages: ['The bridge is closed.'] });
+  const finishPicking = hold(device.picker, 'pick');
+  await press('Import');
+  await actOnDocument('activate');
+  await screen.findByText('Page 2');
+  finishPicking();
+  fireEvent.press(
+    await screen.findByText('Replace existing', {
+      includeHiddenElements: true,
+    }),
+  );
+  expect(await screen.findByText('The bridge is closed.')).toBeOnTheScreen();
 });

@@ -165,7 +165,7 @@ test('AI off', async ({ page }) => {
   await expect(button(page, 'Extract')).toBeDisabled();
   await page.getByRole('tab', { name: 'Ask' }).click();
   await field(page, 'Question').fill('Which gauge?');
-  await expect(button(page, 'Ask')).toBeDisabled();
+  await expect(button(page, 'Ask the model')).toBeDisabled();
   await press(page, 'Back');
   await expect(text(page, 'Data came from two gauges')).toBeVisible();
 });

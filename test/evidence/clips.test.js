@@ -45,6 +45,7 @@ describe('making a clip', () => {
   };
   const draft = {
     quote: 'lamp',
+    sourceHash: source.textHash,
     occurrenceIndex: 2,
     topic: 'Cost ',
     note: 'n',
@@ -70,6 +71,7 @@ describe('making a clip', () => {
   test.each([
     [{ quote: 'la' }, 'at least 3'],
     [{ quote: 'Lamp' }, 'No exact match (case-sensitive)'],
+    [{ sourceHash: 'of an earlier text' }, 'has just been replaced'],
     [{ occurrenceIndex: 0 }, 'No exact match'],
     [{ occurrenceIndex: 3 }, 'No exact match'],
     [{ topic: 't'.repeat(61) }, 'topic'],

@@ -3,6 +3,7 @@ import {
   createOccurrenceFinder,
   findOccurrences,
 } from '../../src/evidence/clips/occurrences';
+import { textFile } from '../support/sourceTexts';
 
 const ERASE = null;
 
@@ -18,7 +19,7 @@ test('whatever is typed and erased, the finder agrees with a fresh search', () =
   );
   fc.assert(
     fc.property(texts, keys, (text, pressed) => {
-      const source = { text, pageStarts: [] };
+      const source = textFile(text);
       const find = createOccurrenceFinder(source);
       let passage = '';
       for (const key of pressed) {

@@ -34,9 +34,12 @@ export function launch(device = createMemoryDevice()) {
       }
       return documentIds[0];
     },
-    clip: (documentId, quote, more) =>
+    clip: async (documentId, quote, more) =>
       services.board.add({
         documentId,
+        sourceHash: (await services.library.list()).find(
+          ({ id }) => id === documentId,
+        )?.textHash,
         quote,
         occurrenceIndex: 1,
         topic: '',

@@ -1,11 +1,17 @@
-import { useEffect, useEffectEvent, type ComponentProps } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ComponentProps,
+} from 'react';
 import { useForm } from 'react-hook-form';
 import { RUN_KIND_LABELS } from '../../constants/messages/results';
 import { useModelState } from '../../hooks/useModel';
 import { useResult } from '../../hooks/useResult';
-import type { SourceDocument } from '../../types/document';
+import type { SourceDocument, TextRange } from '../../types/document';
 import type { PanelTab, Routes } from '../../types/navigation';
 import type { AiRun, ExtractKind } from '../../types/run';
+import { ClipSheet } from '../board/ClipSheet';
 import { Chips } from '../common/Chips';
 import { EmptyState } from '../common/EmptyState';
 import { ScrollColumn } from '../common/Screen';
@@ -63,7 +69,8 @@ export function AiPanel({ source, runs, params, setParams }: Props) {
   });
   const { parts, active, failed, continuing } = result;
   const blank = parts.length === 0 && !active && !failed;
-  // Held here, so that a half-typed question outlives a change of tab.
+  // Both are held here, so that what is typed outlives a change of result or tab.
+  const [toClip, setToClip] = useState<TextRange | null>(null);
   const questionForm = useForm({
     defaultValues: { question: '' },
     mode: 'onChange',
@@ -102,12 +109,24 @@ export function AiPanel({ source, runs, params, setParams }: Props) {
         {!continuing && <RunStatus {...result} />}
         {blank && <EmptyState {...BEFORE_FIRST_RUN[tab]} />}
         {parts.length > 0 && (
-          <ResultView key={parts[0].id} source={source} result={result} />
+          <ResultView
+            key={parts[0].id}
+            source={source}
+            result={result}
+            onClip={setToClip}
+          />
         )}
       </ScrollColumn>
       <PanelBar title={source.title} result={result}>
         {tab === 'ask' && <QuestionField form={questionForm} result={result} />}
       </PanelBar>
+      {toClip && (
+        <ClipSheet
+          source={source}
+          prefill={toClip}
+          onClose={() => setToClip(null)}
+        />
+      )}
     </>
   );
 }

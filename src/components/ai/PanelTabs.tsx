@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import type { PanelTab } from '../../types/navigation';
 import { Label } from '../common/Label';
 import { Column } from '../common/Screen';
@@ -8,6 +9,9 @@ const TABS: [PanelTab, string][] = [
   ['ask', 'Ask'],
   ['extract', 'Extract'],
 ];
+
+// iOS has no trait for a tab, and VoiceOver would read one as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface Props {
   chosen: PanelTab;
@@ -20,7 +24,7 @@ export function PanelTabs({ chosen, onChoose }: Props) {
       {TABS.map(([tab, label]) => (
         <Touchable
           key={tab}
-          role="tab"
+          role={TAB_ROLE}
           label={label}
           aria-selected={tab === chosen}
           onPress={() => onChoose(tab)}

@@ -44,7 +44,7 @@ export function QuestionField({ form, result }: Props) {
         onPress: result.active.cancel,
       } as const)
     : ({
-        label: 'Ask',
+        label: 'Ask the model',
         icon: 'arrow-up',
         onPress: ask,
         disabled: !isValid || !result.canStart,

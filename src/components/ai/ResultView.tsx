@@ -1,4 +1,4 @@
-import { Fragment, useState } from 'react';
+import { Fragment } from 'react';
 import { counted } from '../../constants/messages/numbers';
 import { RUN_KIND_LABELS } from '../../constants/messages/results';
 import { coverageLabel, mergeCoverage } from '../../evidence/display/coverage';
@@ -6,7 +6,6 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Result } from '../../hooks/useResult';
 import { useVisit } from '../../hooks/useVisit';
 import type { SourceDocument, TextRange } from '../../types/document';
-import { ClipSheet } from '../board/ClipSheet';
 import { Button } from '../common/Button';
 import { Label } from '../common/Label';
 import { Notice } from '../common/Notice';
@@ -21,10 +20,11 @@ import { RunStatus } from './RunStatus';
 interface Props {
   source: SourceDocument;
   result: Result;
+  onClip(words: TextRange): void;
 }
 
 /** A finished result of any kind. */
-export function ResultView({ source, result }: Props) {
+export function ResultView({ source, result, onClip }: Props) {
   const { parts, kind } = result;
   const [first] = parts;
   const coverage = mergeCoverage(parts);
@@ -37,7 +37,6 @@ export function ResultView({ source, result }: Props) {
   const from = kind === 'summary' || kind === 'answer' ? kind : 'list';
 
   const visit = useVisit(source.id);
-  const [toClip, setToClip] = useState<TextRange | null>(null);
   const links: CitationLinks = {
     all: citations,
     live: current,
@@ -48,7 +47,7 @@ export function ResultView({ source, result }: Props) {
         noun: 'Citation',
         from,
       }),
-    clip: setToClip,
+    clip: onClip,
   };
 
   useAnnouncement(
@@ -99,13 +98,6 @@ export function ResultView({ source, result }: Props) {
           onOpen={index =>
             visit({ ranges: sent, index, noun: 'Passage', from })
           }
-        />
-      )}
-      {toClip && (
-        <ClipSheet
-          source={source}
-          prefill={toClip}
-          onClose={() => setToClip(null)}
         />
       )}
     </>

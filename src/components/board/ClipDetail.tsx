@@ -49,7 +49,11 @@ export function ClipDetail({ clip }: { clip: Clip }) {
           variant="tinted"
           disabled={!entry}
           onPress={() =>
-            visit({ ranges: [clip], index: 0, quote: clip.quote, from: 'clip' })
+            visit({
+              ranges: [{ ...clip, excerpt: clip.quote }],
+              index: 0,
+              from: 'clip',
+            })
           }
         />
       </WrapRow>

@@ -41,7 +41,12 @@ export function ClipSheet({ source, prefill, onClose }: Props) {
   const occurrenceIndex = chosen ? occurrences.indexOf(chosen) + 1 : 0;
   const save = form.handleSubmit(fields =>
     addClip.mutate(
-      { ...fields, documentId: source.id, occurrenceIndex },
+      {
+        ...fields,
+        documentId: source.id,
+        sourceHash: source.textHash,
+        occurrenceIndex,
+      },
       { onSuccess: onClose },
     ),
   );

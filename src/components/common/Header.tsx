@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
-import { Label } from './Label';
+import { CappedText, Label } from './Label';
 
 interface Props {
   title: string;
@@ -20,35 +20,37 @@ export function Header({ title, subtitle, action, children }: Props) {
       className="border-b border-line bg-card"
       style={{ paddingTop: useSafeAreaInsets().top }}
     >
-      <View className="flex-row items-center gap-1 p-1">
-        <IconButton
-          label="Back"
-          icon="chevron-back"
-          size={24}
-          onPress={navigation.goBack}
-        />
-        <View className="flex-1">
-          <Label
-            role="heading"
-            variant={subtitle ? 'strong' : 'lead'}
-            numberOfLines={2}
-            className="text-center"
-          >
-            {title}
-          </Label>
-          {subtitle && (
+      <CappedText>
+        <View className="flex-row items-center gap-1 p-1">
+          <IconButton
+            label="Back"
+            icon="chevron-back"
+            size={24}
+            onPress={navigation.goBack}
+          />
+          <View className="flex-1">
             <Label
-              variant="caption"
-              tone="inkSecondary"
+              role="heading"
+              variant={subtitle ? 'strong' : 'lead'}
+              numberOfLines={2}
               className="text-center"
             >
-              {subtitle}
+              {title}
             </Label>
-          )}
+            {subtitle && (
+              <Label
+                variant="caption"
+                tone="inkSecondary"
+                className="text-center"
+              >
+                {subtitle}
+              </Label>
+            )}
+          </View>
+          <View className="min-w-touch">{action}</View>
         </View>
-        <View className="min-w-touch">{action}</View>
-      </View>
-      {children}
+        {children}
+      </CappedText>
     </View>
   );
 }

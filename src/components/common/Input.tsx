@@ -13,6 +13,8 @@ const SELECTION_ALPHA = Platform.OS === 'android' ? '55' : '';
 /** A text input whose keyboard, cursor, selection and placeholder follow the appearance. */
 export function Input({ label, serif, className = '', ...props }: InputProps) {
   const { accent, inkSecondary } = useColors();
+  // iOS draws a single line too low when it is given a line height.
+  const size = props.multiline ? 'text-body' : 'min-h-12 text-[1rem]';
   return (
     <TextInput
       aria-label={label}
@@ -22,7 +24,7 @@ export function Input({ label, serif, className = '', ...props }: InputProps) {
       selectionHandleColor={accent}
       placeholderTextColor={inkSecondary}
       textAlignVertical={props.multiline ? 'top' : 'center'}
-      className={`rounded-control border bg-card py-3 text-body text-ink ${serif ? 'font-serif' : 'font-sans'} ${className}`}
+      className={`rounded-control border bg-card py-3 ${size} text-ink ${serif ? 'font-serif' : 'font-sans'} ${className}`}
       {...props}
     />
   );

@@ -1,3 +1,4 @@
+import { createContext, useContext, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 const VARIANTS = {
@@ -37,6 +38,13 @@ export interface LabelProps extends TextProps {
   tone?: Tone;
 }
 
+const MaxTextScale = createContext<number | undefined>(undefined);
+
+/** For bars that do not scroll. Past 200% they would leave no room for the content. */
+export function CappedText({ children }: { children: ReactNode }) {
+  return <MaxTextScale value={2}>{children}</MaxTextScale>;
+}
+
 /** All text in the app, in one of its type styles and colours. */
 export function Label({
   variant = 'body',
@@ -46,6 +54,7 @@ export function Label({
 }: LabelProps) {
   return (
     <Text
+      maxFontSizeMultiplier={useContext(MaxTextScale)}
       className={`${VARIANTS[variant]} ${TONES[tone]} max-w-full ${className}`}
       {...props}
     />

@@ -6,6 +6,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CappedText } from './Label';
 import { useScrollProps } from './useScrollProps';
 
 /** Room under a focused field for its message and a button. */
@@ -69,7 +70,9 @@ export function ScrollColumn({ topWhenChanged, children }: ScrollColumnProps) {
 export function BottomBar({ children }: { children: ReactNode }) {
   return (
     <View className="border-t border-line bg-card">
-      <Column>{children}</Column>
+      <Column>
+        <CappedText>{children}</CappedText>
+      </Column>
       <HomeBarSpace />
     </View>
   );

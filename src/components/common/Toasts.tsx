@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -32,11 +33,15 @@ function message({ type, text1, isVisible }: ToastConfigParams<unknown>) {
 }
 
 export function Toasts() {
+  // The library itself clears the keyboard only on iOS.
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  const floor = Math.max(useSafeAreaInsets().bottom, keyboardHeight);
   return (
     <Toast
       config={{ success: message, error: message }}
       position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + HEIGHT_ABOVE_BARS}
+      bottomOffset={floor + HEIGHT_ABOVE_BARS}
+      avoidKeyboard={false}
       animationConfig={{
         type: 'timing',
         duration: useReducedMotion() ? 0 : FADE_MS,

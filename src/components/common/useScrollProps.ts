@@ -1,12 +1,17 @@
 import { Platform } from 'react-native';
 import { useScheme } from '../../context/AppearanceContext';
 
+// A browser's keyboard must reach a list to scroll it. A phone's must get out of its way.
+const KEYBOARD_PROPS =
+  Platform.OS === 'web'
+    ? ({ tabIndex: 0 } as const)
+    : ({ keyboardDismissMode: 'on-drag' } as const);
+
 /** What every scrolling view in the app shares. */
 export function useScrollProps() {
   return {
     indicatorStyle: useScheme() === 'dark' ? 'white' : 'black', // eslint-disable-line no-restricted-syntax -- iOS's names for its two styles
     keyboardShouldPersistTaps: 'handled',
-    // Lets a browser's keyboard scroll it.
-    tabIndex: Platform.OS === 'web' ? 0 : undefined,
+    ...KEYBOARD_PROPS,
   } as const;
 }

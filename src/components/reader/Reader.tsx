@@ -32,7 +32,7 @@ export function Reader({
 }: Props) {
   const target = visit?.ranges[visit.index];
   const words = target && source.text.slice(target.start, target.end);
-  const rewritten = visit?.quote !== undefined && visit.quote !== words;
+  const rewritten = target?.excerpt !== undefined && target.excerpt !== words;
   const highlight = rewritten ? undefined : target;
   const openAt = Math.min(target?.start ?? savedOffset, source.text.length - 1);
   const [offset, setOffset] = useState(openAt);
@@ -45,7 +45,7 @@ export function Reader({
     <View className="flex-1 bg-page">
       <ReaderHeader source={source} offset={offset} />
       {rewritten && (
-        <ReaderNote>The clip’s words are no longer at this place</ReaderNote>
+        <ReaderNote>The quoted words are no longer at this place</ReaderNote>
       )}
       <SourceView
         key={target?.start}

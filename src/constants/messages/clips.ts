@@ -16,6 +16,9 @@ export const PASSAGE_TOO_SHORT = `Enter at least ${MIN_PASSAGE_LENGTH} character
 export const TOPIC_TOO_LONG = `Shorten the topic to ${MAX_TOPIC_LENGTH} characters or fewer.`;
 export const NOTE_TOO_LONG = `Shorten the note to ${withCommas(MAX_NOTE_LENGTH)} characters or fewer.`;
 
+export const TEXT_REPLACED =
+  'This document has just been replaced. Open it again to clip from its new text.';
+
 export const BOARD_EMPTY =
   'No clips yet — open a document and tap Clip evidence.';
 export const BOARD_FULL = `Evidence Board is full (${MAX_CLIPS} clips / 1 MiB). Delete clips to add more.`;

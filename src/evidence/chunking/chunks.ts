@@ -5,7 +5,7 @@ import { chunkEdge } from './chunkEdge';
 export type Chunk = PagedRange & { index: number; text: string };
 
 const LENGTH = 1200;
-export const MAX_CHUNK_LENGTH = 1300;
+const MAX_CHUNK_LENGTH = 1300;
 const OVERLAP = 150;
 /** How far an edge may move to reach a break. */
 const REACH = 90;

@@ -1,4 +1,4 @@
-import { NO_EXACT_MATCH } from '../../constants/messages/clips';
+import { NO_EXACT_MATCH, TEXT_REPLACED } from '../../constants/messages/clips';
 import type { Clip, ClipDraft, ClipNotes } from '../../types/clip';
 import type { SourceDocument } from '../../types/document';
 import { ExplainedError } from '../../types/errors';
@@ -17,14 +17,18 @@ function checkedNotes({ topic, note }: ClipNotes): ClipNotes {
   return { topic: topic.trim(), note };
 }
 
-/** Throws an `ExplainedError` when a field breaks its rule or the occurrence does not exist. */
+/** Throws an `ExplainedError` when a field breaks its rule, the text has changed or the occurrence does not exist. */
 export function createClip(
   draft: ClipDraft,
   source: SourceDocument,
   { id, now }: { id: string; now: Date },
 ): Clip {
   const { quote, occurrenceIndex } = draft;
-  refuse(passageProblem(quote));
+  refuse(
+    draft.sourceHash === source.textHash
+      ? passageProblem(quote)
+      : TEXT_REPLACED,
+  );
   const chosen = findOccurrences(source, quote).occurrences[
     occurrenceIndex - 1
   ];

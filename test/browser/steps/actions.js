@@ -38,7 +38,7 @@ async function saveClip(
 /** From the Ask tab. */
 async function ask(page, question) {
   await field(page, 'Question').fill(question);
-  await press(page, 'Ask');
+  await press(page, 'Ask the model');
 }
 
 const longPress = locator => locator.click({ delay: 900 });
