@@ -3,6 +3,7 @@ import App from '../../App';
 import { createBrowserDevice } from './device/browserDevice';
 import { loadFonts } from './loadFonts';
 import { chosenModel, MODEL_CHOICES } from './modelChoice';
+import { handleChoiceKey } from './shell/choiceKeys';
 import { ModelBanner } from './shell/ModelBanner';
 import { OtherTabNotice } from './shell/OtherTabNotice';
 import './shell/shell.css';
@@ -17,6 +18,8 @@ const device = createBrowserDevice(
   libraryLost,
 );
 await fontsLoaded;
+
+addEventListener('keydown', handleChoiceKey);
 
 const root = createRoot(document.getElementById('root')!);
 root.render(

@@ -1,5 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { useServices } from '../context/ServicesContext';
 import { toastError } from './toasts';
 
@@ -14,11 +20,22 @@ export function useSavedPosition(documentId: string) {
   });
 }
 
-/** Saves the offset whenever scrolling rests, and on leaving. */
-export function useSavePosition(documentId: string, offset: number) {
+/** Only a place scrolled to is saved, so that a glance at a citation does not lose the user's own. */
+export function useReadingPosition(documentId: string, openAt: number) {
   const { library } = useServices();
+  const [offset, jumpTo] = useState(openAt);
+  const unsaved = useRef<number | null>(null);
+
+  const scrollTo = useCallback((reached: number) => {
+    unsaved.current = reached;
+    jumpTo(reached);
+  }, []);
+
   const save = useEffectEvent(() => {
-    library.savePosition(documentId, offset).catch(toastError);
+    if (unsaved.current !== null) {
+      library.savePosition(documentId, unsaved.current).catch(toastError);
+      unsaved.current = null;
+    }
   });
 
   useEffect(() => {
@@ -27,4 +44,6 @@ export function useSavePosition(documentId: string, offset: number) {
   }, [offset]);
 
   useEffect(() => () => save(), []);
+
+  return { offset, scrollTo, jumpTo };
 }

@@ -5,6 +5,7 @@ import { useServices } from '../context/ServicesContext';
 import { storedKey } from './storedData';
 import { toastDone } from './toasts';
 import { useCancelRuns } from './useGeneration';
+import { useCancelImport } from './useImport';
 
 export function useStorageProblems(): string[] {
   const { problems } = useServices();
@@ -25,8 +26,12 @@ export function useDeleteAllData() {
   const { deleteAllData } = useServices();
   const client = useQueryClient();
   const cancelRuns = useCancelRuns();
+  const cancelImport = useCancelImport();
   return useMutation({
-    onMutate: () => cancelRuns(() => true),
+    onMutate: () => {
+      cancelImport();
+      cancelRuns(() => true);
+    },
     mutationFn: () => deleteAllData(),
     onSuccess: () => toastDone('All data deleted'),
     onSettled: () => client.invalidateQueries(),

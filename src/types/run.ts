@@ -51,6 +51,6 @@ export interface AiRun extends RunRequest, RunOutcome {
 }
 
 export interface RunProgress {
-  stage: 'reading' | 'checking' | 'repairing';
+  stage: 'waiting' | 'reading' | 'checking' | 'repairing';
   coverage: Coverage;
 }

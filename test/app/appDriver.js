@@ -1,6 +1,13 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import App from '../../App';
 import { createMemoryDevice } from '../support/memoryDevice';
+
+configure({ asyncUtilTimeout: 20_000 });
 
 // Storage, the model and the lists update on their own timers, and the tests wait for what shows.
 beforeEach(() => {

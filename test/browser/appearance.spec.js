@@ -142,3 +142,10 @@ test('a choice that cannot be stored is reported and taken back', async ({
   await expect(radio(page, 'Dark')).not.toBeChecked();
   await expectScheme(page, 'light');
 });
+
+test('the arrow keys move the choice', async ({ page }) => {
+  await choose(page, 'Light', 'light');
+  await page.keyboard.press('ArrowRight');
+  await expect(radio(page, 'Dark')).toBeFocused();
+  await expectScheme(page, 'dark');
+});

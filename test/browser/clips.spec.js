@@ -88,6 +88,15 @@ test('a failed save says so and keeps what was typed', async ({ page }) => {
   await expect(byId(page, 'clip')).toHaveCount(1);
 });
 
+test('a double tap on Save stores one clip', async ({ page }) => {
+  await longPress(text(page, 'All data is kept'));
+  await setDiskFaults(page, { write: 'stall' });
+  await button(page, 'Save').dblclick();
+  await setDiskFaults(page, {});
+  await press(page, 'Back', 'Evidence Board');
+  await expect(byId(page, 'clip')).toHaveCount(1);
+});
+
 test('a clip is edited, found by its note and deleted', async ({ page }) => {
   await saveClip(page, { passage: 'two gauges' });
   await saveClip(page, { passage: 'the station', topic: 'Storage' });

@@ -119,3 +119,19 @@ test('Delete all data needs DELETE typed, and leaves a fresh install', async ({
   await press(page, 'Settings');
   await expect(text(page, '0 of 256')).toBeVisible();
 });
+
+test('Delete all data stops an import that is under way', async ({ page }) => {
+  await expect(text(page, 'No documents yet')).toBeVisible();
+  await setDiskFaults(page, { read: 'stall' });
+  await importFiles(page, FIELD_NOTES, {
+    name: 'Second.txt',
+    content: 'A second note.',
+  });
+  await press(page, 'Settings', /^Delete all data/);
+  await field(page, 'Type DELETE to confirm').fill('DELETE');
+  await press(page, 'Delete everything');
+  await expect(text(page, 'All data deleted')).toBeVisible();
+  await setDiskFaults(page, {});
+  await expect(button(page, 'Import')).toBeEnabled();
+  await expect(text(page, 'No documents yet')).toBeVisible();
+});

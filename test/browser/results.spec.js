@@ -83,3 +83,14 @@ test('a model that has yet to be fetched can be asked for', async ({
   );
   await expect(byId(page, 'citation').first()).toBeVisible();
 });
+
+test('a half-typed question outlives a look at the document, and a double tap does not cancel it', async ({
+  page,
+}) => {
+  await openApp(page, { replies: [COST], delayMs: 1000 });
+  await press(page, 'Open sample', 'Ask');
+  await field(page, 'Question').fill('What did each new lamp cost?');
+  await press(page, 'Back', 'Ask');
+  await button(page, 'Ask the model').dblclick({ delay: 40 });
+  await expect(byId(page, 'claim')).toContainText('A lamp cost $420.');
+});

@@ -4,9 +4,9 @@ import {
   useState,
   type ComponentProps,
 } from 'react';
-import { useForm } from 'react-hook-form';
 import { RUN_KIND_LABELS } from '../../constants/messages/results';
 import { useModelState } from '../../hooks/useModel';
+import { useQuestionForm } from '../../hooks/useQuestionForm';
 import { useResult } from '../../hooks/useResult';
 import type { SourceDocument, TextRange } from '../../types/document';
 import type { PanelTab, Routes } from '../../types/navigation';
@@ -71,10 +71,7 @@ export function AiPanel({ source, runs, params, setParams }: Props) {
   const blank = parts.length === 0 && !active && !failed;
   // Both are held here, so that what is typed outlives a change of result or tab.
   const [toClip, setToClip] = useState<TextRange | null>(null);
-  const questionForm = useForm({
-    defaultValues: { question: '' },
-    mode: 'onChange',
-  });
+  const questionForm = useQuestionForm(source.id);
 
   const modelKnown = useModelState() !== undefined;
   const startFirstSummary = useEffectEvent(() => {

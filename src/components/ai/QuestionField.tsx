@@ -1,18 +1,18 @@
 import { useEffect } from 'react';
-import {
-  FormProvider,
-  useFormState,
-  type UseFormReturn,
-} from 'react-hook-form';
+import { FormProvider, useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { MAX_QUESTION_LENGTH } from '../../constants/limits';
 import { questionProblem } from '../../evidence/runs/questionRule';
+import type { QuestionForm } from '../../hooks/useQuestionForm';
+import { useRested } from '../../hooks/useRested';
 import type { Result } from '../../hooks/useResult';
 import { Field } from '../common/Field';
 import { IconButton } from '../common/IconButton';
 
+const DOUBLE_TAP_MS = 500;
+
 interface Props {
-  form: UseFormReturn<{ question: string }>;
+  form: QuestionForm;
   result: Result;
 }
 
@@ -33,15 +33,18 @@ export function QuestionField({ form, result }: Props) {
       answer?.contextRanges.length &&
       answer.question === form.getValues('question').trim()
     ) {
-      form.reset();
+      form.reset({ question: '' });
     }
   }, [answer, form]);
 
+  // Cancel takes the send button's place, where a double tap would hit it.
+  const cancellable = useRested(Boolean(result.active), DOUBLE_TAP_MS);
   const button = result.active
     ? ({
         label: 'Cancel',
         icon: 'stop',
         onPress: result.active.cancel,
+        disabled: !cancellable,
       } as const)
     : ({
         label: 'Ask the model',

@@ -10,6 +10,8 @@ function stepOf(progress: RunProgress | null): string {
   switch (progress?.stage) {
     case undefined:
       return 'Choosing passages';
+    case 'waiting':
+      return 'Waiting for another result';
     case 'reading':
       return `Reading ${counted(progress.coverage.contextRanges.length, 'passage')}`;
     case 'checking':

@@ -28,7 +28,7 @@ export function ClipSheet({ source, prefill, onClose }: Props) {
     defaultValues: { quote: prefilled, topic: '', note: '' },
     mode: 'onChange',
   });
-  const { isValid, isDirty } = form.formState;
+  const { isValid, isDirty, isSubmitting } = form.formState;
   const passage = form.watch('quote');
   const { occurrences, noMatch, hasMore, chosen, choose } = useOccurrences(
     source,
@@ -39,16 +39,20 @@ export function ClipSheet({ source, prefill, onClose }: Props) {
   const [leaving, setLeaving] = useState(false);
 
   const occurrenceIndex = chosen ? occurrences.indexOf(chosen) + 1 : 0;
-  const save = form.handleSubmit(fields =>
-    addClip.mutate(
-      {
-        ...fields,
-        documentId: source.id,
-        sourceHash: source.textHash,
-        occurrenceIndex,
-      },
-      { onSuccess: onClose },
-    ),
+  // `isSubmitting` turns true within the tap, so that a second one cannot save the clip twice.
+  const save = form.handleSubmit(
+    fields =>
+      new Promise(onSettled =>
+        addClip.mutate(
+          {
+            ...fields,
+            documentId: source.id,
+            sourceHash: source.textHash,
+            occurrenceIndex,
+          },
+          { onSuccess: onClose, onSettled },
+        ),
+      ),
   );
 
   const footer = leaving ? (
@@ -63,7 +67,7 @@ export function ClipSheet({ source, prefill, onClose }: Props) {
       <ErrorNotice error={addClip.error} />
       <Button
         label="Save"
-        disabled={!isValid || occurrenceIndex === 0 || addClip.isPending}
+        disabled={!isValid || occurrenceIndex === 0 || isSubmitting}
         onPress={save}
       />
     </>

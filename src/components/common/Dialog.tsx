@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { Label } from './Label';
 import { Overlay } from './Overlay';
+import { useScrollProps } from './useScrollProps';
 import { WrapRow } from './WrapRow';
 
 interface Props {
@@ -15,17 +16,17 @@ export function Dialog({ title, message, actions, onDismiss }: Props) {
   return (
     <Overlay title={title} onDismiss={onDismiss}>
       <View className="my-auto max-h-[90%] w-[90%] max-w-[400px] self-center rounded-card border border-raised bg-raised dark:border-line">
-        <ScrollView contentContainerClassName="gap-2 p-5">
+        <ScrollView {...useScrollProps()} contentContainerClassName="gap-2 p-5">
           <Label role="heading" variant="sheet">
             {title}
           </Label>
           <Label tone="inkSecondary">{message}</Label>
-          <WrapRow className="mt-3 gap-y-2">
-            {actions.map(action => (
-              <Button key={action.label} grow {...action} />
-            ))}
-          </WrapRow>
         </ScrollView>
+        <WrapRow className="gap-y-2 px-5 pb-5">
+          {actions.map(action => (
+            <Button key={action.label} grow {...action} />
+          ))}
+        </WrapRow>
       </View>
     </Overlay>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FadeIn } from './FadeIn';
@@ -30,10 +30,9 @@ export function Overlay({
       onRequestClose={onDismiss}
     >
       <FadeIn fill>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onDismiss}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onDismiss}
           className="absolute inset-0 bg-scrim opacity-50"
         />
         <KeyboardAvoidingView

@@ -52,7 +52,9 @@ export const DocumentRow = memo(({ entry, hit, onOpen, onDelete }: Props) => {
         <Card className="flex-row items-center gap-3 p-3">
           <IconTile icon={kind.icon} />
           <View className="flex-1 gap-1">
-            <Label variant="strong">{entry.title}</Label>
+            <Label variant="strong" numberOfLines={4}>
+              {entry.title}
+            </Label>
             <WrapRow className="gap-y-1">
               <Tag>{kind.badge}</Tag>
               {entry.isSample && <Tag>Sample</Tag>}

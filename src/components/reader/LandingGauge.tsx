@@ -6,14 +6,8 @@ import {
   type ReaderPart,
 } from '../../evidence/display/readerRows';
 import type { SourceText } from '../../types/document';
-import { READING_LINE } from './readingLine';
+import { READING_LINE, type Landing } from './readingLine';
 import { RowParts } from './RowParts';
-
-/** Where the top of the list must be: a row, and how far into it. */
-export interface Landing {
-  row: number;
-  depth: number;
-}
 
 function upTo(parts: ReaderPart[], offset: number): ReaderPart[] {
   return parts

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useSavePosition } from '../../hooks/useReadingPosition';
+import { useReadingPosition } from '../../hooks/useReadingPosition';
 import type { SourceDocument, TextRange } from '../../types/document';
 import type { PanelTab, Visit } from '../../types/navigation';
 import { ClipSheet } from '../board/ClipSheet';
@@ -35,10 +35,9 @@ export function Reader({
   const rewritten = target?.excerpt !== undefined && target.excerpt !== words;
   const highlight = rewritten ? undefined : target;
   const openAt = Math.min(target?.start ?? savedOffset, source.text.length - 1);
-  const [offset, setOffset] = useState(openAt);
+  const { offset, scrollTo, jumpTo } = useReadingPosition(source.id, openAt);
   const [toClip, setToClip] = useState<TextRange | null>(null);
 
-  useSavePosition(source.id, offset);
   useAnnouncement(highlight && `Highlighted: ${words}`);
 
   return (
@@ -50,9 +49,9 @@ export function Reader({
       <SourceView
         key={target?.start}
         source={source}
-        openAt={openAt}
+        offset={offset}
         highlight={highlight}
-        onMove={setOffset}
+        onMove={scrollTo}
         onLongPress={setToClip}
       />
       {visit && (
@@ -60,7 +59,7 @@ export function Reader({
           visit={visit}
           onReturn={onReturn}
           onStep={index => {
-            setOffset(visit.ranges[index].start);
+            jumpTo(visit.ranges[index].start);
             onChangeVisit({ ...visit, index });
           }}
         />

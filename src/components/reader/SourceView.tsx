@@ -1,18 +1,20 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { COLUMN_WIDTH } from '../../constants/scales';
 import { FadeIn } from '../common/FadeIn';
-import { LandingGauge, type Landing } from './LandingGauge';
+import { LandingGauge } from './LandingGauge';
+import type { Landing } from './readingLine';
 import { RowList, type RowListProps } from './RowList';
 
 interface Props extends Omit<RowListProps, 'landing'> {
-  /** Read once: give a new `key` to jump again. */
-  openAt: number;
+  /** Where to open. A change moves nothing: give a new `key` to jump. */
+  offset: number;
 }
 
 const TOP: Landing = { row: 0, depth: 0 };
 
-/** The source text, opened with an offset on the reading line. */
-export const SourceView = memo(({ openAt, ...list }: Props) => {
-  const [landing, setLanding] = useState(openAt === 0 ? TOP : null);
+function LandedText({ offset, ...list }: Props) {
+  const [landing, setLanding] = useState(offset === 0 ? TOP : null);
   return landing ? (
     <FadeIn fill>
       <RowList {...list} landing={landing} />
@@ -20,8 +22,20 @@ export const SourceView = memo(({ openAt, ...list }: Props) => {
   ) : (
     <LandingGauge
       source={list.source}
-      offset={openAt}
+      offset={offset}
       onMeasured={setLanding}
     />
   );
-});
+}
+
+/** The source text, with an offset on the reading line. */
+export function SourceView(props: Props) {
+  // Lines wrap anew when the phone turns or its text size changes, so the place is found again.
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <LandedText
+      key={`${Math.min(width, COLUMN_WIDTH)} ${fontScale}`}
+      {...props}
+    />
+  );
+}

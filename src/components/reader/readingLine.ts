@@ -3,6 +3,12 @@ import type { ReaderPart } from '../../evidence/display/readerRows';
 /** How far down the screen the user is taken to be reading. Jumps land there. */
 export const READING_LINE = 1 / 3;
 
+/** Where the top of the list must be: a row, and how far into it. */
+export interface Landing {
+  row: number;
+  depth: number;
+}
+
 /** The offset of the text drawn `depth` points below the top of a row, if any is. */
 export function offsetAtDepth(
   parts: ReaderPart[],

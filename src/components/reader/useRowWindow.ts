@@ -1,8 +1,11 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useReducer, useState } from 'react';
 
 const REACH = 120;
 /** FlashList holds its place under added rows only once its first scroll is 100 ms old. */
 const SETTLE_MS = 250;
+/** A row that scrolls into view before it is measured makes the text jump. */
+const DRAW_DISTANCE = 800;
+const AT_ONCE = { minimumViewTime: 0 };
 
 /**
  * The rows given to the list, with the props that make more of them.
@@ -16,6 +19,9 @@ export function useRowWindow(landingRow: number, rowCount: number) {
   const [loaded, setLoaded] = useState(false);
   const [above, setAbove] = useState(0);
   const [below, setBelow] = useState(REACH);
+  // FlashList holds its place by the row that was on top when it last drew, and
+  // loses it if that row has been recycled since, as rows this tall can be.
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
   const from = Math.max(0, landingRow - above);
   const to = Math.min(rowCount, landingRow + below);
 
@@ -31,6 +37,9 @@ export function useRowWindow(landingRow: number, rowCount: number) {
       () => Array.from({ length: to - from }, (_, i) => from + i),
       [from, to],
     ),
+    drawDistance: above && DRAW_DISTANCE,
+    viewabilityConfig: AT_ONCE,
+    onViewableItemsChanged: redraw,
     onLoad: () => setLoaded(true),
     onStartReached: () => setAbove(above && above + REACH),
     onEndReached: () => setBelow(below + REACH),

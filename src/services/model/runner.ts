@@ -60,16 +60,18 @@ export function createRunner(
   }
 
   async function generate(request: RunRequest, controls: RunControls) {
-    if (controls.signal.aborted) {
-      return;
-    }
     const source = await library.read(request.documentId);
     if (!source) {
       throw new ExplainedError(DOCUMENT_GONE);
     }
     const pending = pendingRun(request, source);
     await runs.save(pending);
-    const settled = await settle(pending, source, controls);
+    if (modelTurn.isLocked()) {
+      controls.onProgress({ stage: 'waiting', coverage: pending });
+    }
+    const settled = await modelTurn.runExclusive(() =>
+      settle(pending, source, controls),
+    );
     await (controls.signal.aborted
       ? runs.remove(source.id, pending.id)
       : runs.save(settled));
@@ -79,8 +81,6 @@ export function createRunner(
     new Promise((resolve, reject) => {
       // Cancel answers at once, also for a run that still waits its turn.
       controls.signal.addEventListener('abort', () => resolve());
-      modelTurn
-        .runExclusive(() => generate(request, controls))
-        .then(resolve, reject);
+      generate(request, controls).then(resolve, reject);
     });
 }
