@@ -47,7 +47,7 @@ test('a jump lands a third of the way down, anywhere in a long text', async ({
       .poll(async () => {
         const list = await byId(page, 'source-text').boundingBox();
         const mark = await byId(page, 'highlight').boundingBox();
-        return (mark.y - list.y) / list.height;
+        return (mark?.y - list.y) / list.height;
       })
       .toBeCloseTo(1 / 3, 1);
     await press(page, 'Back to search');
