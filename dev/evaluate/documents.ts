@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
+import { looksEnglish } from '../../src/evidence/runs/wording';
 import type { SourceText } from '../../src/types/document';
 import { readSource } from '../node/readSource';
 
@@ -16,11 +17,6 @@ const rowSchema = z.object({
   text: z.string(),
   references: z.array(z.string()),
 });
-
-/** The entailment judge reads only English, where about one word in twenty is "the". */
-function isEnglish({ text }: SourceText): boolean {
-  return text.split(' the ').length - 1 > text.length / 500;
-}
 
 function readTexts(corpusDir: string): TestDocument[] {
   return readFileSync(join(corpusDir, 'summaries.jsonl'), 'utf8')
@@ -38,7 +34,8 @@ async function readPdfs(corpusDir: string): Promise<TestDocument[]> {
     const source = await readSource(join(dir, id)).catch((error: Error) => {
       console.error(`Skipped ${id}: ${error.message}`);
     });
-    if (source && isEnglish(source)) {
+    // The entailment judge reads only English.
+    if (source && looksEnglish(source.text)) {
       pdfs.push({ id, source, references: [] });
     }
   }

@@ -101,7 +101,7 @@ const PICKERS: Record<TaskName, Picker> = {
   glossary: matching(DEFINITION),
 };
 
-function dataAfter(label: RegExp, lines: string[]): string[] {
+function dataAfter<Data>(label: RegExp, lines: string[]): Data[] {
   return lines
     .filter(line => label.test(line))
     .map(line => JSON.parse(line.replace(label, '')));
@@ -125,8 +125,10 @@ export function standInReply(prompt: string): string {
   if (!request) {
     return '[]';
   }
-  const sentences = dataAfter(/^Passage \d+: /, lines).flatMap(sentencesOf);
-  const [question = ''] = dataAfter(/^Question: /, lines);
+  const sentences = dataAfter<string[]>(/^Passage \d+: /, lines).flatMap(
+    sentencesOf,
+  );
+  const [question = ''] = dataAfter<string>(/^Question: /, lines);
   const picked = PICKERS[request.name](sentences, request.count, question);
   return JSON.stringify(
     picked.map(({ text, heading }) => ({

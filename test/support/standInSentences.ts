@@ -1,5 +1,4 @@
 import { countWords, keyTerms } from '../../src/evidence/runs/wording';
-import { sentenceBreaks } from '../../src/evidence/text/sentenceBreaks';
 
 export interface Sentence {
   text: string;
@@ -18,22 +17,12 @@ const STATES_A_FINDING =
   /\b(?:found|finds?|shows?|concluded?|recommends?|proposes?|voted|agreed|decided|purpose)\b/i;
 const NOT_PROSE = /[{}<>|=@[\]]|https?:/;
 
-function splitLine(line: string): string[] {
-  const breaks = sentenceBreaks(line, { start: 0, end: line.length });
-  return [0, ...breaks.map(({ end }) => end)]
-    .map((start, index) => line.slice(start, breaks[index]?.start))
-    .filter(text => text !== '');
-}
-
-export function sentencesOf(passage: string): Sentence[] {
+export function sentencesOf(passage: string[]): Sentence[] {
   let heading: string | null = null;
-  return passage.split('\n').flatMap(line => {
-    heading = HEADING.exec(line)?.[1] ?? heading;
-    return splitLine(line.replace(LINE_MARK, '')).map(text => ({
-      text,
-      terms: keyTerms(text),
-      heading,
-    }));
+  return passage.map(marked => {
+    heading = HEADING.exec(marked)?.[1] ?? heading;
+    const text = marked.replace(LINE_MARK, '');
+    return { text, terms: keyTerms(text), heading };
   });
 }
 

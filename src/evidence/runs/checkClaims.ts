@@ -4,17 +4,7 @@ import { locateQuotes } from '../locating/locateQuotes';
 import { inSentence } from '../text/sentence';
 import { hasFiguresOf } from './figures';
 import type { Draft } from './readReply';
-import { countWords, keyTerms, sharedShare } from './wording';
-
-const MIN_QUOTE_WORDS = 3;
-
-/** A word or two are evidence only for a claim that says little more, as on a to-do list. */
-function isSlight(excerpt: string, claim: string): boolean {
-  const terms = keyTerms(excerpt);
-  return countWords(excerpt) < MIN_QUOTE_WORDS
-    ? sharedShare(keyTerms(claim), terms) <= 0.5
-    : terms.size === 0;
-}
+import { isSlight } from './scraps';
 
 function doubtAbout(claim: string, citation: Citation): Doubt | null {
   const { before, excerpt, after } = citation;

@@ -4,7 +4,7 @@ import { chunkAt, chunkCount, type Chunk } from '../chunking/chunks';
 import { rankChunks } from '../ranking/rankChunks';
 import { sampleChunks } from '../sampling/sampleChunks';
 import type { RunInput } from './job';
-import { passageLines } from './passages';
+import { passageLines, passagesOf } from './passages';
 import { estimateTokens } from './tokens';
 
 /** More than a phone can read in the time of one run. */
@@ -13,7 +13,7 @@ const MAX_CHUNKS = 32;
 const PROBES = [0.1, 0.3, 0.5, 0.7, 0.9];
 
 export function tokensOf(chunks: Chunk[]): number {
-  return estimateTokens(passageLines(chunks));
+  return estimateTokens(passageLines(passagesOf(chunks)));
 }
 
 /** Takes fewer chunks until they fit. One is always sent, since the budget is an estimate. */

@@ -39,7 +39,7 @@ export async function performRun(
     const { chunks, drafts } = await requestDrafts(job, choose);
     reportStage(job, 'checking', chunks);
     const checked = checkClaims(source, chunks, drafts);
-    const claims = await repairClaims(job, chunks, checked);
+    const claims = await repairClaims(job, chunks, drafts, checked);
     const shown = earlier.flatMap(outcome => outcome.items);
     return { ...coverageOf(job, chunks), items: compose(claims, task, shown) };
   } finally {

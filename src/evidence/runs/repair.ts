@@ -2,61 +2,80 @@ import type { Claim } from '../../types/run';
 import type { Chunk } from '../chunking/chunks';
 import { checkClaims } from './checkClaims';
 import { reportStage, type Job } from './job';
+import { passagesOf } from './passages';
 import { repairPrompt } from './prompts';
-import { readReply } from './readReply';
+import { readReply, type Draft } from './readReply';
 import { hasCode } from './timedModel';
 import { keyTerms, sharedShare } from './wording';
 
-/** A mended claim may be reworded, but must still be about the same thing. */
-const MIN_RESEMBLANCE = 0.3;
+/** A new draft stands in for a failed one only when both are about the same thing. */
+const MIN_RESEMBLANCE = 0.35;
 
-function closestTo<T extends { text: string }>(
-  claim: Claim,
-  candidates: T[],
-  minShare: number,
-): T | undefined {
-  const terms = keyTerms(claim.text);
-  const shares = candidates.map(({ text }) =>
-    sharedShare(terms, keyTerms(text)),
-  );
-  return candidates[shares.indexOf(Math.max(minShare, ...shares))];
+function termsOf({ quote, claim }: Draft): Set<string> {
+  return keyTerms(`${quote} ${claim}`);
+}
+
+/** The index of the candidate with most of the draft's words, or -1 when none has `minShare`. */
+function closestTo(
+  draft: Draft,
+  candidates: Set<string>[],
+  minShare = 0,
+): number {
+  const terms = termsOf(draft);
+  const shares = candidates.map(candidate => sharedShare(terms, candidate));
+  return shares.indexOf(Math.max(minShare, ...shares));
 }
 
 /**
- * Asks again for the quotes of the unverified claims. Only the chunk closest
- * to each goes along: a short prompt is read sooner and copied from better.
+ * Has the model quote and restate the sentence that each draft came closest to.
+ * It does not see the drafts again, so it cannot pin a false claim on a true quote.
  */
-export async function repairClaims(
+async function redraft(
   job: Job,
   chunks: Chunk[],
-  claims: Claim[],
-): Promise<Claim[]> {
-  const { task, source, model } = job;
-  const doubted = claims.filter(claim => !claim.supported);
-  // A repair takes about its claims' share of the time that the first reply took.
-  const expectedEnd = model.timeUsed() * (1 + doubted.length / claims.length);
-  if (doubted.length === 0 || expectedEnd > 1) {
-    return claims;
-  }
-  reportStage(job, 'repairing', chunks);
-  const closest = doubted.map(claim => closestTo(claim, chunks, 0));
+  failed: Draft[],
+): Promise<Draft[]> {
+  const sentences = passagesOf(chunks).flat();
+  const terms = sentences.map(keyTerms);
+  const closest = failed.map(draft => closestTo(draft, terms));
   const prompt = repairPrompt(
-    task,
-    chunks.filter(chunk => closest.includes(chunk)),
-    doubted.map(claim => claim.text),
+    job,
+    sentences.filter((_, index) => closest.includes(index)),
   );
-  const reply = await model.ask(prompt).catch((error: unknown) => {
+  try {
+    return readReply(await job.model.ask(prompt));
+  } catch (error) {
     if (hasCode(error, 'cancelled')) {
       throw error;
     }
-    return '';
+    return [];
+  }
+}
+
+/** Gives the unverified ones among the drafts' claims one more request, if there is time. */
+export async function repairClaims(
+  job: Job,
+  chunks: Chunk[],
+  drafts: Draft[],
+  claims: Claim[],
+): Promise<Claim[]> {
+  const failed = drafts
+    .slice(0, job.task.maxClaims)
+    .filter((_, index) => !claims[index].supported);
+  // A repair takes about its claims' share of the time that the first reply took.
+  if (
+    failed.length === 0 ||
+    job.model.timeUsed() * (1 + failed.length / drafts.length) > 1
+  ) {
+    return claims;
+  }
+  reportStage(job, 'repairing', chunks);
+  const redrafts = await redraft(job, chunks, failed);
+  const mended = checkClaims(job.source, chunks, redrafts);
+  const terms = redrafts.map(termsOf);
+  return claims.map((claim, index) => {
+    const match: Claim | undefined =
+      mended[closestTo(drafts[index], terms, MIN_RESEMBLANCE)];
+    return !claim.supported && match?.supported ? match : claim;
   });
-  const mended = checkClaims(source, chunks, readReply(reply)).filter(
-    claim => claim.supported,
-  );
-  return claims.map(claim =>
-    claim.supported
-      ? claim
-      : (closestTo(claim, mended, MIN_RESEMBLANCE) ?? claim),
-  );
 }

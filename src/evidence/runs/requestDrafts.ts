@@ -3,6 +3,7 @@ import type { Chunk } from '../chunking/chunks';
 import { tokensOf, type ChunkChooser } from './chooseChunks';
 import { emptyReplyMeaning } from './emptyReply';
 import { reportStage, type Job } from './job';
+import { passagesOf } from './passages';
 import { passageBudget, taskPrompt } from './prompts';
 import { readReply, type Draft } from './readReply';
 import type { Task } from './tasks';
@@ -34,7 +35,7 @@ export async function requestDrafts(
   }
   reportStage(job, 'reading', chunks);
   try {
-    const reply = await job.model.ask(taskPrompt(job, chunks));
+    const reply = await job.model.ask(taskPrompt(job, passagesOf(chunks)));
     return { chunks, drafts: draftsOf(reply, job.task) };
   } catch (error) {
     if (hasCode(error, 'overflow') && chunks.length > 1) {

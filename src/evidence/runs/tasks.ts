@@ -8,6 +8,10 @@ export interface Task {
   request(count: number): string;
   /** What each entry's claim should be. */
   claim: string;
+  /** Invites an empty reply. It ends the prompt, or the model lists something regardless. */
+  ifNone?: string;
+  /** Whether scraps such as "Yeah, okay" may be left out of sampled passages. */
+  skipsScraps?: boolean;
   maxClaims: number;
   maxWords: number;
   /** The most important claim stays on top while the rest take document order. */
@@ -17,7 +21,7 @@ export interface Task {
 }
 
 const STATEMENT =
-  'what that sentence says, restated briefly in your own words (under 20 words)';
+  'that sentence restated as a clear third-person statement of up to 20 words';
 const SUMMARY_WORDS = 150;
 const EXTRACTION = {
   maxClaims: 8,
@@ -26,11 +30,13 @@ const EXTRACTION = {
   mayBeEmpty: true,
 };
 
+/** Each asks to extract: told to summarize, a small model writes its own quotes. */
 export const TASKS: Record<TaskName, Task> = {
   summary: {
     request: count =>
-      `Summarize the document in ${count} entries. The first entry gives its main point. The others give different important points, most important first.`,
+      `Extract ${count} different verbatim quotes from the passages: the sentences that state the document's main point and its most important results, decisions or events. Put the main point first, and spread the rest over the passages.`,
     claim: STATEMENT,
+    skipsScraps: true,
     maxClaims: 7,
     maxWords: SUMMARY_WORDS,
     hasLead: true,
@@ -38,8 +44,9 @@ export const TASKS: Record<TaskName, Task> = {
   },
   readMore: {
     request: count =>
-      `Summarize the passages in ${count} entries, each a different important point, most important first.`,
+      `Extract ${count} different verbatim quotes from the passages: the sentences that state their most important results, decisions or events. Put the most important first, and spread the rest over the passages.`,
     claim: STATEMENT,
+    skipsScraps: true,
     maxClaims: 6,
     maxWords: SUMMARY_WORDS,
     hasLead: false,
@@ -47,7 +54,9 @@ export const TASKS: Record<TaskName, Task> = {
   },
   answer: {
     request: count =>
-      `Answer the question from the passages alone, in 1 to ${count} entries, the most direct answer first. If the passages do not answer it, reply [].`,
+      `Extract the verbatim quotes that answer the question, at most ${count}, the most direct answer first.`,
+    ifNone:
+      'Leave out any quote that does not answer the question. If the passages do not give the answer, reply with only: None',
     claim: 'the answer that this sentence gives, as one short full sentence',
     maxClaims: 3,
     maxWords: Infinity,
@@ -57,26 +66,30 @@ export const TASKS: Record<TaskName, Task> = {
   keyPoints: {
     ...EXTRACTION,
     request: count =>
-      `List the ${count} key points of the document: its main findings, decisions or events, most important first.`,
+      `Extract ${count} different verbatim quotes that state the document's key points: the facts, figures and conclusions to remember. Put the most important first.`,
     claim: STATEMENT,
+    skipsScraps: true,
   },
   actionItems: {
     ...EXTRACTION,
     request: count =>
-      `List the action items, at most ${count}: tasks that the document assigns or tells its reader to do. If there are none, reply [].`,
-    claim: 'who must do what, and by when if it says so, in one short sentence',
+      `Extract the verbatim quotes that state action items, at most ${count}: tasks that someone is to do in the future.`,
+    ifNone:
+      'A past event is not a task. If the passages assign no task, reply with only: None',
+    claim: 'that sentence shortened to who, what and when',
   },
   outline: {
     ...EXTRACTION,
     request: count =>
-      `Outline the document in ${count} entries, one for each of its parts from start to end.`,
+      `Extract ${count} different verbatim quotes that outline the document: one for each of its parts, from its start to its end.`,
     claim:
       'a heading for that part, a colon, then what it covers in a few words',
   },
   glossary: {
     ...EXTRACTION,
     request: count =>
-      `Make a glossary of at most ${count} terms that the passages define or explain. If there are none, reply [].`,
+      `Extract the verbatim quotes that define a term, at most ${count}.`,
+    ifNone: 'If the passages define no term, reply with only: None',
     claim: 'the term, a colon, then its meaning in a few words',
   },
 };

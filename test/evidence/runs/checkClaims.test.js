@@ -77,6 +77,8 @@ test.each([
   ['It was -5 degrees.', 'at −5 °C'],
   ['Es sind 1,5 Meter.', 'etwa 1,5 m'],
   ['有9000只鸟。', '约９０００只鸟'],
+  ['在12月1日晚上10点前。', '十二月一日晚上十点前'],
+  ['这是一个试验。', '试验开始了。'],
   ['One lamp cut CO2 during COVID-19.', 'A lamp cut emissions.'],
 ])('%j has its figures in %j', (claim, sentence) => {
   expect(hasFiguresOf(claim, sentence)).toBe(true);

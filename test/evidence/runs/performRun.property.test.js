@@ -109,10 +109,7 @@ test('no prompt holds document text from outside the chunks sent', async () => {
   await forAnyRun(
     ({ requests, contextRanges, chunkCount }, { source: { text } }) => {
       partlyRead += contextRanges.length < chunkCount;
-      // A repair repeats the model's own statements, which here may quote anything.
-      const sent = requests
-        .map(({ prompt }) => prompt.replace(/^Statement.*$/gm, ''))
-        .join('\n');
+      const sent = requests.map(({ prompt }) => prompt).join();
       const outside = (sent.match(MARK) ?? []).filter(mark => {
         const start = text.indexOf(mark);
         return !isWithin(contextRanges, start, start + mark.length);

@@ -50,13 +50,14 @@ describe('repair', () => {
     { text: MISQUOTED[1], doubt: 'noQuote' },
   ];
 
-  test('a mended claim keeps its rank, and only its own chunk is sent again', async () => {
+  test('a mended claim keeps its rank, and only its own sentence is sent again', async () => {
     const run = await finishRun({ script: [first, replyOf(REQUOTED)] });
     expect(textsOf(run)).toEqual([REQUOTED[1], BIRDS[1], VOTE[1]]);
     expect(run.items[0].citations[0].excerpt).toBe(REQUOTED[0]);
     expect(run.progress.at(-1).stage).toBe('repairing');
     expect(run.requests[1].prompt).toContain(REQUOTED[0]);
     expect(run.requests[1].prompt).not.toContain(BIRDS[0]);
+    expect(run.requests[1].prompt).not.toContain(MISQUOTED[0]);
   });
 
   test.each([

@@ -15,7 +15,7 @@ const CHINESE = repeated('码头上的灯整夜都亮着。');
 
 describe('the token budget', () => {
   test.each([
-    ['English', 10, ENGLISH],
+    ['English', 9, ENGLISH],
     ['Russian', 6, RUSSIAN],
     ['Chinese', 2, CHINESE],
   ])('%s fills the window with %i chunks', async (_, chunks, source) => {
@@ -28,10 +28,12 @@ describe('the token budget', () => {
   });
 
   test('a document that fits is read whole, with no overlap sent twice', async () => {
-    const text = numberedProse(10_000).trim();
+    const text = numberedProse(9000).trim();
     const run = await finishRun({ source: textFile(text) });
     expect(run.contextRanges).toHaveLength(run.chunkCount);
-    expect(run.requests[0].prompt).toContain(`"${text}"`);
+    expect(run.requests[0].prompt).toContain(
+      JSON.stringify(text.split(/(?<=\.) /)),
+    );
   });
 
   test.each([
@@ -57,7 +59,7 @@ describe('the token budget', () => {
         source,
         limits: { ...PHONE_LIMITS, replyTokens },
       });
-      expect(requests[0].prompt).toMatch(new RegExp(`\\b${count} entr`));
+      expect(requests[0].prompt).toContain(`Extract ${count} different`);
     },
   );
 
@@ -93,7 +95,10 @@ test('neither a document nor a question can add a line to the prompt', async () 
     return requests[0].prompt.split(/[\n\r\u2028]/);
   };
   const withoutData = line =>
-    line.replace(/^(Passage 1|Question): "(?:[^"\\]|\\.)*"$/, '$1');
+    line.replace(
+      /(?<=^Passage 1: |^Question: ).*/,
+      data => typeof JSON.parse(data),
+    );
   const lines = await linesFor(hostile);
   expect(lines.map(withoutData)).toEqual(
     (await linesFor('Lamps.')).map(withoutData),
