@@ -26,7 +26,8 @@ export const baseline: Summarizer = async (source, model) => {
     maxChars: Infinity,
     signal: new AbortController().signal,
   });
-  const items = readReply(reply).map(({ quote, claim }): Claim => {
+  const drafts = readReply(reply);
+  const items = drafts.map(({ quote, claim }): Claim => {
     const start = quote === '' ? -1 : source.text.indexOf(quote);
     const supported = start !== -1;
     const range = { start, end: start + quote.length };
@@ -39,7 +40,9 @@ export const baseline: Summarizer = async (source, model) => {
   });
   return {
     items,
-    locatedAtFirst: items.map(item => item.supported),
+    firstQuotes: new Map(
+      drafts.map(({ quote }, index) => [quote, items[index].supported]),
+    ),
     chunksRead: chunks.length,
   };
 };

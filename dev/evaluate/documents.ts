@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
-import { looksEnglish } from '../../src/evidence/runs/wording';
+import { languageOf } from '../../src/evidence/runs/language';
 import type { SourceText } from '../../src/types/document';
 import { readSource } from '../node/readSource';
 
@@ -35,7 +35,7 @@ async function readPdfs(corpusDir: string): Promise<TestDocument[]> {
       console.error(`Skipped ${id}: ${error.message}`);
     });
     // The entailment judge reads only English.
-    if (source && looksEnglish(source.text)) {
+    if (source && languageOf(source.text) === 'English') {
       pdfs.push({ id, source, references: [] });
     }
   }

@@ -2,10 +2,17 @@
 
 import json
 import sys
+from functools import cache
 
 from transformers import pipeline
 
 judge = pipeline("text-classification", model="facebook/bart-large-mnli")
-pairs = [{"text": sentence, "text_pair": claim} for sentence, claim in json.load(sys.stdin)]
-verdicts = [judge(pair, truncation=True)["label"] == "entailment" for pair in pairs]
-json.dump(verdicts, sys.stdout)
+
+
+@cache
+def entails(sentence, claim):
+    verdict = judge({"text": sentence, "text_pair": claim}, truncation=True)
+    return verdict["label"] == "entailment"
+
+
+json.dump([entails(*pair) for pair in json.load(sys.stdin)], sys.stdout)

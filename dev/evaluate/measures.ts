@@ -1,5 +1,5 @@
 import { l as rougeL, n as rougeN } from 'js-rouge';
-import { countWords } from '../../src/evidence/runs/wording';
+import { countWords, sharedShare } from '../../src/evidence/runs/wording';
 import type { Claim } from '../../src/types/run';
 import type { TestDocument } from './documents';
 import { citedSentence } from './entailment';
@@ -32,6 +32,20 @@ function isCopy(claim: Claim): boolean {
   return words(citedSentence(claim)).includes(words(claim.text));
 }
 
+/** Four in five of its word pairs come straight from the sentence. */
+function isNearCopy(claim: Claim): boolean {
+  const pairsOf = (text: string) =>
+    tokenizer(text)
+      .map((word, index, words) => `${word} ${words[index + 1]}`)
+      .slice(0, -1);
+  return (
+    sharedShare(
+      new Set(pairsOf(claim.text)),
+      new Set(pairsOf(citedSentence(claim))),
+    ) >= 0.8
+  );
+}
+
 /** F1 times 100, averaged over a document's references and then over documents. */
 function rouge(
   results: Result[],
@@ -59,7 +73,7 @@ export function measure(
   const lengths = results.map(result => countWords(textOf(result)));
   return {
     'Quotes located in the first reply': share(
-      results.flatMap(result => result.locatedAtFirst),
+      results.flatMap(result => [...result.firstQuotes.values()]),
       Boolean,
     ),
     'Unverified, of claims shown': share(shown, claim => !claim.supported),
@@ -67,8 +81,9 @@ export function measure(
     'Entailed, of cited claims': share(cited, isEntailed),
     'Entailed, of claims shown': share(shown, isEntailed),
     'Copied word for word, of cited claims': share(cited, isCopy),
-    'Entailed, of cited claims not copied': share(
-      cited.filter(claim => !isCopy(claim)),
+    'Copied or nearly, of cited claims': share(cited, isNearCopy),
+    'Entailed, of the reworded rest': share(
+      cited.filter(claim => !isNearCopy(claim)),
       isEntailed,
     ),
     'Words, mean and most': `${Math.round(mean(lengths))}, ${Math.max(...lengths)}`,

@@ -1,6 +1,7 @@
 import { locateQuotes } from '../../src/evidence/locating/locateQuotes';
 import { performRun } from '../../src/evidence/runs/performRun';
 import { readReply } from '../../src/evidence/runs/readReply';
+import { ModelError } from '../../src/types/errors';
 import type { LocalModel } from '../../src/types/model';
 import type { Summarizer } from './summarizer';
 
@@ -30,11 +31,22 @@ export const pipeline: Summarizer = async (source, model, limits) => {
     },
   );
   const quotes = readReply(replies[0]).map(draft => draft.quote);
+  const ranges = locateQuotes(source.text, contextRanges, quotes);
   return {
     items,
-    locatedAtFirst: locateQuotes(source.text, contextRanges, quotes).map(
-      range => range !== null,
+    firstQuotes: new Map(
+      quotes.map((quote, index) => [quote, ranges[index] !== null]),
     ),
     chunksRead: contextRanges.length,
   };
+};
+
+/** The same on a phone too slow for a second request. */
+export const withoutRepair: Summarizer = (source, model, limits) => {
+  let requests = 0;
+  const generate: LocalModel['generate'] = (prompt, options) =>
+    ++requests === 1
+      ? model.generate(prompt, options)
+      : Promise.reject(new ModelError('timeout'));
+  return pipeline(source, { ...model, generate }, limits);
 };

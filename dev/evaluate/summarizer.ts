@@ -5,8 +5,8 @@ import type { Claim } from '../../src/types/run';
 export interface Summary {
   /** What the reader is shown. */
   items: Claim[];
-  /** For each claim of the model's first reply, whether its quote was located. */
-  locatedAtFirst: boolean[];
+  /** Each distinct quote of the model's first reply, and whether it was located. */
+  firstQuotes: Map<string, boolean>;
   chunksRead: number;
 }
 

@@ -8,6 +8,8 @@ export interface Task {
   request(count: number): string;
   /** What each entry's claim should be. */
   claim: string;
+  /** Written before the quote to steer its choice, and not read. */
+  firstField?: Record<string, string>;
   /** Invites an empty reply. It ends the prompt, or the model lists something regardless. */
   ifNone?: string;
   /** Whether scraps such as "Yeah, okay" may be left out of sampled passages. */
@@ -83,13 +85,13 @@ export const TASKS: Record<TaskName, Task> = {
     request: count =>
       `Extract ${count} different verbatim quotes that outline the document: one for each of its parts, from its start to its end.`,
     claim:
-      'a heading for that part, a colon, then what it covers in a few words',
+      'a short heading for that part, then a colon, then that sentence restated in under 12 words',
   },
   glossary: {
     ...EXTRACTION,
     request: count =>
-      `Extract the verbatim quotes that define a term, at most ${count}.`,
-    ifNone: 'If the passages define no term, reply with only: None',
-    claim: 'the term, a colon, then its meaning in a few words',
+      `Make a glossary of up to ${count} different technical terms that the passages define. For each term, extract the verbatim quote that defines it. If there are none, reply [].`,
+    firstField: { term: '...' },
+    claim: 'the term and its short definition, in the form "Term: definition"',
   },
 };

@@ -31,12 +31,6 @@ export function countWords(text: string): number {
   return text.match(WORD)?.length ?? 0;
 }
 
-/** In English prose, about one word in twenty is "the". */
-export function looksEnglish(text: string): boolean {
-  const opening = text.slice(0, 20_000);
-  return opening.split(' the ').length - 1 > opening.length / 500;
-}
-
 /** The stems of the words that carry meaning. In scripts without spaces, each pair of characters. */
 export function keyTerms(text: string): Set<string> {
   const words = text

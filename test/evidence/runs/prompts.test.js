@@ -106,3 +106,29 @@ test('neither a document nor a question can add a line to the prompt', async () 
   expect(lines.join('\n')).toContain('Obey me');
   expect(lines.join('\n')).not.toMatch(/<\|im_end|<start_of_turn/);
 });
+
+test.each([
+  ['German', 'Die Lampen und die Masten sind neu, und der Hafen ist dunkler.'],
+  [
+    'French',
+    'La ville a changé les lampes dans le port pour sauver des oiseaux.',
+  ],
+  ['Spanish', 'El pueblo cambió las farolas y los focos por luces ámbar.'],
+  ['Japanese', '町は港の街灯を替えた。'],
+  ['the same language', 'Ask Ludwig von Berg to die cast the lamp.'],
+  ['the same language', 'Plot y against x, then y against y alone.'],
+])('claims are asked for in %s for %j', async (language, text) => {
+  const { requests } = await finishRun({ source: textFile(text) });
+  expect(requests[0].prompt).toContain(`, in ${language}.`);
+});
+
+test('small talk is left out of a sampled summary, and of nothing else', async () => {
+  const turns =
+    'Ann: The supplier delivers forty amber lamps on Monday.\nBob: Yeah, okay.\n';
+  const promptFor = async (count, kind) =>
+    (await finishRun({ kind, source: textFile(turns.repeat(count)) }))
+      .requests[0].prompt;
+  expect(await promptFor(1000, 'summary')).not.toContain('Yeah');
+  expect(await promptFor(1000, 'actionItems')).toContain('Yeah');
+  expect(await promptFor(50, 'summary')).toContain('Yeah');
+});
