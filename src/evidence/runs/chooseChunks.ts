@@ -12,8 +12,17 @@ const MAX_CHUNKS = 32;
 /** Where the document is tasted to learn what a chunk of it costs. */
 const PROBES = [0.1, 0.3, 0.5, 0.7, 0.9];
 
-export function tokensOf(chunks: Chunk[]): number {
-  return estimateTokens(passageLines(passagesOf(chunks)));
+/** What the model is given to read. */
+export interface Context {
+  /** In document order. */
+  chunks: Chunk[];
+  passages: string[][];
+  tokens: number;
+}
+
+function contextOf(chunks: Chunk[]): Context {
+  const passages = passagesOf(chunks);
+  return { chunks, passages, tokens: estimateTokens(passageLines(passages)) };
 }
 
 /** Takes fewer chunks until they fit. One is always sent, since the budget is an estimate. */
@@ -21,15 +30,15 @@ function fit(
   take: (count: number) => Chunk[],
   count: number,
   budget: number,
-): Chunk[] {
-  const chunks = take(Math.max(1, count));
-  const share = budget / tokensOf(chunks);
-  return share >= 1 || chunks.length <= 1
-    ? chunks
-    : fit(take, Math.floor(chunks.length * share), budget);
+): Context {
+  const context = contextOf(take(Math.max(1, count)));
+  const { chunks, tokens } = context;
+  return tokens <= budget || chunks.length <= 1
+    ? context
+    : fit(take, Math.floor(chunks.length * (budget / tokens)), budget);
 }
 
-function bestThatFit(ranked: Chunk[], budget: number): Chunk[] {
+function bestThatFit(ranked: Chunk[], budget: number): Context {
   const take = (count: number) =>
     ranked.slice(0, count).sort((a, b) => a.index - b.index);
   return fit(take, ranked.length, budget);
@@ -39,13 +48,14 @@ function sampleThatFits(
   source: SourceText,
   options: { kind: Exclude<RunKind, 'answer'>; alreadyRead: TextRange[] },
   budget: number,
-): Chunk[] {
+): Context {
   const total = chunkCount(source.text);
   if (total === 0) {
-    return [];
+    return contextOf([]);
   }
   const probeTokens = PROBES.reduce(
-    (sum, at) => sum + tokensOf([chunkAt(source, Math.floor(at * total))]),
+    (sum, at) =>
+      sum + contextOf([chunkAt(source, Math.floor(at * total))]).tokens,
     0,
   );
   const likely = Math.floor((budget * PROBES.length) / probeTokens);
@@ -58,8 +68,8 @@ function sampleThatFits(
   );
 }
 
-/** Gives the chunks that fit a budget of tokens, in document order. */
-export type ChunkChooser = (budget: number) => Chunk[];
+/** Gives as much as fits a budget of tokens. */
+export type ChunkChooser = (budget: number) => Context;
 
 export async function createChunkChooser(
   { kind, question, source, earlier }: RunInput,

@@ -4,7 +4,7 @@ import { sentenceBreaks } from '../text/sentenceBreaks';
 
 const SPLIT_WORD = /-(?<=[a-z]-)(?=\n[a-z])/g;
 const SOFT_HYPHEN = '\u00AD';
-/** The end of a sentence that began before the passage. It lies in the overlap, so the chunk before has it. */
+/** The end of a sentence that began in the chunk before. A model would quote it as a whole one. */
 const LEFTOVER = /^[a-z].{0,150}[.!?]$/;
 
 type Passage = Pick<Chunk, 'start' | 'end' | 'text'>;

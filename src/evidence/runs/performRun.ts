@@ -36,10 +36,11 @@ export async function performRun(
       await pause?.();
       model.throwIfStopped();
     });
-    const { chunks, drafts } = await requestDrafts(job, choose);
+    const { context, drafts } = await requestDrafts(job, choose);
+    const { chunks } = context;
     reportStage(job, 'checking', chunks);
     const checked = checkClaims(source, chunks, drafts);
-    const claims = await repairClaims(job, chunks, drafts, checked);
+    const claims = await repairClaims(job, context, drafts, checked);
     const shown = earlier.flatMap(outcome => outcome.items);
     return { ...coverageOf(job, chunks), items: compose(claims, task, shown) };
   } finally {

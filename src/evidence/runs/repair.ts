@@ -1,8 +1,7 @@
 import type { Claim } from '../../types/run';
-import type { Chunk } from '../chunking/chunks';
 import { checkClaims } from './checkClaims';
+import type { Context } from './chooseChunks';
 import { reportStage, type Job } from './job';
-import { passagesOf } from './passages';
 import { repairPrompt } from './prompts';
 import { readReply, type Draft } from './readReply';
 import { hasCode } from './timedModel';
@@ -32,10 +31,9 @@ function closestTo(
  */
 async function redraft(
   job: Job,
-  chunks: Chunk[],
+  sentences: string[],
   failed: Draft[],
 ): Promise<Draft[]> {
-  const sentences = passagesOf(chunks).flat();
   const terms = sentences.map(keyTerms);
   const closest = failed.map(draft => closestTo(draft, terms));
   const prompt = repairPrompt(
@@ -55,7 +53,7 @@ async function redraft(
 /** Gives the unverified ones among the drafts' claims one more request, if there is time. */
 export async function repairClaims(
   job: Job,
-  chunks: Chunk[],
+  { chunks, passages }: Context,
   drafts: Draft[],
   claims: Claim[],
 ): Promise<Claim[]> {
@@ -70,7 +68,7 @@ export async function repairClaims(
     return claims;
   }
   reportStage(job, 'repairing', chunks);
-  const redrafts = await redraft(job, chunks, failed);
+  const redrafts = await redraft(job, passages.flat(), failed);
   const mended = checkClaims(job.source, chunks, redrafts);
   const terms = redrafts.map(termsOf);
   return claims.map((claim, index) => {

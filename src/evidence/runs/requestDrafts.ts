@@ -1,9 +1,7 @@
 import { ModelError } from '../../types/errors';
-import type { Chunk } from '../chunking/chunks';
-import { tokensOf, type ChunkChooser } from './chooseChunks';
+import type { ChunkChooser, Context } from './chooseChunks';
 import { emptyReplyMeaning } from './emptyReply';
 import { reportStage, type Job } from './job';
-import { passagesOf } from './passages';
 import { passageBudget, taskPrompt } from './prompts';
 import { readReply, type Draft } from './readReply';
 import type { Task } from './tasks';
@@ -28,22 +26,19 @@ export async function requestDrafts(
   job: Job,
   choose: ChunkChooser,
   budget = passageBudget(job),
-): Promise<{ chunks: Chunk[]; drafts: Draft[] }> {
-  const chunks = choose(budget);
+): Promise<{ context: Context; drafts: Draft[] }> {
+  const context = choose(budget);
+  const { chunks, passages, tokens } = context;
   if (chunks.length === 0) {
-    return { chunks, drafts: [] };
+    return { context, drafts: [] };
   }
   reportStage(job, 'reading', chunks);
   try {
-    const reply = await job.model.ask(taskPrompt(job, passagesOf(chunks)));
-    return { chunks, drafts: draftsOf(reply, job.task) };
+    const reply = await job.model.ask(taskPrompt(job, passages));
+    return { context, drafts: draftsOf(reply, job.task) };
   } catch (error) {
     if (hasCode(error, 'overflow') && chunks.length > 1) {
-      return requestDrafts(
-        job,
-        choose,
-        tokensOf(chunks) * SHRINK_AFTER_OVERFLOW,
-      );
+      return requestDrafts(job, choose, tokens * SHRINK_AFTER_OVERFLOW);
     }
     throw error;
   }
