@@ -57,7 +57,11 @@ export async function repairClaims(
   drafts: Draft[],
   claims: Claim[],
 ): Promise<Claim[]> {
-  const failed = drafts
+  // A quote that was found and did not support its claim would lead back to the same sentence.
+  const clues = drafts.map((draft, index) =>
+    claims[index].doubt === 'noQuote' ? draft : { ...draft, quote: '' },
+  );
+  const failed = clues
     .slice(0, job.task.maxClaims)
     .filter((_, index) => !claims[index].supported);
   // A repair takes about its claims' share of the time that the first reply took.
@@ -73,7 +77,7 @@ export async function repairClaims(
   const terms = redrafts.map(termsOf);
   return claims.map((claim, index) => {
     const match: Claim | undefined =
-      mended[closestTo(drafts[index], terms, MIN_RESEMBLANCE)];
+      mended[closestTo(clues[index], terms, MIN_RESEMBLANCE)];
     return !claim.supported && match?.supported ? match : claim;
   });
 }

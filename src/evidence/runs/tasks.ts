@@ -92,6 +92,6 @@ export const TASKS: Record<TaskName, Task> = {
     request: count =>
       `Make a glossary of up to ${count} different technical terms that the passages define. For each term, extract the verbatim quote that defines it. If there are none, reply [].`,
     firstField: { term: '...' },
-    claim: 'the term and its short definition, in the form "Term: definition"',
+    claim: 'the term itself, then a colon, then its short definition',
   },
 };

@@ -75,3 +75,40 @@ test('a question that the text does not answer has an empty result', async () =>
   });
   expect(run).toMatchObject({ items: [], contextChunkIndexes: [0] });
 });
+
+test('a glossary gives each term with its definition', async () => {
+  const run = await replay('sample-glossary', SAMPLE_TEXT, {
+    kind: 'glossary',
+  });
+  expect(
+    run.items
+      .slice(-6)
+      .map(({ text, citations }) => [text.split(':')[0], citations[0].before]),
+  ).toEqual(
+    [
+      'Fledging season',
+      'Grounding',
+      'Full shield',
+      'Control block',
+      'Skyglow',
+      'Payback period',
+    ].map(term => [term, `${term}: `]),
+  );
+});
+
+test('Chinese claims may give in digits what the text spells out', async () => {
+  const run = await replay('chinese-summary', fixture('chinese-notice.txt'));
+  expect(run.excerpts.filter(Boolean)).toHaveLength(6);
+  expect(textsOf(run).at(-1)).toContain('12月1日');
+  expect(run.excerpts.at(-1)).toContain('十二月一日');
+});
+
+test('a right answer under the wrong quote is repaired with its own sentence', async () => {
+  const run = await replay('sample-answer', SAMPLE_TEXT, {
+    question: 'How long does a new lamp take to pay for itself?',
+  });
+  expect(textsOf(run)).toEqual([
+    'A new lamp takes seven years to pay for itself.',
+  ]);
+  expect(run.excerpts[0]).toContain('pays for itself in seven years');
+});
