@@ -134,3 +134,26 @@ test('the text never jumps while rows above a landing are drawn', async ({
   });
   expect(moves).toEqual([250]);
 });
+
+test('a landing deep in a row far taller than the others stays put', async ({
+  page,
+}) => {
+  const { name, content } = longLog(100);
+  const checklist = Array.from(
+    { length: 150 },
+    (_, i) => `- Box ${i + 1}.`,
+  ).join('\n');
+  await importAndOpen(page, {
+    name,
+    content: [content, checklist, content].join('\n\n'),
+  });
+  await press(page, 'Back');
+  for (const words of ['Box 60.', 'Box 100.', 'Box 149.']) {
+    await openSearchHit(page, words);
+    await expect
+      .poll(() => byId(page, 'source-text').evaluate(view => view.scrollTop))
+      .toBeGreaterThan(9000);
+    await expect(byId(page, 'highlight')).toBeInViewport();
+    await press(page, 'Back');
+  }
+});

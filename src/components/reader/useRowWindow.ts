@@ -40,6 +40,9 @@ export function useRowWindow(landingRow: number, rowCount: number) {
     drawDistance: above && DRAW_DISTANCE,
     viewabilityConfig: AT_ONCE,
     onViewableItemsChanged: redraw,
+    // Added rows make FlashList guess every height again, by type. As a type of
+    // its own, the landing row keeps its true height and so its place.
+    getItemType: (row: number) => (row === landingRow ? 'landing' : 'row'),
     onLoad: () => setLoaded(true),
     onStartReached: () => setAbove(above && above + REACH),
     onEndReached: () => setBelow(below + REACH),
