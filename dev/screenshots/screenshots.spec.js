@@ -3,7 +3,7 @@ const { settle, TOUR } = require('../../test/browser/steps/tour');
 const { expect, test } = require('../../test/browser/support/test');
 
 /** These go to docs/screenshots for the README. All go to build/screenshots for review. */
-const SHOWN_IN_DOCS = ['library', 'summary', 'citation', 'settings'];
+const SHOWN_IN_DOCS = ['summary', 'citation', 'settings'];
 
 for (const colorScheme of ['light', 'dark']) {
   test.describe(colorScheme, () => {

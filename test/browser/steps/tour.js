@@ -142,7 +142,7 @@ const TOUR = {
     await field(page, 'Passage').fill('the');
     await stop('clip-many', text(page, 'Showing first 32'));
     await field(page, 'Passage').fill('At today’s prices');
-    await stop('clip-no-match', text(page, 'No exact match'));
+    await stop('clip-no-match', button(page, "Use the document's wording"));
     await field(page, 'Passage').fill('41% less electricity');
     await radio(page, /^Occurrence 2/).click();
     await stop('clip', radio(page, /^Occurrence 2/));
