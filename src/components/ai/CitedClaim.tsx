@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { QUOTE_FOUND } from '../../constants/messages/results';
 import { placeLabel } from '../../evidence/display/labels';
+import { reflowSnippet } from '../../evidence/display/reflow';
 import type { Citation, Claim } from '../../types/run';
 import { Badge } from '../common/Badge';
 import { CitationNumber } from '../common/CitationNumber';
@@ -30,9 +31,10 @@ function Evidence({
 }) {
   const number = links.all.indexOf(citation) + 1;
   const place = placeLabel(citation);
+  const sentence = reflowSnippet(citation);
   const content = (
     <>
-      <MarkedText snippet={citation} markTestID="excerpt" />
+      <MarkedText snippet={sentence} markTestID="excerpt" />
       <WrapRow className="justify-between gap-y-1.5">
         <View className="max-w-full flex-row items-center gap-1.5 rounded-card bg-accent-tint py-0.5 pl-0.5 pr-2">
           <CitationNumber>{number}</CitationNumber>
@@ -55,7 +57,7 @@ function Evidence({
   return links.live ? (
     <Touchable
       testID="citation"
-      label={spoken(shownText(citation), String(number), place, QUOTE_FOUND)}
+      label={spoken(shownText(sentence), String(number), place, QUOTE_FOUND)}
       accessibilityHint="Opens the document at these words"
       onPress={() => links.open(citation)}
       className="gap-2"

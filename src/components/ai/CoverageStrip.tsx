@@ -19,7 +19,7 @@ interface Props {
 
 export function CoverageCells({ coverage, citations = [] }: Props) {
   return (
-    <View aria-hidden testID="coverage" className="h-5 flex-row gap-0.5">
+    <View aria-hidden className="h-5 flex-row gap-0.5">
       {coverageCells(coverage, citations).map(({ read, cited }, index) => (
         <View key={index} className="flex-1 items-center justify-end gap-0.5">
           {cited && <Dot />}

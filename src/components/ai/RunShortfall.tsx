@@ -1,27 +1,22 @@
-import { NOTHING_VERIFIED } from '../../constants/messages/results';
-import { emptyResultLabel } from '../../evidence/display/labels';
+import { shortfallLabel } from '../../evidence/display/labels';
 import type { Result } from '../../hooks/useResult';
 import type { AiRun } from '../../types/run';
-import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
+import { RetryButton } from './RetryButton';
 
 /** Says plainly when a finished run has no evidence to show. */
 export function RunShortfall({ run, result }: { run: AiRun; result: Result }) {
+  const shortfall = shortfallLabel(run);
   const unsupported = run.items.length > 0;
   return (
-    !run.items.some(claim => claim.supported) && (
+    shortfall !== '' && (
       <Notice
         tint={unsupported ? 'changed' : 'unchecked'}
         icon={unsupported ? 'warning' : 'information-circle'}
-        title={unsupported ? NOTHING_VERIFIED : emptyResultLabel(run)}
+        title={shortfall}
       >
         {(unsupported || run.kind === 'summary') && !run.continuesRunId && (
-          <Button
-            label="Retry"
-            icon="refresh"
-            disabled={!result.canStart}
-            onPress={() => result.retry(run)}
-          />
+          <RetryButton run={run} result={result} />
         )}
       </Notice>
     )

@@ -5,6 +5,7 @@ import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { ProgressCard } from '../common/ProgressCard';
 import { CoverageCells } from './CoverageStrip';
+import { RetryButton } from './RetryButton';
 
 function stepOf(progress: RunProgress | null): string {
   switch (progress?.stage) {
@@ -22,7 +23,8 @@ function stepOf(progress: RunProgress | null): string {
 }
 
 /** The run under way, or else why the last one failed. */
-export function RunStatus({ active, failed, canStart, retry }: Result) {
+export function RunStatus(result: Result) {
+  const { active, failed } = result;
   if (active) {
     const { progress, request, cancel } = active;
     return (
@@ -49,12 +51,7 @@ export function RunStatus({ active, failed, canStart, retry }: Result) {
           failed.question === null ? [] : [`You asked: ${failed.question}`]
         }
       >
-        <Button
-          label="Retry"
-          icon="refresh"
-          disabled={!canStart}
-          onPress={() => retry(failed)}
-        />
+        <RetryButton run={failed} result={result} />
       </Notice>
     )
   );

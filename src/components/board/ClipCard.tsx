@@ -1,4 +1,5 @@
 import { CLIP_STATUS_LABELS } from '../../constants/messages/clips';
+import { reflowQuote } from '../../evidence/display/reflow';
 import type { Clip } from '../../types/clip';
 import { Card } from '../common/Card';
 import { spoken } from '../common/format';
@@ -6,12 +7,12 @@ import { Label } from '../common/Label';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
 import { WrapRow } from '../common/WrapRow';
-import { Quote, shownQuote } from './Quote';
+import { Quote } from './Quote';
 import { StatusBadge } from './StatusBadge';
 
 export function ClipCard({ clip, onPress }: { clip: Clip; onPress(): void }) {
   const { quote, documentTitle, topic, status, page } = clip;
-  const words = shownQuote(quote);
+  const words = reflowQuote(quote);
   const source =
     page === null ? documentTitle : `${documentTitle} · p. ${page}`;
   return (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { reflowQuote } from '../../evidence/display/reflow';
 import { useDeleteClip, useVerifyClip } from '../../hooks/useClips';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useVisit } from '../../hooks/useVisit';
@@ -12,7 +13,7 @@ import { WrapRow } from '../common/WrapRow';
 import { ClipFacts } from './ClipFacts';
 import { ClipNotesForm } from './ClipNotesForm';
 import { HashCaption } from './HashCaption';
-import { Quote, shownQuote } from './Quote';
+import { Quote } from './Quote';
 import { StatusBadge } from './StatusBadge';
 import { Verdict } from './Verdict';
 
@@ -31,7 +32,7 @@ export function ClipDetail({ clip }: { clip: Clip }) {
       <Card className="items-start gap-3 p-4">
         <StatusBadge status={clip.status} />
         <Quote selectable variant="reading">
-          {shownQuote(clip.quote)}
+          {reflowQuote(clip.quote)}
         </Quote>
       </Card>
       <WrapRow className="gap-y-2">

@@ -1,9 +1,5 @@
 import { View } from 'react-native';
-import { reflowSnippet } from '../../evidence/display/reflow';
 import { Label, type LabelProps } from '../common/Label';
-
-export const shownQuote = (quote: string) =>
-  reflowSnippet({ before: '', excerpt: quote, after: '' }).excerpt;
 
 export function Quote(props: LabelProps) {
   return (

@@ -1,6 +1,5 @@
 import { Text } from 'react-native';
-import { reflowSnippet } from '../../evidence/display/reflow';
-import type { Snippet } from '../../types/document';
+import type { SnippetText } from '../../evidence/display/reflow';
 import { Label } from './Label';
 
 interface MarkProps {
@@ -19,24 +18,22 @@ export function Mark(props: MarkProps) {
 }
 
 interface Props {
-  snippet: Snippet;
+  /** Already reflowed for display. */
+  snippet: SnippetText;
   markTestID?: string;
-  numberOfLines?: number;
 }
 
-export function MarkedText({ snippet, markTestID, numberOfLines }: Props) {
-  const { before, excerpt, after } = reflowSnippet(snippet);
+export function MarkedText({ snippet, markTestID }: Props) {
   return (
-    <Label variant="quote" numberOfLines={numberOfLines}>
-      {before}
-      <Mark testID={markTestID}>{excerpt}</Mark>
-      {after}
+    <Label variant="quote">
+      {snippet.before}
+      <Mark testID={markTestID}>{snippet.excerpt}</Mark>
+      {snippet.after}
     </Label>
   );
 }
 
 /** What `MarkedText` shows, for the name of a control that holds it. */
-export function shownText(snippet: Snippet): string {
-  const { before, excerpt, after } = reflowSnippet(snippet);
+export function shownText({ before, excerpt, after }: SnippetText): string {
   return before + excerpt + after;
 }

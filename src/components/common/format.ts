@@ -13,7 +13,8 @@ export function formatFileSize(bytes: number): string {
 
 const startOfDay = (date: Date) => new Date(date).setHours(0, 0, 0, 0);
 
-export function formatDay(iso: string, now = new Date()): string {
+export function formatDay(iso: string): string {
+  const now = new Date();
   const date = new Date(iso);
   // Rounded, since a day on which the clocks change is not 24 hours long.
   const daysAgo = Math.round((startOfDay(now) - startOfDay(date)) / DAY_MS);

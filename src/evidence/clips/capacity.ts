@@ -1,5 +1,6 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { MAX_CLIP_BYTES, MAX_CLIPS } from '../../constants/limits';
+import { FORMAT_VERSION } from '../../constants/version';
 import type { Clip } from '../../types/clip';
 
 const LONGEST_VERIFICATION: Pick<Clip, 'status' | 'lastVerifiedAt'> = {
@@ -9,7 +10,7 @@ const LONGEST_VERIFICATION: Pick<Clip, 'status' | 'lastVerifiedAt'> = {
 
 /** The content of the stored clips file. */
 export function serializeClips(clips: Clip[]): string {
-  return JSON.stringify({ version: 1, clips });
+  return JSON.stringify({ version: FORMAT_VERSION, clips });
 }
 
 export function clipBytes(clips: Clip[]): number {

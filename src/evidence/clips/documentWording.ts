@@ -2,7 +2,7 @@ import { printedAt, typedForm } from '../search/typedForm';
 import { CJK_LETTERS, HANGUL } from '../text/scripts';
 
 const STEP = 4000;
-/** How much text may be retyped for one keystroke. */
+/** How much text may be retyped for one passage. */
 const BUDGET = 200_000;
 const MAX_CLUES = 8;
 /** A line's end may break one clue. A stretch that lacks two is tried last. */

@@ -1,14 +1,13 @@
 import type { Snippet } from '../../types/document';
 import { type Block, blocksOfExcerpt } from '../text/layout/blocks';
-import { HEADING_MARK, SYMBOL_BULLETS } from '../text/layout/line';
+import { MARKED_HEADING, SYMBOL_BULLETS } from '../text/layout/line';
 import { CJK, DASHES, SOFT_HYPHEN } from '../text/typography';
 
-type SnippetText = Pick<Snippet, 'before' | 'excerpt' | 'after'>;
+export type SnippetText = Pick<Snippet, 'before' | 'excerpt' | 'after'>;
 
 const NO_WIDTH = '\u200B';
 
 const TIGHT_JOIN = new RegExp(`\\S[${DASHES}${SOFT_HYPHEN}].$|[${CJK}]{2}$`);
-const MARKED_HEADING = new RegExp(`^${HEADING_MARK}`);
 const SYMBOL_BULLET = new RegExp(`^[${SYMBOL_BULLETS}]`);
 const WRAP = /\s{2,}|\n/g;
 const WRAP_IN_QUOTE = /\n\s*(?:> +)*/g;
@@ -82,4 +81,8 @@ export function reflowSnippet({
     excerpt: part(before.length, excerpt.length),
     after: part(before.length + excerpt.length, after.length).trimEnd(),
   };
+}
+
+export function reflowQuote(excerpt: string): string {
+  return reflowSnippet({ before: '', excerpt, after: '' }).excerpt;
 }

@@ -1,13 +1,12 @@
 import {
   DOUBT_LABELS,
-  NOTHING_VERIFIED,
   QUOTE_FOUND,
   RUN_KIND_LABELS,
   UNVERIFIED_CLAIM,
 } from '../../constants/messages/results';
 import type { AiRun, Citation, Claim } from '../../types/run';
 import { coverageLabel, mergeCoverage } from '../display/coverage';
-import { emptyResultLabel, placeLabel } from '../display/labels';
+import { placeLabel, shortfallLabel } from '../display/labels';
 import { reflowSnippet } from '../display/reflow';
 import { atLineStart, heading, inline, joinBlocks } from './escape';
 
@@ -45,13 +44,6 @@ function claimBlocks({ text, citations, supported, doubt }: Claim): string[] {
   return [`**${UNVERIFIED_CLAIM}:** ${statement}${reason}`];
 }
 
-function notice(run: AiRun, claims: Claim[]): string {
-  if (claims.length === 0) {
-    return emptyResultLabel(run);
-  }
-  return claims.some(claim => claim.supported) ? '' : NOTHING_VERIFIED;
-}
-
 /** `runs` is one result: a run followed by its "Read more" runs. */
 export function runMarkdown(documentTitle: string, runs: AiRun[]): string {
   const [first] = runs;
@@ -61,7 +53,7 @@ export function runMarkdown(documentTitle: string, runs: AiRun[]): string {
     heading(1, `${RUN_KIND_LABELS[first.kind]}: ${documentTitle}`),
     first.question ? `Question: ${inline(first.question)}` : '',
     coverageLabel(mergeCoverage(finished)),
-    notice(first, claims),
+    shortfallLabel({ ...first, items: claims }),
     ...claims.filter(claim => claim.supported).flatMap(claimBlocks),
     ...claims.filter(claim => !claim.supported).flatMap(claimBlocks),
   ]);

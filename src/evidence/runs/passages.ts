@@ -1,9 +1,9 @@
 import type { Chunk } from '../chunking/chunks';
-import { reflowSnippet } from '../display/reflow';
+import { reflowQuote } from '../display/reflow';
 import { sentenceBreaks } from '../text/sentenceBreaks';
+import { SOFT_HYPHEN } from '../text/typography';
 
 const SPLIT_WORD = /-(?<=[a-z]-)(?=\n[a-z])/g;
-const SOFT_HYPHEN = '\u00AD';
 /** The end of a sentence that began in the chunk before. A model would quote it as a whole one. */
 const LEFTOVER = /^[a-z].{0,150}[.!?]$/;
 
@@ -27,9 +27,7 @@ function joinTouching(chunks: Chunk[]): Passage[] {
 /** Models copy running prose far better than wrapped lines and split words. */
 function asProse(passage: string): string {
   const excerpt = passage.replace(SPLIT_WORD, SOFT_HYPHEN);
-  return reflowSnippet({ before: '', excerpt, after: '' })
-    .excerpt.replaceAll(SOFT_HYPHEN, '')
-    .trim();
+  return reflowQuote(excerpt).replaceAll(SOFT_HYPHEN, '').trim();
 }
 
 function splitLine(line: string): string[] {

@@ -6,7 +6,7 @@ import { CJK_LETTERS, CJK_PUNCTUATION, HANGUL } from './scripts';
  */
 
 export const HYPHENS = '\\-\\u2010\\u2011';
-export const SOFT_HYPHEN = '\\u00AD';
+export const SOFT_HYPHEN = '\u00AD';
 /** Those that can be a minus sign or join a range, which a long dash cannot. */
 export const SHORT_DASHES = `${HYPHENS}\\u2012\\u2013\\u2212\\uFE63\\uFF0D`;
 export const DASHES = `${SHORT_DASHES}\\u2014\\u2015\\uFE31\\uFE32\\uFE58`;

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-
-const FORMAT_VERSION = 1;
+import { FORMAT_VERSION } from '../../constants/version';
 
 const versioned = z.object({ version: z.int().positive() });
 

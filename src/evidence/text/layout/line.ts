@@ -23,6 +23,7 @@ export const UNWRAPPED_WIDTH = 180;
 export const SYMBOL_BULLETS = '\\uF06E-\\uF0FC';
 export const BULLET = `[•◦▪▫■□●○‣⁃▶►▸➢✓☐${SYMBOL_BULLETS}]|[-*+](?=\\s)`;
 export const HEADING_MARK = '#{1,6} +(?=\\S)';
+export const MARKED_HEADING = new RegExp(`^${HEADING_MARK}`);
 
 const BULLETED = new RegExp(`^(?:${BULLET})`);
 /** 1., (a), [12], a dash or "Name:". A wrapped sentence can put these at a line's start too. */

@@ -5,14 +5,13 @@ import {
   type BlockStyle,
   endsWith,
   groupLines,
-  HEADING_MARK,
+  MARKED_HEADING,
   type Line,
   opensItem,
   startsInLowerCase,
   UNWRAPPED_WIDTH,
 } from './line';
 
-const MARKED_HEADING = new RegExp(`^${HEADING_MARK}`);
 const UNDERLINE = /^(?:={3,}|-{3,})$/;
 const TABLE_ROW = /^\||^[-=+_*|:~ ]{3,}$| \| [^|]* \| /;
 /** Wide spaces after a full stop or a list's mark are only a typist's habit. */
