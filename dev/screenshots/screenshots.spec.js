@@ -13,7 +13,7 @@ for (const colorScheme of ['light', 'dark']) {
       test(leg, ({ page }) =>
         walk(page, async (name, sign) => {
           await settle(page, sign);
-          if (name !== 'toast') {
+          if (!name.startsWith('toast')) {
             await expect(
               page.getByTestId('toastAnimatedContainer'),
             ).toBeEmpty();
