@@ -7,6 +7,7 @@ const LAYERS = [
   'context',
   'services',
   'evidence',
+  'document',
   'constants',
   'types',
 ].map(name => `./src/${name}`);
@@ -126,7 +127,7 @@ module.exports = {
       rules: { 'no-restricted-syntax': 'off' },
     },
     {
-      files: ['src/evidence/**'],
+      files: ['src/evidence/**', 'src/document/**'],
       rules: {
         'no-restricted-imports': [
           'error',
@@ -134,7 +135,7 @@ module.exports = {
             patterns: [
               {
                 group: ['*react*', 'nativewind', 'node:*'],
-                message: 'evidence/ has no React and no I/O.',
+                message: 'This layer has no React and no I/O.',
               },
             ],
           },

@@ -1,5 +1,5 @@
 const transformIgnorePatterns = [
-  'node_modules/(?!(@?react-native|@react-navigation|nativewind|@shopify/flash-list|@exodus))',
+  'node_modules/(?!(@?react-native|@react-navigation|nativewind|@shopify/flash-list|@exodus|entities|franc-min|trigram-utils|n-gram|collapse-white-space))',
 ];
 
 module.exports = {
@@ -9,7 +9,9 @@ module.exports = {
     {
       displayName: 'logic',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/test/{evidence,services,project}/**/*.test.js'],
+      testMatch: [
+        '<rootDir>/test/{document,evidence,services,project}/**/*.test.js',
+      ],
       transformIgnorePatterns,
     },
     {

@@ -35,7 +35,9 @@ export const baseline: Summarizer = async (source, model) => {
       text: claim,
       citations: supported ? [inSentence(source, range)] : [],
       supported,
-      doubt: supported ? null : 'noQuote',
+      wording: 'unchecked',
+      term: null,
+      leftOut: false,
     };
   });
   return {

@@ -23,7 +23,10 @@ function readTexts(corpusDir: string): TestDocument[] {
     .trim()
     .split('\n')
     .map(line => rowSchema.parse(JSON.parse(line)))
-    .map(({ text, ...row }) => ({ ...row, source: { text, pageStarts: [] } }));
+    .map(({ text, ...row }) => ({
+      ...row,
+      source: { text, kind: 'text' as const, printMarks: null, pageStarts: [] },
+    }));
 }
 
 async function readPdfs(corpusDir: string): Promise<TestDocument[]> {

@@ -13,7 +13,7 @@ function transcript(results: Result[], entailed: Set<Claim>): string {
   const describe = (claim: Claim) =>
     claim.supported
       ? `- ${claim.text}\n  [${entailed.has(claim) ? 'entailed' : 'not entailed'}] ${citedSentence(claim)}`
-      : `- ${claim.text}\n  [${claim.doubt}]`;
+      : `- ${claim.text}\n  [unverified]`;
   return results
     .map(({ document, items }) =>
       [document.id, ...items.map(describe)].join('\n'),

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { resolve } from 'node:path';
-import type { Files } from '../../src/types/device';
+import type { Files } from '../../src/types/files';
 
 export function createNodeFiles(rootDir: string): Files {
   return {

@@ -10,7 +10,11 @@ export async function readSource(
 ): Promise<SourceText & { textHash: string }> {
   const device = createNodeDevice(tmpdir());
   const file = pickedFileAt(path);
-  const { text, pageStarts } = await readPickedFile(device, file, () => {});
+  const { kind, text, pageStarts, printMarks } = await readPickedFile(
+    device,
+    file,
+    () => {},
+  );
   const { textHash } = await hashText(device.hasher, text);
-  return { text, pageStarts, textHash };
+  return { kind, text, pageStarts, printMarks, textHash };
 }

@@ -1,5 +1,5 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
-import type { PdfText } from '../../src/types/device';
+import type { PdfText } from '../../src/types/pdf';
 import { PdfError } from '../../src/types/errors';
 import { pageText } from './pageText';
 

@@ -1,9 +1,10 @@
+import { unpaged } from '../../src/document/pages';
 import { chunkAt, chunkCount } from '../../src/evidence/chunking/chunks';
 import { locateQuotes } from '../../src/evidence/locating/locateQuotes';
 import { rankChunks } from '../../src/evidence/ranking/rankChunks';
 import { sampleChunks } from '../../src/evidence/sampling/sampleChunks';
 import { ImportRefusal } from '../../src/services/import/ImportRefusal';
-import type { SourceText, TextRange } from '../../src/types/document';
+import type { TextRange } from '../../src/types/document';
 import { readSource } from '../node/readSource';
 
 type Request =
@@ -12,7 +13,6 @@ type Request =
   | { op: 'sample'; text: string; count: number }
   | { op: 'retrieve'; text: string; question: string };
 
-const unpaged = (text: string): SourceText => ({ text, pageStarts: [] });
 const pair = ({ start, end }: TextRange) => [start, end];
 
 async function importFile(path: string) {
@@ -27,7 +27,7 @@ async function importFile(path: string) {
 }
 
 function locate(text: string, quotes: string[]) {
-  const source = unpaged(text);
+  const source = unpaged('text', text);
   const everyChunk = Array.from({ length: chunkCount(text) }, (_, index) =>
     chunkAt(source, index),
   );
@@ -43,10 +43,15 @@ export async function answer(request: Request): Promise<object> {
       return locate(request.text, request.quotes);
     case 'sample': {
       const { text, count } = request;
-      return { chunks: sampleChunks(unpaged(text), { count }).map(pair) };
+      return {
+        chunks: sampleChunks(unpaged('text', text), { count }).map(pair),
+      };
     }
     case 'retrieve': {
-      const chunks = await rankChunks(unpaged(request.text), request.question);
+      const chunks = await rankChunks(
+        unpaged('text', request.text),
+        request.question,
+      );
       return { chunks: chunks.map(pair) };
     }
     default:

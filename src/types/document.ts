@@ -1,3 +1,5 @@
+import type { PrintMark } from './printMarks';
+
 /** Zero-based, end-exclusive UTF-16 offsets into a document's stored text. */
 export interface TextRange {
   start: number;
@@ -9,20 +11,28 @@ export interface PagedRange extends TextRange {
   page: number | null;
 }
 
-/** Exact words of the source with the source's own text on either side. */
-export interface Snippet extends PagedRange {
+/** Some words with what stands on either side, all as they read. */
+export interface WordsInContext {
   before: string;
-  excerpt: string;
+  words: string;
   after: string;
 }
 
-export interface SourceText {
-  text: string;
-  /** The offset of each PDF page. Empty for text files. */
-  pageStarts: number[];
+export interface Snippet extends PagedRange, WordsInContext {
+  /** The stored text's own slice, which reads as `words`. */
+  excerpt: string;
 }
 
 export type DocumentKind = 'pdf' | 'text' | 'markdown';
+
+export interface SourceText {
+  kind: DocumentKind;
+  text: string;
+  /** The offset of each PDF page. Empty for text files. */
+  pageStarts: number[];
+  /** Ordered by start. Null where there were no boxes, so that the text alone shows its structure. */
+  printMarks: PrintMark[] | null;
+}
 
 export interface DocumentInfo {
   id: string;

@@ -6,15 +6,19 @@ export type RunKind = 'summary' | 'answer' | ExtractKind;
 /** `before` and `after` complete the sentence, so it still shows once the text is replaced. */
 export type Citation = Snippet;
 
-/** Why a claim is unverified. */
-export type Doubt = 'noQuote' | 'slightQuote' | 'figure';
+/** Whose words a claim's text is. `unchecked`: the model's, never compared with the cited sentences. */
+export type Wording = 'model' | 'document' | 'unchecked';
 
 export interface Claim {
   text: string;
   /** Empty unless the claim is supported. */
   citations: Citation[];
   supported: boolean;
-  doubt: Doubt | null;
+  wording: Wording;
+  /** What a glossary entry defines, in the document's spelling. */
+  term: string | null;
+  /** The user has taken it out of the result, and can put it back. */
+  leftOut: boolean;
 }
 
 /** Which parts of a document the model was given. */
@@ -23,10 +27,13 @@ export interface Coverage {
   /** The ranges of those chunks, so that a run outlives a change of chunking. */
   contextRanges: PagedRange[];
   chunkCount: number;
-  textLength: number;
 }
 
+/** `capped`: the list is full and there may be more. `cutOff`: the model's reply broke off. */
+export type Ending = 'complete' | 'stopped' | 'capped' | 'cutOff';
+
 export interface RunOutcome extends Coverage {
+  ending: Ending;
   /**
    * In the order shown: a first summary's lead or the most direct answer, the
    * other supported claims in document order, then the unverified ones.

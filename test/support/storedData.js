@@ -61,6 +61,7 @@ export function summaryOf(documentId, text, { lead = 'A lead.', ...more }) {
     ...range,
     before: '',
     excerpt: text.slice(0, 5),
+    words: text.slice(0, 5),
     after: '',
   };
   return {
@@ -73,12 +74,19 @@ export function summaryOf(documentId, text, { lead = 'A lead.', ...more }) {
     status: 'done',
     error: null,
     items: [
-      { text: lead, citations: [citation], supported: true, doubt: null },
+      {
+        text: lead,
+        citations: [citation],
+        supported: true,
+        wording: 'model',
+        term: null,
+        leftOut: false,
+      },
     ],
     contextChunkIndexes: [0],
     contextRanges: [{ ...range, end: text.length }],
     chunkCount: 1,
-    textLength: text.length,
+    ending: 'complete',
     ...more,
   };
 }

@@ -1,4 +1,5 @@
-import type { Files, Picker } from '../../../src/types/device';
+import type { Picker } from '../../../src/types/device';
+import type { Files } from '../../../src/types/files';
 
 const COPIES_DIR = '/picked';
 

@@ -1,4 +1,5 @@
-import type { Files, ShareSheet } from '../../../src/types/device';
+import type { ShareSheet } from '../../../src/types/device';
+import type { Files } from '../../../src/types/files';
 import { readWhole } from './files/browserFiles';
 
 /** Nothing tells a page when the browser has finished reading a download. */

@@ -1,8 +1,5 @@
 import { View } from 'react-native';
-import {
-  DOUBT_LABELS,
-  UNVERIFIED_CLAIM,
-} from '../../constants/messages/results';
+import { UNVERIFIED_CLAIM } from '../../constants/messages/results';
 import type { Claim } from '../../types/run';
 import { Badge } from '../common/Badge';
 import { Label } from '../common/Label';
@@ -21,11 +18,6 @@ export function UnverifiedClaim({ claim }: { claim: Claim }) {
           icon="alert-circle"
           label={UNVERIFIED_CLAIM}
         />
-        {claim.doubt && (
-          <Label variant="caption" tone="inkSecondary">
-            {DOUBT_LABELS[claim.doubt]}
-          </Label>
-        )}
       </WrapRow>
       <Label>{claim.text}</Label>
     </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { withCommas } from '../../constants/messages/numbers';
-import { codePointLength } from '../../evidence/text/codePoints';
+import { codePointLength } from '../../document/codePoints';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Input, type InputProps } from './Input';
 import { Label } from './Label';

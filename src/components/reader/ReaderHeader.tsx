@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { counted } from '../../constants/messages/numbers';
 import { countBlankPages } from '../../evidence/display/blankPages';
-import { pageAt } from '../../evidence/text/pages';
+import { pageAt } from '../../document/pages';
 import type { SourceDocument } from '../../types/document';
 import { DOCUMENT_KINDS } from '../common/documentKinds';
 import { Header } from '../common/Header';

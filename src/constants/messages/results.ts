@@ -1,4 +1,4 @@
-import type { Doubt, RunKind } from '../../types/run';
+import type { RunKind } from '../../types/run';
 
 export const RUN_KIND_LABELS: Record<RunKind, string> = {
   summary: 'Summary',
@@ -11,12 +11,6 @@ export const RUN_KIND_LABELS: Record<RunKind, string> = {
 
 export const QUOTE_FOUND = 'Quote found';
 export const UNVERIFIED_CLAIM = 'unverified claim';
-
-export const DOUBT_LABELS: Record<Doubt, string> = {
-  noQuote: 'Its quote was not found in the passages read.',
-  slightQuote: 'Its quote is too slight to be evidence.',
-  figure: 'It states a figure that the quoted sentence lacks.',
-};
 
 export const NOTHING_VERIFIED =
   'None of these claims is backed by a quote from the passages read.';

@@ -1,5 +1,5 @@
 import type { TextRange } from '../../types/document';
-import { codePointEdge } from '../text/codePoints';
+import { codePointEdge } from '../../document/codePoints';
 
 /** Best kind first. Each match ends where the next sentence or word begins. */
 const BREAKS = [

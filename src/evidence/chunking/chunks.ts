@@ -1,5 +1,5 @@
 import type { PagedRange, SourceText, TextRange } from '../../types/document';
-import { pageAt } from '../text/pages';
+import { pageAt } from '../../document/pages';
 import { chunkEdge } from './chunkEdge';
 
 export type Chunk = PagedRange & { index: number; text: string };

@@ -1,5 +1,5 @@
 import { printedAt, typedForm } from '../search/typedForm';
-import { CJK_LETTERS, HANGUL } from '../text/scripts';
+import { CJK_LETTERS, HANGUL } from '../../document/scripts';
 
 const STEP = 4000;
 /** How much text may be retyped for one passage. */

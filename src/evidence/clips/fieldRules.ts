@@ -8,7 +8,7 @@ import {
   PASSAGE_TOO_SHORT,
   TOPIC_TOO_LONG,
 } from '../../constants/messages/clips';
-import { codePointLength } from '../text/codePoints';
+import { codePointLength } from '../../document/codePoints';
 
 export function passageProblem(value: string): string | undefined {
   return codePointLength(value) < MIN_PASSAGE_LENGTH

@@ -14,7 +14,6 @@ export function mergeCoverage(parts: Coverage[]): Coverage {
     contextRanges: read.map(([, range]) => range),
     // A run that has only just begun has not counted the text yet.
     chunkCount: Math.max(0, ...parts.map(part => part.chunkCount)),
-    textLength: Math.max(0, ...parts.map(part => part.textLength)),
   };
 }
 

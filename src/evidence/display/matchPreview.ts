@@ -1,6 +1,6 @@
 import type { Snippet } from '../../types/document';
 import { CONTEXT_LENGTH } from '../text/snippet';
-import { CJK } from '../text/typography';
+import { CJK } from '../../document/typography';
 import { reflowSnippet } from './reflow';
 
 /** What may be only part of a word. Unspaced text is cut where it falls. */

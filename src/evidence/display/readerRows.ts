@@ -2,7 +2,7 @@ import type { SourceText, TextRange } from '../../types/document';
 import { chunkEdge } from '../chunking/chunkEdge';
 import { blocksAround } from '../text/layout/blocks';
 import type { BlockStyle } from '../text/layout/line';
-import { countUpTo } from '../text/offsets';
+import { countUpTo } from '../../document/offsets';
 import { widen } from '../text/snippet';
 import { typesetBlock } from './reflow';
 

@@ -1,7 +1,7 @@
 import type { Snippet } from '../../types/document';
 import { type Block, blocksOfExcerpt } from '../text/layout/blocks';
 import { MARKED_HEADING, SYMBOL_BULLETS } from '../text/layout/line';
-import { CJK, DASHES, SOFT_HYPHEN } from '../text/typography';
+import { CJK, DASHES, SOFT_HYPHEN } from '../../document/typography';
 
 export type SnippetText = Pick<Snippet, 'before' | 'excerpt' | 'after'>;
 

@@ -1,4 +1,4 @@
-import { codePointEdge } from '../text/codePoints';
+import { codePointEdge } from '../../document/codePoints';
 import {
   CURRENCIES,
   DIGITS,
@@ -8,7 +8,7 @@ import {
   SINGLE_QUOTES,
   SOFT_HYPHEN,
   SPACED_LETTERS,
-} from '../text/typography';
+} from '../../document/typography';
 
 const UNSEEN = `[${INVISIBLES}${SOFT_HYPHEN}]*`;
 const LETTER = `[${SPACED_LETTERS}]`;

@@ -1,5 +1,5 @@
 import type { TextRange } from '../../types/document';
-import { HANGUL } from '../text/scripts';
+import { HANGUL } from '../../document/scripts';
 import {
   CURRENCIES,
   DIGITS,
@@ -10,7 +10,7 @@ import {
   SHORT_DASHES,
   SOFT_HYPHEN,
   SPACED_LETTERS,
-} from '../text/typography';
+} from '../../document/typography';
 import { insideWord } from './edges';
 import type { Reading } from './glyphs';
 

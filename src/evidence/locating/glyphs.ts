@@ -7,7 +7,7 @@ import {
   plainForms,
   SINGLE_QUOTES,
   SOFT_HYPHEN,
-} from '../text/typography';
+} from '../../document/typography';
 
 /**
  * A text parted into glyphs (the letters, digits and signs that a quote must

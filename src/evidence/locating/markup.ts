@@ -1,4 +1,9 @@
-import { CJK, DASHES, DOUBLE_QUOTES, SINGLE_QUOTES } from '../text/typography';
+import {
+  CJK,
+  DASHES,
+  DOUBLE_QUOTES,
+  SINGLE_QUOTES,
+} from '../../document/typography';
 
 /** Markup is overwritten with this invisible character, so that offsets still hold. */
 const HIDDEN = '\u2060';

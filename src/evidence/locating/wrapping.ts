@@ -1,12 +1,12 @@
 import type { TextRange } from '../../types/document';
-import { codePointEdge } from '../text/codePoints';
+import { codePointEdge } from '../../document/codePoints';
 import {
   DOUBLE_QUOTES,
   INVISIBLES,
   plainForms,
   plainPunctuation,
   SINGLE_QUOTES,
-} from '../text/typography';
+} from '../../document/typography';
 import type { Reading } from './glyphs';
 
 const MARKS = `\\s${INVISIBLES}${SINGLE_QUOTES}${DOUBLE_QUOTES}…⋯`;

@@ -1,5 +1,4 @@
 import {
-  DOUBT_LABELS,
   QUOTE_FOUND,
   RUN_KIND_LABELS,
   UNVERIFIED_CLAIM,
@@ -35,13 +34,12 @@ function citationBlock(citation: Citation): string {
   ].join('\n');
 }
 
-function claimBlocks({ text, citations, supported, doubt }: Claim): string[] {
+function claimBlocks({ text, citations, supported }: Claim): string[] {
   const statement = inline(text.trim());
   if (supported) {
     return [atLineStart(statement), ...citations.map(citationBlock)];
   }
-  const reason = doubt ? ` (${DOUBT_LABELS[doubt]})` : '';
-  return [`**${UNVERIFIED_CLAIM}:** ${statement}${reason}`];
+  return [`**${UNVERIFIED_CLAIM}:** ${statement}`];
 }
 
 /** `runs` is one result: a run followed by its "Read more" runs. */

@@ -1,4 +1,4 @@
-import { foldCase, SOFT_HYPHEN } from '../text/typography';
+import { foldCase, SOFT_HYPHEN } from '../../document/typography';
 
 /** Accents, Hebrew and Arabic vowel marks, and soft hyphens. */
 const SELDOM_TYPED = new RegExp(

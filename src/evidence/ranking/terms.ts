@@ -1,4 +1,4 @@
-import { CJK_LETTERS, HANGUL } from '../text/scripts';
+import { CJK_LETTERS, HANGUL } from '../../document/scripts';
 import { matchForm } from './matchForm';
 import { stem } from './stem';
 

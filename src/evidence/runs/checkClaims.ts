@@ -1,21 +1,27 @@
 import type { SourceText, TextRange } from '../../types/document';
-import type { Citation, Claim, Doubt } from '../../types/run';
+import type { Citation, Claim } from '../../types/run';
 import { locateQuotes } from '../locating/locateQuotes';
 import { inSentence } from '../text/sentence';
 import { hasFiguresOf } from './figures';
 import type { Draft } from './readReply';
 import { isSlight } from './scraps';
 
-function doubtAbout(claim: string, citation: Citation): Doubt | null {
-  const { before, excerpt, after } = citation;
-  if (isSlight(excerpt, claim)) {
-    return 'slightQuote';
-  }
-  return hasFiguresOf(claim, before + excerpt + after) ? null : 'figure';
+function supports(claim: string, { before, excerpt, after }: Citation) {
+  return (
+    !isSlight(excerpt, claim) && hasFiguresOf(claim, before + excerpt + after)
+  );
 }
 
-function unverified(text: string, doubt: Doubt): Claim {
-  return { text, citations: [], supported: false, doubt };
+function claimOf(text: string, citations: Citation[]): Claim {
+  const supported = citations.length > 0;
+  return {
+    text,
+    citations,
+    supported,
+    wording: 'unchecked',
+    term: null,
+    leftOut: false,
+  };
 }
 
 /** One claim for each draft, cited only from the ranges that the model was given. */
@@ -28,12 +34,9 @@ export function checkClaims(
   return locateQuotes(source.text, given, quotes).map((range, index) => {
     const text = drafts[index].claim;
     if (range === null) {
-      return unverified(text, 'noQuote');
+      return claimOf(text, []);
     }
     const citation = inSentence(source, range);
-    const doubt = doubtAbout(text, citation);
-    return doubt === null
-      ? { text, citations: [citation], supported: true, doubt }
-      : unverified(text, doubt);
+    return claimOf(text, supports(text, citation) ? [citation] : []);
   });
 }

@@ -31,7 +31,6 @@ export function coverageOf({ source }: Job, chunks: Chunk[]): Coverage {
     contextChunkIndexes: chunks.map(chunk => chunk.index),
     contextRanges: chunks.map(({ start, end, page }) => ({ start, end, page })),
     chunkCount: chunkCount(source.text),
-    textLength: source.text.length,
   };
 }
 

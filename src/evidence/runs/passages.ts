@@ -1,7 +1,7 @@
 import type { Chunk } from '../chunking/chunks';
 import { reflowQuote } from '../display/reflow';
 import { sentenceBreaks } from '../text/sentenceBreaks';
-import { SOFT_HYPHEN } from '../text/typography';
+import { SOFT_HYPHEN } from '../../document/typography';
 
 const SPLIT_WORD = /-(?<=[a-z]-)(?=\n[a-z])/g;
 /** The end of a sentence that began in the chunk before. A model would quote it as a whole one. */

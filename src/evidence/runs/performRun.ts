@@ -42,7 +42,11 @@ export async function performRun(
     const checked = checkClaims(source, chunks, drafts);
     const claims = await repairClaims(job, context, drafts, checked);
     const shown = earlier.flatMap(outcome => outcome.items);
-    return { ...coverageOf(job, chunks), items: compose(claims, task, shown) };
+    return {
+      ...coverageOf(job, chunks),
+      items: compose(claims, task, shown),
+      ending: 'complete',
+    };
   } finally {
     model.release();
   }

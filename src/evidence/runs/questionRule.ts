@@ -1,6 +1,6 @@
 import { MAX_QUESTION_LENGTH } from '../../constants/limits';
 import { QUESTION_MESSAGES } from '../../constants/messages/model';
-import { codePointLength } from '../text/codePoints';
+import { codePointLength } from '../../document/codePoints';
 
 export function questionProblem(value: string): string | undefined {
   if (value.trim() === '') {

@@ -59,7 +59,7 @@ export async function repairClaims(
 ): Promise<Claim[]> {
   // A quote that was found and did not support its claim would lead back to the same sentence.
   const clues = drafts.map((draft, index) =>
-    claims[index].doubt === 'noQuote' ? draft : { ...draft, quote: '' },
+    !claims[index].supported ? draft : { ...draft, quote: '' },
   );
   const failed = clues
     .slice(0, job.task.maxClaims)

@@ -1,6 +1,6 @@
 import { FILLER_WORDS } from '../sampling/fillerWords';
-import { CJK_LETTERS } from '../text/scripts';
-import { CJK } from '../text/typography';
+import { CJK_LETTERS } from '../../document/scripts';
+import { CJK } from '../../document/typography';
 
 /** Thai, Lao, Tibetan, Burmese and Khmer. */
 const UNSPACED = '\\u0E00-\\u109F\\u1780-\\u17FF';

@@ -1,4 +1,4 @@
-import { HANGUL } from '../text/scripts';
+import { HANGUL } from '../../document/scripts';
 import { FILLER_WORDS } from './fillerWords';
 
 /** A word, or a pair of neighbouring words, that a document may keep coming back to. */

@@ -1,6 +1,6 @@
 import type { Snippet, SourceText, TextRange } from '../../types/document';
-import { codePointEdge } from '../text/codePoints';
-import { countUpTo } from '../text/offsets';
+import { codePointEdge } from '../../document/codePoints';
+import { countUpTo } from '../../document/offsets';
 import { snippetAt } from '../text/snippet';
 import { queryForm, searchForm } from './query';
 import { printedAt, seamAfter } from './typedForm';
@@ -18,9 +18,10 @@ export interface SearchableText extends SourceText {
 }
 
 export async function prepareForSearch(
-  { text, pageStarts }: SourceText,
+  source: SourceText,
   pause?: () => Promise<void>,
 ): Promise<SearchableText> {
+  const { text } = source;
   const blocks: string[] = [];
   const textStarts: number[] = [];
   const formStarts: number[] = [];
@@ -38,7 +39,7 @@ export async function prepareForSearch(
       await pause?.();
     }
   }
-  return { text, pageStarts, form: blocks.join(''), textStarts, formStarts };
+  return { ...source, form: blocks.join(''), textStarts, formStarts };
 }
 
 function traceBack(

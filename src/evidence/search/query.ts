@@ -1,4 +1,4 @@
-import { foldCase } from '../text/typography';
+import { foldCase } from '../../document/typography';
 import { typedForm } from './typedForm';
 
 /** The form in which a text and a query are compared. */

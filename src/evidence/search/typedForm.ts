@@ -1,5 +1,5 @@
 import type { TextRange } from '../../types/document';
-import { codePointEdge } from '../text/codePoints';
+import { codePointEdge } from '../../document/codePoints';
 import {
   CJK,
   DASHES,
@@ -12,7 +12,7 @@ import {
   SINGLE_QUOTES,
   SOFT_HYPHEN,
   SPACED_LETTERS,
-} from '../text/typography';
+} from '../../document/typography';
 
 const GAP = `\\s${DASHES}${SOFT_HYPHEN}${INVISIBLES}`;
 const FORM = `${SINGLE_QUOTES}${DOUBLE_QUOTES}${PRINTED_FORMS}ßẞ`;

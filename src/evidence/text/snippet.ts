@@ -1,6 +1,6 @@
 import type { Snippet, SourceText, TextRange } from '../../types/document';
-import { codePointEdge } from './codePoints';
-import { pageAt } from './pages';
+import { codePointEdge } from '../../document/codePoints';
+import { pageAt } from '../../document/pages';
 
 export const CONTEXT_LENGTH = 40;
 
@@ -27,6 +27,7 @@ export function snippetAt(
     page: pageAt(pageStarts, start),
     before: text.slice(context.start, start),
     excerpt: text.slice(start, end),
+    words: text.slice(start, end),
     after: text.slice(end, context.end),
   };
 }

@@ -12,7 +12,7 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
-import type { Files } from '../../types/device';
+import type { Files } from '../../types/files';
 
 // Any encoding but base64 is converted in JavaScript, which is slow and hides bad bytes.
 const ENCODING = 'base64';

@@ -1,5 +1,5 @@
 import NativePdfText from '../../../specs/NativePdfText';
-import type { PdfText } from '../../types/device';
+import type { PdfText } from '../../types/pdf';
 import { PdfError } from '../../types/errors';
 import { PDF_ERROR_CODES, rejectionCode } from './bridgeWords';
 

@@ -1,6 +1,6 @@
 import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 import { MAX_PDF_CHARACTERS, MAX_PDF_PAGES } from '../../constants/limits';
-import type { OpenPdf, PdfText } from '../../types/device';
+import type { OpenPdf, PdfText } from '../../types/pdf';
 import type { SourceText } from '../../types/document';
 import { createPause } from '../pacing';
 import type { OnProgress } from '../storage/slices';
@@ -51,7 +51,7 @@ async function readPages(
   if (!hasText) {
     throw new ImportRefusal('textlessPdf');
   }
-  return { text: pages.join(''), pageStarts };
+  return { kind: 'pdf', text: pages.join(''), pageStarts, printMarks: null };
 }
 
 export async function readPdfFile(

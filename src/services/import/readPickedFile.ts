@@ -1,4 +1,5 @@
 import { MAX_FILE_BYTES } from '../../constants/limits';
+import { unpaged } from '../../document/pages';
 import type { Device, PickedFile } from '../../types/device';
 import type {
   DocumentInfo,
@@ -12,8 +13,7 @@ import { readPdfFile } from './readPdfFile';
 import { readTextFile } from './readTextFile';
 
 type Readers = Pick<Device, 'files' | 'pdfText'>;
-type FileContent = SourceText &
-  Pick<DocumentInfo, 'title' | 'kind' | 'byteSize'>;
+type FileContent = SourceText & Pick<DocumentInfo, 'title' | 'byteSize'>;
 
 const KINDS = new Map<string, DocumentKind>([
   ['.pdf', 'pdf'],
@@ -51,10 +51,11 @@ async function readContent(
   if (byteSize === 0) {
     throw new ImportRefusal('empty');
   }
-  const source = await (kind === 'pdf'
-    ? readPdfFile(pdfText, path, onProgress)
-    : readTextFile(files, path, onProgress));
-  return { ...source, title, kind, byteSize };
+  const source =
+    kind === 'pdf'
+      ? await readPdfFile(pdfText, path, onProgress)
+      : unpaged(kind, await readTextFile(files, path, onProgress));
+  return { ...source, title, byteSize };
 }
 
 function refusalFor(cause: unknown, file: PickedFile): ImportRefusal {

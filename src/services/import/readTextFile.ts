@@ -1,6 +1,5 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import type { Files } from '../../types/device';
-import type { SourceText } from '../../types/document';
+import type { Files } from '../../types/files';
 import { readSlices, type OnProgress } from '../storage/slices';
 import { ImportRefusal } from './ImportRefusal';
 import { dropByteOrderMarks, normalizeLineEndings } from './normalize';
@@ -20,7 +19,7 @@ export async function readTextFile(
   files: Files,
   path: string,
   onProgress: OnProgress,
-): Promise<SourceText> {
+): Promise<string> {
   const pieces: string[] = [];
   let decoder: Decoder | undefined;
   let previous = '';
@@ -48,5 +47,5 @@ export async function readTextFile(
   if (!hasText) {
     throw new ImportRefusal('empty');
   }
-  return { text: dropByteOrderMarks(pieces.join('')), pageStarts: [] };
+  return dropByteOrderMarks(pieces.join(''));
 }

@@ -10,13 +10,17 @@ export type NewDocument = EncodedText & Omit<DocumentInfo, 'importedAt'>;
 /** Adds the document, or replaces the one with its id. Call it inside a turn. */
 export async function saveDocument(
   parts: StorageParts,
-  { text, pageStarts, slices, ...details }: NewDocument,
+  { text, pageStarts, printMarks, slices, ...details }: NewDocument,
   onProgress?: OnProgress,
 ): Promise<void> {
   const { device, store, catalog, texts } = parts;
   const info = { ...details, importedAt: device.now().toISOString() };
   await store.commit(
-    await texts.saving(info, { text, pageStarts, slices }, onProgress),
+    await texts.saving(
+      info,
+      { kind: info.kind, text, pageStarts, printMarks, slices },
+      onProgress,
+    ),
     await catalog.adding(withLead(info, await readRuns(store, info))),
     await verifyingClipsOf(parts, info.id, { text, hash: info.textHash }),
   );

@@ -20,6 +20,7 @@ export async function addSample(parts: StorageParts): Promise<string> {
     byteSize: slices.reduce((sum, slice) => sum + slice.length, 0),
     text: SAMPLE_TEXT,
     pageStarts: [],
+    printMarks: null,
     textHash,
     slices,
   });

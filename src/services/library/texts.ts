@@ -80,7 +80,7 @@ export function createTexts(store: Store, hasher: Hasher) {
     if (current?.hash !== info.textHash) {
       throw new ExplainedError(damagedMessage(subject));
     }
-    return { ...info, pageStarts, text: current.text };
+    return { ...info, pageStarts, printMarks: null, text: current.text };
   }
 
   return {
@@ -113,7 +113,7 @@ export function createTexts(store: Store, hasher: Hasher) {
         removals: [positionDir(id)],
         onCommit() {
           drop(id);
-          cache.set(id, { ...info, pageStarts, text });
+          cache.set(id, { ...info, pageStarts, printMarks: null, text });
           writes.forEach(({ path }) => store.problems.forget(path));
         },
       };

@@ -1,4 +1,4 @@
-import { codePointEdge } from '../../evidence/text/codePoints';
+import { codePointEdge } from '../../document/codePoints';
 import { ModelError } from '../../types/errors';
 import type {
   Availability,

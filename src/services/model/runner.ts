@@ -29,7 +29,7 @@ export function createRunner(
       contextChunkIndexes: [],
       contextRanges: [],
       chunkCount: 0,
-      textLength: source.text.length,
+      ending: 'complete',
     };
   }
 

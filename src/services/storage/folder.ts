@@ -1,4 +1,4 @@
-import type { Files } from '../../types/device';
+import type { Files } from '../../types/files';
 import { readUtf8, writeSlices, type OnProgress } from './slices';
 
 export type Folder = ReturnType<typeof openDataFolder>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Clip } from '../../types/clip';
 import type { DocumentInfo, LibraryEntry } from '../../types/document';
-import type { AiRun, Doubt, RunKind } from '../../types/run';
+import type { AiRun, RunKind } from '../../types/run';
 import type { Settings } from '../../types/settings';
 
 type Unchecked = Partial<Record<keyof LibraryEntry, unknown>> | null;
@@ -41,18 +41,19 @@ const pagedRange = z.object({
 const claim = z.object({
   text: z.string(),
   citations: z.array(
-    pagedRange.extend({
-      before: z.string(),
-      excerpt: z.string(),
-      after: z.string(),
-    }),
+    pagedRange
+      .extend({
+        before: z.string(),
+        excerpt: z.string(),
+        after: z.string(),
+        words: z.string().optional(),
+      })
+      .transform(cited => ({ ...cited, words: cited.words ?? cited.excerpt })),
   ),
   supported: z.boolean(),
-  doubt: oneOf<Doubt>({
-    noQuote: 'noQuote',
-    slightQuote: 'slightQuote',
-    figure: 'figure',
-  }).nullable(),
+  wording: z.enum(['model', 'document', 'unchecked']).default('unchecked'),
+  term: z.string().nullable().default(null),
+  leftOut: z.boolean().default(false),
 });
 
 const run: z.ZodType<AiRun> = z.object({
@@ -76,7 +77,9 @@ const run: z.ZodType<AiRun> = z.object({
   contextChunkIndexes: z.array(offset),
   contextRanges: z.array(pagedRange),
   chunkCount: offset,
-  textLength: offset,
+  ending: z
+    .enum(['complete', 'stopped', 'capped', 'cutOff'])
+    .default('complete'),
 });
 
 const clip: z.ZodType<Clip> = pagedRange.extend({

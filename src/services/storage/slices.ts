@@ -1,7 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { utf8fromString } from '@exodus/bytes/utf8.js';
-import { codePointEdge } from '../../evidence/text/codePoints';
-import type { Files } from '../../types/device';
+import { codePointEdge } from '../../document/codePoints';
+import type { Files } from '../../types/files';
 import { createPause } from '../pacing';
 
 /** Bytes or characters handled in one task. */

@@ -1,4 +1,4 @@
-import type { Files } from '../../../../src/types/device';
+import type { Files } from '../../../../src/types/files';
 import {
   buffersOf,
   type FileOperations,

@@ -1,4 +1,4 @@
-import type { Files } from '../../../../src/types/device';
+import type { Files } from '../../../../src/types/files';
 
 export type FileOperations = Omit<Files, 'dataDir' | 'cacheDir'>;
 export type OperationName = keyof FileOperations;

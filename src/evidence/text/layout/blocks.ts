@@ -70,6 +70,9 @@ export function blocksAround(source: SourceText, range: TextRange): Block[] {
 
 export function blocksOfExcerpt(text: string): Block[] {
   const whole = { start: 0, end: text.length };
-  const lines = readLines({ text, pageStarts: [] }, whole);
+  const lines = readLines(
+    { kind: 'text', text, pageStarts: [], printMarks: null },
+    whole,
+  );
   return toBlocks(unwrap(lines, wrappedLinesOfExcerpt(lines)));
 }

@@ -1,8 +1,8 @@
 import type { SourceText, TextRange } from '../../../types/document';
-import { countUpTo } from '../offsets';
-import { pageAt } from '../pages';
-import { HANGUL } from '../scripts';
-import { CJK } from '../typography';
+import { countUpTo } from '../../../document/offsets';
+import { pageAt } from '../../../document/pages';
+import { HANGUL } from '../../../document/scripts';
+import { CJK } from '../../../document/typography';
 import type { Line } from './line';
 import { stylePrintedLines } from './printedStyles';
 import { styleTypedLines } from './typedStyles';

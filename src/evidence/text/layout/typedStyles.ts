@@ -1,5 +1,5 @@
 import type { TextRange } from '../../../types/document';
-import { countUpTo } from '../offsets';
+import { countUpTo } from '../../../document/offsets';
 import { fenceEdges } from './fences';
 import {
   type BlockStyle,

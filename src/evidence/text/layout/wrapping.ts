@@ -1,4 +1,4 @@
-import { CJK, DASHES, SOFT_HYPHEN } from '../typography';
+import { CJK, DASHES, SOFT_HYPHEN } from '../../../document/typography';
 import { isSubsectionTitle, looksLikeTitle } from './headings';
 import {
   endsInAbbreviation,
