@@ -35,7 +35,11 @@ async function readPages(
   let hasText = false;
 
   for (let index = 0; index < pdf.pageCount; index++) {
-    const raw = await pdf.readPage(index);
+    const given = await pdf.readPage(index);
+    const raw =
+      typeof given === 'string'
+        ? given
+        : given.runs.map(run => run.text).join(' ');
     if (length + raw.length > MAX_PDF_CHARACTERS) {
       throw new ImportRefusal('tooMuchText');
     }
