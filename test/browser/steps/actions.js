@@ -16,6 +16,8 @@ async function press(page, ...names) {
   }
 }
 
+const tab = (page, name) => page.getByRole('tab', { name }).click();
+
 async function importAndOpen(page, file) {
   await importFiles(page, file);
   await expect(byId(page, 'source-text')).toBeVisible();
@@ -75,5 +77,6 @@ module.exports = {
   saveClip,
   shared,
   swipeLeft,
+  tab,
   text,
 };
