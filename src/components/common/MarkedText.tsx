@@ -1,10 +1,11 @@
+import type { ReactNode } from 'react';
 import { Text } from 'react-native';
-import type { SnippetText } from '../../evidence/display/reflow';
+import type { WordsInContext } from '../../types/document';
 import { Label } from './Label';
 
 interface MarkProps {
   testID?: string;
-  children: string;
+  children: ReactNode;
 }
 
 /** The document's exact words: amber, and underlined so that colour is not the only sign. */
@@ -17,9 +18,14 @@ export function Mark(props: MarkProps) {
   );
 }
 
+type Shown =
+  WordsInContext | { before: string; excerpt: string; after: string };
+
+const wordsOf = (snippet: Shown) =>
+  'words' in snippet ? snippet.words : snippet.excerpt;
+
 interface Props {
-  /** Already reflowed for display. */
-  snippet: SnippetText;
+  snippet: Shown;
   markTestID?: string;
 }
 
@@ -27,13 +33,13 @@ export function MarkedText({ snippet, markTestID }: Props) {
   return (
     <Label variant="quote">
       {snippet.before}
-      <Mark testID={markTestID}>{snippet.excerpt}</Mark>
+      <Mark testID={markTestID}>{wordsOf(snippet)}</Mark>
       {snippet.after}
     </Label>
   );
 }
 
 /** What `MarkedText` shows, for the name of a control that holds it. */
-export function shownText({ before, excerpt, after }: SnippetText): string {
-  return before + excerpt + after;
+export function shownText(snippet: Shown): string {
+  return snippet.before + wordsOf(snippet) + snippet.after;
 }
