@@ -5,6 +5,9 @@ export const fonts = {
   semibold: 'Inter-SemiBold',
   bold: 'Inter-Bold',
   serif: 'Literata-Regular',
+  serifItalic: 'Literata-Italic',
+  serifBold: 'Literata-Bold',
+  serifBoldItalic: 'Literata-BoldItalic',
 };
 
 /** Font size and line height. */
