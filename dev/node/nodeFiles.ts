@@ -22,6 +22,10 @@ export function createNodeFiles(rootDir: string): Files {
     },
     write: (path, bytes) => fs.writeFile(path, bytes),
     append: (path, bytes) => fs.appendFile(path, bytes),
+    async flush(path) {
+      const file = await fs.open(path);
+      await file.sync().finally(() => file.close());
+    },
     move: (from, to) => fs.rename(from, to),
     remove: path => fs.rm(path, { recursive: true }),
     async makeDir(path) {

@@ -3,6 +3,7 @@ import type { DataServices } from '../types/services';
 import { createBoard } from './board/board';
 import { createClipFile } from './board/clipFile';
 import { createCatalog } from './library/catalog';
+import { createDerivedFiles } from './library/derivedFiles';
 import { createLibrary } from './library/library';
 import { createRuns } from './library/runs';
 import { createTexts } from './library/texts';
@@ -15,7 +16,8 @@ export function createDataServices(device: Device): DataServices {
   const catalog = createCatalog(store);
   const texts = createTexts(store, device.hasher);
   const clipFile = createClipFile(store);
-  const parts = { device, store, catalog, texts, clipFile };
+  const derived = createDerivedFiles(store, catalog, device.hasher);
+  const parts = { device, store, catalog, texts, derived, clipFile };
 
   return {
     library: createLibrary(parts),

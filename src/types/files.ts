@@ -11,6 +11,8 @@ export interface Files {
   read(path: string, position: number, length: number): Promise<Uint8Array>;
   write(path: string, bytes: Uint8Array): Promise<void>;
   append(path: string, bytes: Uint8Array): Promise<void>;
+  /** Forces a file's bytes, or the names in a folder, to the disk. */
+  flush(path: string): Promise<void>;
   /** Moves one file. iOS refuses a destination that exists. */
   move(from: string, to: string): Promise<void>;
   /** Recursive, and rejects a missing path. Android resolves even when it failed. */

@@ -35,7 +35,6 @@ export interface Runs {
   list(documentId: string): Promise<AiRun[]>;
   /** Adds the run, or replaces the one with its id. Does nothing once the document is gone. */
   save(run: AiRun): Promise<void>;
-  /** Removes the runs that continue it too. */
   remove(documentId: string, runId: string): Promise<void>;
 }
 

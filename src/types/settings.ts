@@ -4,4 +4,5 @@ export type Appearance = Scheme | 'system';
 export interface Settings {
   appearance: Appearance;
   sampleHidden: boolean;
+  showAllEvidence: boolean;
 }

@@ -61,6 +61,7 @@ export function createMemoryFiles(platform) {
       new Uint8Array(bytesAt(path).subarray(position, position + length)),
     write: async (path, bytes) => put(path, bytes),
     append: async (path, bytes) => append(path, bytes),
+    flush: async () => {},
     async move(from, to) {
       if (platform === 'ios' && disk.has(to)) {
         throw new Error(`EEXIST: ${to}`);

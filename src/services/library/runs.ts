@@ -47,12 +47,6 @@ export function createRuns({ store, catalog }: StorageParts): Runs {
       return;
     }
     const others = (await runsOf(entry)).filter(({ id }) => id !== run.id);
-    const lostItsSummary =
-      run.continuesRunId !== null &&
-      !others.some(({ id }) => id === run.continuesRunId);
-    if (lostItsSummary) {
-      return;
-    }
     await commit(
       entry,
       {
@@ -69,12 +63,10 @@ export function createRuns({ store, catalog }: StorageParts): Runs {
       return;
     }
     const runs = await runsOf(entry);
-    const goes = (run: AiRun) =>
-      run.id === runId || run.continuesRunId === runId;
     await commit(
       entry,
-      { removals: runs.filter(goes).map(run => runFile(documentId, run.id)) },
-      runs.filter(run => !goes(run)),
+      { removals: [runFile(documentId, runId)] },
+      runs.filter(run => run.id !== runId),
     );
   }
 

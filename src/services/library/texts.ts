@@ -12,6 +12,7 @@ import {
   documentDir,
   documentFile,
   positionDir,
+  searchFile,
   textFile,
 } from '../storage/paths';
 import { documentRecord } from '../storage/records';
@@ -75,12 +76,12 @@ export function createTexts(store: Store, hasher: Hasher) {
     if (record.fault !== null) {
       throw new ExplainedError(record.message);
     }
-    const { info, pageStarts } = record.value;
+    const { info, pageStarts, printMarks } = record.value;
     const current = await readAfresh(info);
     if (current?.hash !== info.textHash) {
       throw new ExplainedError(damagedMessage(subject));
     }
-    return { ...info, pageStarts, printMarks: null, text: current.text };
+    return { ...info, pageStarts, printMarks, text: current.text };
   }
 
   return {
@@ -100,20 +101,20 @@ export function createTexts(store: Store, hasher: Hasher) {
 
     async saving(
       info: DocumentInfo,
-      { text, pageStarts, slices }: EncodedText,
+      { text, pageStarts, printMarks, slices }: EncodedText,
       onProgress?: OnProgress,
     ): Promise<Change> {
       const { id } = info;
       const writes = [
         { path: textFile(id), slices, onProgress },
-        await recordWrite(documentFile(id), { info, pageStarts }),
+        await recordWrite(documentFile(id), { info, pageStarts, printMarks }),
       ];
       return {
         writes,
-        removals: [positionDir(id)],
+        removals: [positionDir(id), searchFile(id)],
         onCommit() {
           drop(id);
-          cache.set(id, { ...info, pageStarts, printMarks: null, text });
+          cache.set(id, { ...info, pageStarts, printMarks, text });
           writes.forEach(({ path }) => store.problems.forget(path));
         },
       };

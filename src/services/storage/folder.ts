@@ -35,6 +35,8 @@ export function openDataFolder(files: Files) {
     list: async (dir: string) =>
       (await files.exists(at(dir))) ? files.list(at(dir)) : [],
     read: (path: string) => readUtf8(files, at(path)),
+    readBytes: async (path: string) =>
+      files.read(at(path), 0, await files.size(at(path))),
     write: (path: string, slices: Uint8Array[], onProgress?: OnProgress) =>
       writeSlices(files, at(path), slices, onProgress),
     createEmpty: (path: string) => createEmpty(files, at(path)),

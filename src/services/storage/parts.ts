@@ -1,6 +1,7 @@
 import type { Device } from '../../types/device';
 import type { ClipFile } from '../board/clipFile';
 import type { Catalog } from '../library/catalog';
+import type { DerivedFiles } from '../library/derivedFiles';
 import type { Texts } from '../library/texts';
 import type { Store } from './store';
 
@@ -10,5 +11,6 @@ export interface StorageParts {
   store: Store;
   catalog: Catalog;
   texts: Texts;
+  derived: DerivedFiles;
   clipFile: ClipFile;
 }

@@ -8,6 +8,7 @@ export const DOCUMENTS_DIR = `${LIBRARY_DIR}/documents`;
 export const documentDir = (id: string) => `${DOCUMENTS_DIR}/${id}`;
 export const documentFile = (id: string) => `${documentDir(id)}/document.json`;
 export const textFile = (id: string) => `${documentDir(id)}/text.txt`;
+export const searchFile = (id: string) => `${documentDir(id)}/search.bin`;
 export const positionDir = (id: string) => `${documentDir(id)}/position`;
 export const runsDir = (id: string) => `${documentDir(id)}/runs`;
 export const runFile = (documentId: string, runId: string) =>

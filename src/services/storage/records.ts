@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Clip } from '../../types/clip';
 import type { DocumentInfo, LibraryEntry } from '../../types/document';
+import type { PrintMark } from '../../types/printMarks';
 import type { AiRun, RunKind } from '../../types/run';
 import type { Settings } from '../../types/settings';
 
@@ -106,6 +107,7 @@ export const indexRecord = z.object({
 export const documentRecord = z.object({
   info: z.custom<DocumentInfo>(isDocumentInfo),
   pageStarts: z.array(offset),
+  printMarks: z.custom<PrintMark[]>(Array.isArray).nullable().default(null),
 });
 
 export const runRecord = z.object({ run });
@@ -115,4 +117,5 @@ export const clipsRecord = z.object({ clips: z.array(clip) });
 export const settingsRecord: z.ZodType<Settings> = z.object({
   appearance: z.enum(['light', 'dark', 'system']),
   sampleHidden: z.boolean(),
+  showAllEvidence: z.boolean().default(false),
 });

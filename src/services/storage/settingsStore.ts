@@ -11,7 +11,11 @@ import { faultFrom } from './problems';
 import { settingsRecord } from './records';
 import type { Store } from './store';
 
-const DEFAULTS: Settings = { appearance: 'system', sampleHidden: false };
+const DEFAULTS: Settings = {
+  appearance: 'system',
+  sampleHidden: false,
+  showAllEvidence: false,
+};
 
 const parse = (json: string | null) =>
   json === null ? DEFAULTS : parseRecord(json, settingsRecord);

@@ -50,6 +50,7 @@ export function createBrowserFiles(libraryLost: Promise<void>): Files {
     // The worker takes the buffer over, so it gets a copy of just these bytes.
     write: (path, bytes) => call('write', path, bytes.slice()),
     append: (path, bytes) => call('append', path, bytes.slice()),
+    flush: path => call('flush', path),
     move: (from, to) => call('move', from, to),
     remove: path => call('remove', path),
     makeDir: path => call('makeDir', path),

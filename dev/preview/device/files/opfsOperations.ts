@@ -22,19 +22,24 @@ async function put(
   }
 }
 
+function kindAt(path: string): Promise<'file' | 'folder' | null> {
+  return contentsAt(path).then(
+    () => 'file',
+    (error: Error) => {
+      if (error.name === 'TypeMismatchError') {
+        return 'folder';
+      }
+      if (error.name === 'NotFoundError') {
+        return null;
+      }
+      throw error;
+    },
+  );
+}
+
 /** Files in the origin private file system. These calls work only in a worker. */
 export const opfsOperations: FileOperations = {
-  exists: path =>
-    contentsAt(path).then(
-      () => true,
-      (error: Error) => {
-        const isFolder = error.name === 'TypeMismatchError';
-        if (!isFolder && error.name !== 'NotFoundError') {
-          throw error;
-        }
-        return isFolder;
-      },
-    ),
+  exists: async path => (await kindAt(path)) !== null,
   async list(dir) {
     const names = [];
     for await (const name of (await folderAt(dir)).keys()) {
@@ -49,6 +54,18 @@ export const opfsOperations: FileOperations = {
   },
   write: (path, bytes) => put(path, bytes, 'replace'),
   append: (path, bytes) => put(path, bytes, 'append'),
+  async flush(path) {
+    // A browser has no such call for a folder.
+    if ((await kindAt(path)) === 'file') {
+      const access = await (await fileAt(path)).createSyncAccessHandle();
+      try {
+        access.flush();
+      } finally {
+        access.close();
+        forget(path);
+      }
+    }
+  },
   async move(from, to) {
     const { parent, name } = await locate(to);
     await (await fileAt(from)).move(parent, name);
