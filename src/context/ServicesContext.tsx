@@ -13,7 +13,7 @@ import {
 import { AppState } from 'react-native';
 import { createServices } from '../services/createServices';
 import type { Device } from '../types/device';
-import type { Services } from '../types/services';
+import type { Services } from '../types/appServices';
 
 const ServicesContext = createContext<Services | null>(null);
 

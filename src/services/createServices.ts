@@ -1,5 +1,5 @@
 import type { Device } from '../types/device';
-import type { Services } from '../types/services';
+import type { Services } from '../types/appServices';
 import { createDataServices } from './createDataServices';
 import { createRunner } from './model/runner';
 

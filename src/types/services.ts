@@ -1,9 +1,7 @@
 import type { Clip, ClipDraft, ClipNotes, Verification } from './clip';
-import type { Device, ShareSheet } from './device';
 import type { LibraryEntry, Snippet, SourceDocument } from './document';
 import type { ImportOptions, ImportReport } from './importing';
-import type { ModelState, ModelSupport } from './model';
-import type { AiRun, RunProgress, RunRequest } from './run';
+import type { AiRun } from './run';
 import type { Settings } from './settings';
 
 /** The first hit in each document's text, by document id. */
@@ -63,21 +61,4 @@ export interface DataServices {
   /** One message for each file found so far that is damaged or from a newer version. */
   problems(): Promise<string[]>;
   deleteAllData(): Promise<void>;
-}
-
-export interface RunControls {
-  signal: AbortSignal;
-  onProgress(progress: RunProgress): void;
-}
-
-/** All that the screens can ask for. */
-export interface Services
-  extends
-    DataServices,
-    Pick<Device, 'copyText' | 'rememberLaunchAppearance'>,
-    Pick<ShareSheet, 'shareText'>,
-    Pick<ModelSupport, 'requestDownload'> {
-  modelState(): Promise<ModelState>;
-  /** Saves the run as done or failed, or discards it when cancelled. */
-  generate(request: RunRequest, controls: RunControls): Promise<void>;
 }

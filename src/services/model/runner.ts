@@ -7,7 +7,8 @@ import type { Device } from '../../types/device';
 import type { SourceDocument } from '../../types/document';
 import { ExplainedError, ModelError } from '../../types/errors';
 import type { AiRun, RunRequest } from '../../types/run';
-import type { DataServices, RunControls, Services } from '../../types/services';
+import type { RunControls, Services } from '../../types/appServices';
+import type { DataServices } from '../../types/services';
 import { createPause } from '../pacing';
 
 export function createRunner(
