@@ -2,6 +2,7 @@ import './global.css';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { TapShield } from './src/components/common/TapShield';
 import { Toasts } from './src/components/common/Toasts';
 import { AppearanceProvider } from './src/context/AppearanceContext';
 import { ServicesProvider } from './src/context/ServicesContext';
@@ -16,6 +17,7 @@ function ThemedApp() {
       <AppearanceProvider appearance={settings.appearance}>
         <AppNavigator />
         <Toasts />
+        <TapShield />
       </AppearanceProvider>
     )
   );

@@ -1,14 +1,17 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FadeIn } from './FadeIn';
+import { ignoreSecondTap, InOverlay, TapShield } from './TapShield';
 
 interface Props {
   title: string;
   onDismiss(): void;
   /** Off where the content keeps clear of the keyboard by itself. */
   avoidKeyboard?: boolean;
+  /** Leaves the screen behind it undimmed. */
+  clear?: boolean;
   children: ReactNode;
 }
 
@@ -17,9 +20,16 @@ export function Overlay({
   title,
   onDismiss,
   avoidKeyboard = true,
+  clear = false,
   children,
 }: Props) {
   const { top } = useSafeAreaInsets();
+
+  useLayoutEffect(() => {
+    ignoreSecondTap();
+    return ignoreSecondTap;
+  }, []);
+
   return (
     <Modal
       transparent
@@ -33,7 +43,7 @@ export function Overlay({
         <View
           onStartShouldSetResponder={() => true}
           onResponderRelease={onDismiss}
-          className="absolute inset-0 bg-scrim opacity-50"
+          className={`absolute inset-0 ${clear ? '' : 'bg-scrim opacity-50'}`}
         />
         <KeyboardAvoidingView
           behavior="padding"
@@ -44,10 +54,11 @@ export function Overlay({
             onAccessibilityEscape={onDismiss}
             style={[styles.frame, { paddingTop: top }]}
           >
-            {children}
+            <InOverlay value>{children}</InOverlay>
           </View>
         </KeyboardAvoidingView>
       </FadeIn>
+      <TapShield />
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shadows } from '../../constants/shadows';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
 import { Overlay } from './Overlay';
@@ -13,7 +14,9 @@ interface Props {
   onDismiss(): void;
   /** A tall sheet scrolls under the keyboard. A short one rises above it. */
   tall?: boolean;
-  footer: ReactNode;
+  /** Leaves the screen behind it undimmed. */
+  clear?: boolean;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -21,15 +24,22 @@ export function Sheet({
   title,
   onDismiss,
   tall = false,
+  clear = false,
   footer,
   children,
 }: Props) {
   const { bottom } = useSafeAreaInsets();
   const scrollProps = useScrollProps();
   return (
-    <Overlay title={title} onDismiss={onDismiss} avoidKeyboard={!tall}>
+    <Overlay
+      title={title}
+      onDismiss={onDismiss}
+      avoidKeyboard={!tall}
+      clear={clear}
+    >
       <Column
-        className={`shrink rounded-t-card bg-raised ${tall ? 'mt-6 grow basis-0' : 'mt-auto'}`}
+        className={`shrink rounded-t-card bg-raised ${tall ? 'mt-6 grow basis-0' : 'mt-auto'} ${clear ? 'border-t border-line' : ''}`}
+        style={clear ? shadows.floating : undefined}
       >
         <View className="mt-2 h-1 w-10 self-center rounded-full bg-line" />
         <View className="flex-row items-center pl-4 pr-1">
@@ -49,8 +59,12 @@ export function Sheet({
           </ScrollView>
         )}
         <KeyboardStickyView enabled={tall} offset={{ opened: bottom }}>
-          <View className="border-t border-line bg-raised">
-            <View className="gap-2 px-4 py-3">{footer}</View>
+          <View className="bg-raised">
+            {footer && (
+              <View className="gap-2 border-t border-line px-4 py-3">
+                {footer}
+              </View>
+            )}
             <HomeBarSpace />
           </View>
         </KeyboardStickyView>

@@ -1,4 +1,6 @@
+import { useContext } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
+import { ignoreSecondTap, InOverlay } from './TapShield';
 
 interface Props extends PressableProps {
   /** The accessible name. */
@@ -10,13 +12,21 @@ export function Touchable({
   label,
   role = 'button',
   className = '',
+  onPress,
   ...props
 }: Props) {
+  const actsOnce = useContext(InOverlay) && role === 'button';
   return (
     <Pressable
       role={role}
       aria-label={label}
       className={`min-h-touch min-w-touch max-w-full active:opacity-60 ${props.disabled ? 'opacity-40' : ''} ${className}`}
+      onPress={event => {
+        if (actsOnce) {
+          ignoreSecondTap();
+        }
+        onPress?.(event);
+      }}
       {...props}
     />
   );
