@@ -69,11 +69,18 @@ export function createBrowserModel(): Pick<Device, 'model' | 'modelSupport'> {
   return {
     model: createLocalModel({
       isAvailable: async () => (await currentState()).availability,
-      async request(prompt, { signal }) {
+      async request(prompt, { signal, onText }) {
         await requireAvailable();
-        return inSession({ signal }, session =>
-          session.prompt(prompt, { signal }),
-        );
+        return inSession({ signal }, async session => {
+          let reply = '';
+          for await (const part of session.promptStreaming(prompt, {
+            signal,
+          })) {
+            reply += part;
+            onText(reply);
+          }
+          return reply;
+        });
       },
     }),
     modelSupport: {
@@ -84,6 +91,17 @@ export function createBrowserModel(): Pick<Device, 'model' | 'modelSupport'> {
           replyTokens: REPLY_TOKENS,
         }));
       },
+      warmUp() {
+        requireAvailable()
+          .then(() => inSession({}, () => {}))
+          .catch(() => {});
+      },
+      countTokens: prompt =>
+        requireAvailable()
+          .then(() =>
+            inSession({}, session => session.measureContextUsage(prompt)),
+          )
+          .catch(() => null),
       offReason: async () => (await currentState()).offReason,
       requestDownload(onProgress) {
         const monitor = (download: CreateMonitor) =>

@@ -13,11 +13,29 @@ const DEFAULT_PORT = 8080;
 const LIMITS: ModelLimits = { contextTokens: 4096, replyTokens: 450 };
 const TEMPERATURE = 0.2;
 
-const completionSchema = z.object({
-  choices: z
-    .array(z.object({ message: z.object({ content: z.string() }) }))
-    .min(1),
+const eventSchema = z.object({
+  choices: z.array(
+    z.object({ delta: z.object({ content: z.string().nullish() }) }),
+  ),
 });
+const tokensSchema = z.object({ tokens: z.array(z.unknown()) });
+
+function serverError(cause: string): ModelError {
+  const overflowed = /context[ _](size|length)/i.test(cause);
+  return new ModelError(overflowed ? 'overflow' : 'failed', { cause });
+}
+
+/** The data of each server-sent event. */
+async function* eventsOf({ body }: Response): AsyncGenerator<string> {
+  let unfinished = '';
+  for await (const text of body?.pipeThrough(new TextDecoderStream()) ?? []) {
+    const lines = (unfinished + text).split('\n');
+    unfinished = lines.pop() ?? '';
+    yield* lines
+      .filter(line => line.startsWith('data:'))
+      .map(line => line.slice('data:'.length).trim());
+  }
+}
 
 /** A model behind an OpenAI-compatible server on this computer, such as llama.cpp's. */
 export function createLocalServerModel({ port = DEFAULT_PORT } = {}): {
@@ -29,6 +47,13 @@ export function createLocalServerModel({ port = DEFAULT_PORT } = {}): {
   // A redirect could carry the document to another computer.
   const call = (path: string, init?: RequestInit) =>
     fetch(new URL(path, api), { ...init, redirect: 'error' });
+  const post = (path: string, body: object, signal?: AbortSignal) =>
+    call(path, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify(body),
+      signal,
+    });
 
   const isUp = () =>
     call('models').then(
@@ -36,25 +61,44 @@ export function createLocalServerModel({ port = DEFAULT_PORT } = {}): {
       () => false,
     );
 
-  async function request(prompt: string, { signal }: GenerateOptions) {
-    const response = await call('chat/completions', {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({
+  async function request(
+    prompt: string,
+    { signal, onText }: Required<GenerateOptions>,
+  ) {
+    const response = await post(
+      'chat/completions',
+      {
         messages: [{ role: 'user', content: prompt }],
         max_tokens: LIMITS.replyTokens,
         temperature: TEMPERATURE,
-      }),
+        stream: true,
+      },
       signal,
-    });
+    );
     if (!response.ok) {
-      const cause = await response.text();
-      const overflowed = /context[ _](size|length)/.test(cause);
-      throw new ModelError(overflowed ? 'overflow' : 'failed', { cause });
+      throw serverError(await response.text());
     }
-    const { choices } = completionSchema.parse(await response.json());
-    return choices[0].message.content;
+    let reply = '';
+    for await (const data of eventsOf(response)) {
+      if (data === '[DONE]') {
+        return reply;
+      }
+      const event = eventSchema.safeParse(JSON.parse(data));
+      if (!event.success) {
+        throw serverError(data);
+      }
+      reply += event.data.choices[0]?.delta.content ?? '';
+      onText(reply);
+    }
+    throw serverError('The reply broke off.');
   }
+
+  /** Only llama.cpp's server has this call. */
+  const countTokens = (content: string) =>
+    post('/tokenize', { content })
+      .then(response => response.json())
+      .then(answer => tokensSchema.parse(answer).tokens.length)
+      .catch(() => null);
 
   return {
     model: createLocalModel({
@@ -63,6 +107,9 @@ export function createLocalServerModel({ port = DEFAULT_PORT } = {}): {
     }),
     modelSupport: {
       limits: async () => LIMITS,
+      // A server loads its model when it starts.
+      warmUp() {},
+      countTokens,
       offReason: async () => ((await isUp()) ? null : 'disabled'),
       requestDownload: () => Promise.reject(new ModelError('unavailable')),
     },

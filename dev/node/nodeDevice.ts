@@ -12,15 +12,22 @@ interface NodeDevice extends Device {
   queuePick(paths: string[]): void;
 }
 
+const ignore = async () => {};
+
 /** The file is read where it lies, so there is no copy to clear. */
 export function pickedFileAt(path: string): PickedFile {
-  return { name: basename(path), size: null, copy: async () => resolve(path) };
+  return {
+    name: basename(path),
+    type: null,
+    size: null,
+    copy: async () => resolve(path),
+    discard: ignore,
+  };
 }
 
 /** Files are kept under `rootDir`. Settings last as long as the device object. */
 export function createNodeDevice(rootDir: string): NodeDevice {
   const picks: string[][] = [];
-  const ignore = async () => {};
   return {
     ...createStandInModel({}),
     files: createNodeFiles(rootDir),
@@ -28,6 +35,7 @@ export function createNodeDevice(rootDir: string): NodeDevice {
       pick: async () => (picks.shift() ?? []).map(pickedFileAt),
       clearCopies: ignore,
     },
+    inbox: { take: async () => [], onArrival: () => ignore },
     queuePick: paths => picks.push(paths),
     pdfText: nodePdfText,
     hasher: nodeHasher,
@@ -35,6 +43,7 @@ export function createNodeDevice(rootDir: string): NodeDevice {
     keyValues: createMemoryKeyValues(),
     copyText: ignore,
     rememberLaunchAppearance: ignore,
+    keepAwake: () => ignore,
     newId: randomUUID,
     now: () => new Date(),
   };

@@ -6,6 +6,7 @@ interface FileSystemFileHandle {
     getSize(): number;
     write(bytes: Uint8Array, options: { at: number }): number;
     truncate(size: number): void;
+    flush(): void;
     close(): void;
   }>;
 }

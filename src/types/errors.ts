@@ -5,10 +5,16 @@ export class ExplainedError extends Error {}
 
 export class ModelError extends Error {
   readonly code: ModelErrorCode;
+  /** How long the system asks the app to wait, where it says. It can be hours. */
+  readonly retryAfterMs?: number;
 
-  constructor(code: ModelErrorCode, options?: ErrorOptions) {
+  constructor(
+    code: ModelErrorCode,
+    options?: ErrorOptions & { retryAfterMs?: number },
+  ) {
     super(code, options);
     this.code = code;
+    this.retryAfterMs = options?.retryAfterMs;
   }
 }
 

@@ -4,6 +4,8 @@ export interface GenerateOptions {
   /** Caps the reply. */
   maxChars: number;
   signal: AbortSignal;
+  /** Gets the whole reply so far each time it grows, and nothing once `generate` has settled. */
+  onText?(soFar: string): void;
 }
 
 /** The device's built-in model. `generate` rejects with a `ModelError`. */
@@ -24,6 +26,10 @@ export type OffReason = 'disabled' | 'preparing' | 'downloadable';
 
 export interface ModelSupport {
   limits(): Promise<ModelLimits>;
+  /** Asks the system to load its model ahead of a request. Never fails, and never downloads. */
+  warmUp(): void;
+  /** By the model's own count. Null where the system has none, or the count fails. */
+  countTokens(prompt: string): Promise<number | null>;
   /** Null unless the model is `off`. */
   offReason(): Promise<OffReason | null>;
   /** Asks the system to fetch its built-in model. Progress runs from 0 to 1. */

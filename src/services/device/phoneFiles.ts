@@ -12,6 +12,7 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
+import NativeSystem from '../../../specs/NativeSystem';
 import type { Files } from '../../types/files';
 
 // Any encoding but base64 is converted in JavaScript, which is slow and hides bad bytes.
@@ -30,7 +31,12 @@ export const phoneFiles: Files = {
       : new Uint8Array(),
   write: (path, bytes) => writeFile(path, fromByteArray(bytes), ENCODING),
   append: (path, bytes) => appendFile(path, fromByteArray(bytes), ENCODING),
+  flush: path => NativeSystem.flush(path),
   move: moveFile,
   remove: unlink,
   makeDir: path => mkdir(path, { NSURLIsExcludedFromBackupKey: true }),
 };
+
+export function fileUrl(path: string): string {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}

@@ -1,26 +1,13 @@
 import { errorCodes, pick, types } from '@react-native-documents/picker';
-import type { DocumentPickerResponse } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import type { PickedFile, Picker } from '../../types/device';
 import { rejectionCode } from './bridgeWords';
-import { clearCopies, copyPicked } from './pickedCopies';
+import { clearCopies, pickedFiles } from './pickedCopies';
 
 /** Info.plist declares the Markdown type, which iOS knows only from version 27. */
 const IOS_TEXT_TYPES = ['public.plain-text', 'net.daringfireball.markdown'];
 /** Older versions of Android give a .md file the type of unknown bytes. */
 const ANDROID_TEXT_TYPES = ['text/*', 'application/octet-stream'];
-
-function pickedFile(response: DocumentPickerResponse): PickedFile {
-  const { uri, name, size, type } = response;
-  let copy: Promise<string> | undefined;
-  return {
-    name:
-      name ?? (type === 'application/pdf' ? 'Untitled.pdf' : 'Untitled.txt'),
-    size,
-    // iOS moves the picked file, so it can be copied only once.
-    copy: () => (copy ??= copyPicked(uri)),
-  };
-}
 
 async function pickFiles(): Promise<PickedFile[]> {
   const textTypes = Platform.OS === 'ios' ? IOS_TEXT_TYPES : ANDROID_TEXT_TYPES;
@@ -30,7 +17,7 @@ async function pickFiles(): Promise<PickedFile[]> {
       allowMultiSelection: true,
       type: [types.pdf, ...textTypes],
     });
-    return responses.map(pickedFile);
+    return await pickedFiles(responses);
   } catch (error) {
     if (rejectionCode(error, [errorCodes.OPERATION_CANCELED])) {
       return [];

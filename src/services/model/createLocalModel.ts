@@ -9,13 +9,7 @@ import type {
 interface ModelBackend {
   isAvailable(): Promise<Availability>;
   /** Stops its work when the signal aborts. How it then settles is ignored. */
-  request(prompt: string, options: GenerateOptions): Promise<string>;
-}
-
-function rejectOnAbort(signal: AbortSignal): Promise<never> {
-  return new Promise((_, reject) =>
-    signal.addEventListener('abort', () => reject(new ModelError('cancelled'))),
-  );
+  request(prompt: string, options: Required<GenerateOptions>): Promise<string>;
 }
 
 function asModelError(error: unknown): ModelError {
@@ -24,14 +18,57 @@ function asModelError(error: unknown): ModelError {
     : new ModelError('failed', { cause: error });
 }
 
-/** Gives every model the same behaviour on cancelling, late replies, long replies and errors. */
+/** Passes the reply on as it grows, and stops the backend once it is `maxChars` long. */
+function streamReply(
+  backend: ModelBackend,
+  prompt: string,
+  { maxChars, onText }: GenerateOptions,
+  request: AbortController,
+): Promise<string> {
+  const { signal } = request;
+  let soFar = '';
+  let settled = false;
+
+  return new Promise<string>((resolve, reject) => {
+    function take(text: string, isWhole: boolean) {
+      if (settled || signal.aborted) {
+        return;
+      }
+      const capped = text.slice(0, codePointEdge(text, maxChars));
+      try {
+        if (capped !== soFar) {
+          soFar = capped;
+          onText?.(capped);
+        }
+      } catch (error) {
+        // Thrown into a native event's listener, it would end the app.
+        reject(error);
+        request.abort();
+      }
+      if (isWhole) {
+        resolve(capped);
+      } else if (text.length >= maxChars) {
+        resolve(capped);
+        request.abort();
+      }
+    }
+
+    signal.addEventListener('abort', () => reject(new ModelError('cancelled')));
+    backend
+      .request(prompt, { maxChars, signal, onText: text => take(text, false) })
+      .then(reply => take(reply, true), reject);
+  }).finally(() => (settled = true));
+}
+
+/** Gives every model the same behaviour on streaming, cancelling, late replies, long replies and errors. */
 export function createLocalModel(backend: ModelBackend): LocalModel {
   const inFlight = new Set<AbortController>();
 
   async function generate(
     prompt: string,
-    { maxChars, signal }: GenerateOptions,
+    options: GenerateOptions,
   ): Promise<string> {
+    const { signal } = options;
     if (signal.aborted) {
       throw new ModelError('cancelled');
     }
@@ -40,11 +77,7 @@ export function createLocalModel(backend: ModelBackend): LocalModel {
     signal.addEventListener('abort', abort);
     inFlight.add(request);
     try {
-      const reply = await Promise.race([
-        rejectOnAbort(request.signal),
-        backend.request(prompt, { maxChars, signal: request.signal }),
-      ]);
-      return reply.slice(0, codePointEdge(reply, maxChars));
+      return await streamReply(backend, prompt, options, request);
     } catch (error) {
       throw asModelError(error);
     } finally {

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Spec as ModelBridge } from '../../../specs/NativeLocalModel';
 import { ModelError } from '../../types/errors';
 import type {
@@ -20,6 +21,10 @@ const TEMPERATURE = 0.2;
 /** Assumed when the system does not say. */
 const SMALLEST_WINDOW = 4096;
 
+const retryAdvice = z.object({
+  userInfo: z.object({ retryAfterMs: z.number().positive() }),
+});
+
 function offReasonOf(status: string): OffReason | null {
   return OFF_REASONS.find(reason => reason === status) ?? null;
 }
@@ -33,7 +38,10 @@ function availabilityOf(status: string): Availability {
 
 function throwModelError(error: unknown): never {
   const code = rejectionCode(error, MODEL_ERROR_CODES) ?? 'failed';
-  throw new ModelError(code, { cause: error });
+  throw new ModelError(code, {
+    cause: error,
+    ...retryAdvice.safeParse(error).data?.userInfo,
+  });
 }
 
 /** The phone's built-in model, reached through the app's native module. */
@@ -44,14 +52,23 @@ export function createNativeModel(
   const { contextTokens, replyTokens } = mostToAsk;
   let requestCount = 0;
 
-  function request(prompt: string, { maxChars, signal }: GenerateOptions) {
+  function request(
+    prompt: string,
+    { maxChars, signal, onText }: Required<GenerateOptions>,
+  ) {
     const requestId = String(++requestCount);
     // A token is a character or more, so tokens past `maxChars` would only be cut off.
     const maxTokens = Math.min(replyTokens, maxChars);
     signal.addEventListener('abort', () => bridge.cancel(requestId));
+    const stream = bridge.onReplyText(reply => {
+      if (reply.requestId === requestId) {
+        onText(reply.soFar);
+      }
+    });
     return bridge
       .generate(requestId, prompt, maxTokens, TEMPERATURE)
-      .catch(throwModelError);
+      .catch(throwModelError)
+      .finally(() => stream.remove());
   }
 
   async function limits(): Promise<ModelLimits> {
@@ -77,6 +94,14 @@ export function createNativeModel(
 
   return {
     model: createLocalModel({ isAvailable, request }),
-    modelSupport: { limits, offReason, requestDownload },
+    modelSupport: {
+      limits,
+      offReason,
+      requestDownload,
+      warmUp() {
+        bridge.warmUp().catch(() => {});
+      },
+      countTokens: prompt => bridge.countTokens(prompt).catch(() => null),
+    },
   };
 }
