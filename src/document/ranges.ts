@@ -1,4 +1,5 @@
 import type { TextRange } from '../types/document';
+import { codePointEdge } from './codePoints';
 
 export function overlaps(a: TextRange, b: TextRange): boolean {
   return a.start < b.end && b.start < a.end;
@@ -20,4 +21,16 @@ export function mergeRanges(ranges: TextRange[]): TextRange[] {
     }
   }
   return merged;
+}
+
+/** The range with up to `margin` more of the text on each side. */
+export function widen(
+  text: string,
+  { start, end }: TextRange,
+  margin: number,
+): TextRange {
+  return {
+    start: codePointEdge(text, Math.max(0, start - margin)),
+    end: codePointEdge(text, Math.min(text.length, end + margin)),
+  };
 }

@@ -1,7 +1,15 @@
 import type { TextRange } from './document';
 
+/** `struck`, `noteMark` and `aside` are in no sentence. `cellEdge` is the bar between a row's cells. */
 export type InlineStyle =
-  'strong' | 'emphasis' | 'code' | 'link' | 'struck' | 'noteMark' | 'aside';
+  | 'strong'
+  | 'emphasis'
+  | 'code'
+  | 'link'
+  | 'struck'
+  | 'noteMark'
+  | 'aside'
+  | 'cellEdge';
 
 /**
  * What a stretch of the stored text reads as. When `text` is as long as the
@@ -28,11 +36,15 @@ export type BlockKind =
   | 'footnote'
   | 'aside';
 
-/** Blocks tile the stored text, and none crosses a page's edge. */
+/** Blocks tile the stored text, and none crosses a page's edge. A stretch with nothing to show is an empty aside. */
 export interface Block extends TextRange, Reading {
   kind: BlockKind;
   /** Of a heading, or how deep a list item or quote lies, from 1. Otherwise 0. */
   level: number;
+  /** A list item's bullet, number or tick box, or a footnote's label. It is not in `text`. */
+  marker: string | null;
+  /** It is the rest of the block before it, which was too long to read in one go. */
+  continues: boolean;
   direction: 'ltr' | 'rtl';
 }
 
