@@ -46,6 +46,7 @@ async function ask(page, question) {
 const longPress = locator => locator.click({ delay: 900 });
 
 async function swipeLeft(page, locator) {
+  await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
   await page.mouse.move(x + width - 20, y + height / 2);
   await page.mouse.down();
