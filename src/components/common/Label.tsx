@@ -6,6 +6,7 @@ const VARIANTS = {
   empty: 'font-bold text-empty',
   sheet: 'font-bold text-sheet',
   lead: 'font-bold text-lead',
+  claimLead: 'font-semibold text-lead',
   strong: 'font-semibold text-body',
   body: 'font-sans text-body',
   control: 'font-semibold text-secondary',
