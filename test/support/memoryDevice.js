@@ -6,33 +6,50 @@ import { createStandInModel } from './standInModel';
 
 const COPIES_DIR = '/picked';
 
-function createMemoryPicker(files) {
+function createIncomingFiles(files) {
   const picks = [];
+  const waiting = [];
+  const listeners = new Set();
   const pdfs = new Map();
 
-  function pickedFile({ name, content = '%PDF', size, ...pdf }) {
+  async function removeIfPresent(path) {
+    if (await files.exists(path)) {
+      await files.remove(path);
+    }
+  }
+
+  function pickedFile({ name, type = null, content = '%PDF', size, ...pdf }) {
     const bytes = Buffer.from(content);
+    const path = `${COPIES_DIR}/${pdfs.size}`;
+    pdfs.set(path, pdf);
     return {
       name,
+      type,
       size: size === undefined ? bytes.length : size,
       async copy() {
-        const path = `${COPIES_DIR}/${pdfs.size}`;
-        pdfs.set(path, pdf);
         await files.makeDir(COPIES_DIR);
         await files.write(path, bytes);
         return path;
       },
+      discard: () => removeIfPresent(path),
     };
   }
 
   return {
     queuePick: (...picked) => picks.push(picked.map(pickedFile)),
+    handOver(...handed) {
+      waiting.push(...handed.map(pickedFile));
+      listeners.forEach(listener => listener());
+    },
     picker: {
       pick: async () => picks.shift() ?? [],
-      async clearCopies() {
-        if (await files.exists(COPIES_DIR)) {
-          await files.remove(COPIES_DIR);
-        }
+      clearCopies: () => removeIfPresent(COPIES_DIR),
+    },
+    inbox: {
+      take: async () => waiting.splice(0),
+      onArrival(listener) {
+        listeners.add(listener);
+        return () => listeners.delete(listener);
       },
     },
     pdfText: {
@@ -54,7 +71,8 @@ function createMemoryPicker(files) {
 /**
  * A whole `Device` in memory. Giving it to new services is a relaunch.
  *
- * `queuePick(...files)` sets what the picker returns next. A file is
+ * `queuePick(...files)` sets what the picker returns next, and
+ * `handOver(...files)` puts files in the inbox. A file is
  * `{name, content}` with a string or bytes, `{name, pages}` for a PDF, or
  * `{name, locked: true}`; `size` overrides the size that the picker reports.
  * `copied`, `sharedTexts`, `sharedFiles` and `launchAppearances` record what left the app.
@@ -66,11 +84,12 @@ export function createMemoryDevice({ platform = 'ios', ...overrides } = {}) {
   const sharedTexts = [];
   const sharedFiles = [];
   const launchAppearances = [];
+  const holds = new Set();
   let lastId = 0;
 
   return {
     ...createStandInModel({}),
-    ...createMemoryPicker(files),
+    ...createIncomingFiles(files),
     files,
     hasher: { ...nodeHasher },
     keyValues: createMemoryKeyValues(storedValues),
@@ -88,6 +107,12 @@ export function createMemoryDevice({ platform = 'ios', ...overrides } = {}) {
     rememberLaunchAppearance(appearance) {
       launchAppearances.push(appearance);
     },
+    keepAwake() {
+      const release = () => holds.delete(release);
+      holds.add(release);
+      return release;
+    },
+    awakeHolds: () => holds.size,
     newId: () =>
       `00000000-0000-4000-8000-${String(++lastId).padStart(12, '0')}`,
     now: () => new Date(),
