@@ -6,8 +6,10 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ScreenBoundary } from '../components/common/ScreenBoundary';
 import { palette } from '../constants/palette';
 import { useScheme } from '../context/AppearanceContext';
+import { rootNavigation } from '../hooks/rootNavigation';
 import { AiPanelScreen } from '../screens/AiPanelScreen';
 import { BoardScreen } from '../screens/BoardScreen';
 import { ClipDetailScreen } from '../screens/ClipDetailScreen';
@@ -45,12 +47,14 @@ export function AppNavigator() {
   const still = useReducedMotion();
   return (
     <NavigationContainer
+      ref={rootNavigation}
       theme={THEMES[useScheme()]}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
         // In a browser a detached list loses its place.
         detachInactiveScreens={Platform.OS !== 'web'}
+        screenLayout={ScreenBoundary}
         screenOptions={{
           headerShown: false,
           cardStyle: { flex: 1 },
@@ -59,7 +63,11 @@ export function AppNavigator() {
       >
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Reader" component={ReaderScreen} />
-        <Stack.Screen name="AiPanel" component={AiPanelScreen} />
+        <Stack.Screen
+          name="AiPanel"
+          component={AiPanelScreen}
+          getId={({ params }) => params.documentId}
+        />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Board" component={BoardScreen} />
         <Stack.Screen name="ClipDetail" component={ClipDetailScreen} />

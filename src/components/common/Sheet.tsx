@@ -16,6 +16,8 @@ interface Props {
   tall?: boolean;
   /** Leaves the screen behind it undimmed. */
   clear?: boolean;
+  /** For a tall sheet that holds a list, which scrolls by itself. */
+  ownScroll?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -25,6 +27,7 @@ export function Sheet({
   onDismiss,
   tall = false,
   clear = false,
+  ownScroll = false,
   footer,
   children,
 }: Props) {
@@ -48,7 +51,9 @@ export function Sheet({
           </Label>
           <IconButton label="Close" icon="close" onPress={onDismiss} />
         </View>
-        {tall ? (
+        {ownScroll ? (
+          <View className="flex-1">{children}</View>
+        ) : tall ? (
           <ScrollColumn>{children}</ScrollColumn>
         ) : (
           <ScrollView
