@@ -39,6 +39,19 @@ export function countOccurrences(text: string, passage: string): number {
   return scan(text, passage, ANYWHERE, Infinity);
 }
 
+export function exactRanges(
+  text: string,
+  passage: string,
+  limit: number,
+  starts = ANYWHERE,
+): TextRange[] {
+  const ranges: TextRange[] = [];
+  scan(text, passage, starts, limit, start =>
+    ranges.push({ start, end: start + passage.length }),
+  );
+  return ranges;
+}
+
 export function findOccurrences(
   source: SourceText,
   passage: string,
