@@ -1,0 +1,68 @@
+/** What a small word does in a sentence. A word with no role carries meaning of its own. */
+export type Role =
+  /** Common in this language and hardly met in its neighbours. */
+  | 'telltale'
+  | 'article'
+  | 'indefinite'
+  | 'determiner'
+  /** Points back at something said before. */
+  | 'pronoun'
+  /** Can always be left out: "however", "um". */
+  | 'spare'
+  /** Can be left out unless it is denied: "very", "significantly". */
+  | 'degree'
+  | 'preposition'
+  /** Before a bare noun, it says whom a statement holds for: "in mice". */
+  | 'scoping'
+  /** Before a figure, it sets a bound: "under 12". */
+  | 'threshold'
+  /** Binds what follows to the word just before it: "of", "that". */
+  | 'binding'
+  /** Opens a clause that only adds to the main one: "because", "which". */
+  | 'opener'
+  | 'time'
+  | 'and'
+  | 'contrast'
+  | 'auxiliary'
+  | 'modal'
+  /** What follows it is stated as a fact: "found". */
+  | 'finding'
+  /** Reports speech and adds no colour to it. */
+  | 'saying'
+  /** A run-in label that does not change what follows: "Results:". */
+  | 'label'
+  | 'negation'
+  | 'condition'
+  /** A hedge, an exception or somebody's say-so. */
+  | 'limit'
+  /** Fewer words after it would claim more: "all", "first", "against". */
+  | 'narrowing'
+  // These four go by a word's form.
+  | 'figure'
+  | 'symbol'
+  | 'name'
+  | 'participle';
+
+export interface Lexicon {
+  roles: Map<string, Role[]>;
+  /** Roles that a word has by its ending. */
+  endings: [RegExp, Role][];
+  /** How its phrases can be told apart. */
+  grammar: 'english' | 'european' | 'clauses' | 'unknown';
+  /** Gives a text one spelling for each figure and contraction. */
+  respell: (text: string) => string;
+}
+
+/** Lists are split at white space, and "_" joins the words of a set phrase. */
+export function rolesOf(
+  lists: Partial<Record<Role, string>>,
+): Map<string, Role[]> {
+  const roles = new Map<string, Role[]>();
+  for (const [role, list] of Object.entries(lists) as [Role, string][]) {
+    for (const entry of list.trim().split(/\s+/)) {
+      const key = entry.replaceAll('_', ' ');
+      roles.set(key, [...(roles.get(key) ?? []), role]);
+    }
+  }
+  return roles;
+}

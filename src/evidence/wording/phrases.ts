@@ -1,0 +1,77 @@
+import { is, type Word } from './words';
+
+const IRREGULAR_PAST =
+  /^(?:rose|fell|grew|took|gave|made|came|went|won|lost|met|held|paid|sold|bought|built|ran|saw|sent|spent|left|led|began|became|broke|brought|chose|drew|drove|got|kept|knew|felt|stood|sat|struck|threw)$/;
+const SUBJECT = /^(?:i|we|you|he|she|it|they)$/;
+
+/** A word that says something, as opposed to one that holds the sentence together. */
+export function isContent(word: Word | undefined): boolean {
+  return (
+    word !== undefined &&
+    !is(word, 'article', 'determiner', 'preposition', 'binding', 'opener') &&
+    !is(word, 'and', 'auxiliary', 'modal', 'spare', 'degree')
+  );
+}
+
+/** Whether the word is clearly a verb. Many verbs are missed, so `false` proves nothing. */
+export function isVerb(words: Word[], at: number): boolean {
+  const [before, word, after] = [words[at - 1], words[at], words[at + 1]];
+  if (is(word, 'auxiliary', 'modal')) {
+    return true;
+  }
+  if (!isContent(word) || is(before, 'article', 'preposition') || !before) {
+    return false;
+  }
+  return (
+    SUBJECT.test(before.key) ||
+    IRREGULAR_PAST.test(word.key) ||
+    is(word, 'finding') ||
+    (is(word, 'participle') && word.key.endsWith('ed')) ||
+    (/[^s]s$/.test(word.key) &&
+      after?.pause === '' &&
+      is(after, 'article', 'determiner', 'figure', 'symbol'))
+  );
+}
+
+export function hasVerb(words: Word[]): boolean {
+  return words.some((_, at) => isVerb(words, at));
+}
+
+/** A full stop inside one sentence only ends an abbreviation. */
+export function followsPause(word: Word): boolean {
+  return word.pause !== '' && word.pause !== '.';
+}
+
+/** The runs of words between commas, colons and dashes. */
+export function phrasesOf(words: Word[]): Word[][] {
+  const phrases: Word[][] = [];
+  for (const word of words) {
+    if (phrases.length === 0 || followsPause(word)) {
+      phrases.push([]);
+    }
+    phrases[phrases.length - 1].push(word);
+  }
+  return phrases;
+}
+
+/** Without the words that `drops` picks, whose punctuation passes to the next word. */
+export function without(words: Word[], drops: (word: Word) => boolean): Word[] {
+  const kept: Word[] = [];
+  let pause: Word['pause'] = '';
+  for (const word of words) {
+    if (!drops(word)) {
+      kept.push(pause && !followsPause(word) ? { ...word, pause } : word);
+      pause = '';
+    } else if (followsPause(word) && !word.isBracketed) {
+      pause = word.pause;
+    }
+  }
+  return kept;
+}
+
+export function withPause(
+  [first, ...rest]: Word[],
+  pause: Word['pause'],
+): Word[] {
+  return [{ ...first, pause }, ...rest];
+}

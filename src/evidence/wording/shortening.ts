@@ -1,0 +1,58 @@
+import type { Lexicon } from './lexicons/lexicon';
+import { canOmit } from './omissions';
+import { is, type Word } from './words';
+
+/** Whether a claim may have this word where its sentence goes on with `next`. */
+function canAdd(claim: Word[], at: number, next: Word | undefined): boolean {
+  const word = claim[at];
+  if (word.key === 'that') {
+    return is(claim[at - 1], 'finding', 'saying', 'limit');
+  }
+  // "A cause" is not "the cause".
+  const makesUnique = at > 0 && word.key === 'the' && is(next, 'indefinite');
+  return (is(word, 'article') && !makesUnique) || word.key === 'also';
+}
+
+/** How many words of the claim, from `at`, can stand for one word of the sentence. */
+function matchLengths(claim: Word[], at: number, word: Word): number[] {
+  // Brackets make an accountant's figure negative.
+  if (is(word, 'figure') && word.isBracketed !== claim[at].isBracketed) {
+    return [];
+  }
+  return [[word.key], ...word.standIns]
+    .filter(keys => keys.every((key, step) => claim[at + step]?.key === key))
+    .map(keys => keys.length);
+}
+
+/** Whether the claim is the sentence's own words, in order, less some that can be spared. */
+export function isShortening(
+  claim: Word[],
+  sentence: Word[],
+  lexicon: Lexicon,
+): boolean {
+  const tried = new Set<number>();
+
+  function fits(at: number, from: number): boolean {
+    if (at === claim.length) {
+      return from > 0 && canOmit(sentence, [from, sentence.length], lexicon);
+    }
+    const state = at * (sentence.length + 1) + from;
+    if (tried.has(state)) {
+      return false;
+    }
+    tried.add(state);
+    for (let to = from; to < sentence.length; to += 1) {
+      const lengths = matchLengths(claim, at, sentence[to]);
+      if (
+        lengths.length > 0 &&
+        canOmit(sentence, [from, to], lexicon) &&
+        lengths.some(length => fits(at + length, to + 1))
+      ) {
+        return true;
+      }
+    }
+    return canAdd(claim, at, sentence[from]) && fits(at + 1, from);
+  }
+
+  return fits(0, 0);
+}
