@@ -1,64 +1,64 @@
-import type { PagedRange, SourceText, TextRange } from '../../types/document';
 import { pageAt } from '../../document/pages';
-import { chunkEdge } from './chunkEdge';
+import { contains, overlaps } from '../../document/ranges';
+import type { PagedRange, SourceText, TextRange } from '../../types/document';
+import { cellsWithSentences } from './emptyCells';
+import { cellCount, cellRange, roughCellRange } from './grid';
 
+/** A cell of the grid that holds some of a sentence. The screens call it a passage. */
 export type Chunk = PagedRange & { index: number; text: string };
 
-const LENGTH = 1200;
-const MAX_CHUNK_LENGTH = 1300;
-const OVERLAP = 150;
-/** How far an edge may move to reach a break. */
-const REACH = 90;
+export const chunkCount = cellCount;
 
-export function chunkCount(text: string): number {
-  const steps = Math.ceil((text.length - OVERLAP) / (LENGTH - OVERLAP));
-  return text === '' ? 0 : Math.max(1, steps);
-}
+const knownCells = new WeakMap<SourceText, number[] | null>();
 
-/** Chunks lie on an even grid, so each is found without the others and the last is no stub. */
-function stride(text: string): number {
-  return (text.length - OVERLAP) / chunkCount(text);
-}
-
-function chunkStart(text: string, index: number): number {
-  if (index === 0) {
-    return 0;
+function cellsOf(source: SourceText): number[] | null {
+  let cells = knownCells.get(source);
+  if (cells === undefined) {
+    cells = cellsWithSentences(source);
+    knownCells.set(source, cells);
   }
-  const target = Math.round(index * stride(text));
-  return chunkEdge(text, target, {
-    start: target - REACH,
-    end: target + REACH,
-  });
+  return cells;
 }
 
-function chunkEnd(text: string, index: number, start: number): number {
-  if (index === chunkCount(text) - 1) {
-    return text.length;
-  }
-  const target = chunkStart(text, index + 1) + OVERLAP;
-  const limit = start + MAX_CHUNK_LENGTH;
-  return chunkEdge(text, Math.min(target, limit), {
-    start: target - REACH,
-    end: Math.min(target + REACH, limit),
-  });
+export function passageCount(source: SourceText): number {
+  return cellsOf(source)?.length ?? cellCount(source.text);
 }
 
-export function chunkAt(
-  { text, pageStarts }: SourceText,
-  index: number,
-): Chunk {
-  const start = chunkStart(text, index);
-  const end = chunkEnd(text, index, start);
+export function chunkAt(source: SourceText, index: number): Chunk {
+  const { text, pageStarts } = source;
+  const { start, end } = cellRange(text, cellsOf(source)?.[index] ?? index);
   const page = pageAt(pageStarts, start);
   return { index, start, end, page, text: text.slice(start, end) };
 }
 
+/** A range that holds the chunk, found by arithmetic alone. */
+export function roughRangeOf(source: SourceText, index: number): TextRange {
+  return roughCellRange(source.text, cellsOf(source)?.[index] ?? index);
+}
+
+export function chunksOverlapping(
+  source: SourceText,
+  range: TextRange,
+): Chunk[] {
+  const count = passageCount(source);
+  let index = 0;
+  for (let step = 2 ** Math.ceil(Math.log2(count)); step >= 1; step /= 2) {
+    const last = index + step - 1;
+    if (last < count && roughRangeOf(source, last).end <= range.start) {
+      index += step;
+    }
+  }
+  const chunks: Chunk[] = [];
+  while (index < count && roughRangeOf(source, index).start < range.end) {
+    chunks.push(chunkAt(source, index));
+    index += 1;
+  }
+  return chunks.filter(chunk => overlaps(chunk, range));
+}
+
 /** The chunks that lie wholly inside a range. */
 export function chunksWithin(source: SourceText, range: TextRange): Chunk[] {
-  const first = Math.floor(range.start / stride(source.text));
-  const last = Math.floor(range.end / stride(source.text));
-  const length = Math.min(last + 1, chunkCount(source.text)) - first;
-  return Array.from({ length }, (_, at) => chunkAt(source, first + at)).filter(
-    chunk => range.start <= chunk.start && chunk.end <= range.end,
+  return chunksOverlapping(source, range).filter(chunk =>
+    contains(range, chunk),
   );
 }

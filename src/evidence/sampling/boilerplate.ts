@@ -31,6 +31,10 @@ const FORMULAS_IN_A_NOTICE = 3;
 /** A document has a subject of its own when this share of it in a row has no formula. */
 const BODY_SHARE = 0.2;
 
+export function countFormulas(text: string): number {
+  return countPhrases(text, FORMULAS);
+}
+
 function longestRunOfZeros(counts: number[]): number {
   let longest = 0;
   let run = 0;
@@ -42,11 +46,11 @@ function longestRunOfZeros(counts: number[]): number {
 }
 
 /**
- * Which of a document's flattened chunks, given in order, are legal boilerplate.
+ * Which of a document's chunks, given in order, are legal boilerplate.
  * None is when the document itself is a licence or a contract.
  */
-export function findBoilerplate(flats: string[]): boolean[] {
-  const counts = flats.map(flat => countPhrases(flat, FORMULAS));
+export function findBoilerplate(texts: string[]): boolean[] {
+  const counts = texts.map(countFormulas);
   const boilerplate = counts.map(() => false);
   if (longestRunOfZeros(counts) < BODY_SHARE * counts.length) {
     return boilerplate;

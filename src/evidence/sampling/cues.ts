@@ -76,6 +76,6 @@ const CUE_BONUS = 0.15;
 const MAX_CUES = 3;
 
 /** A factor from 1 for the phrases that mark what this kind of run looks for. */
-export function cueFactor(flat: string, kind: SampledKind): number {
-  return 1 + CUE_BONUS * Math.min(countPhrases(flat, CUES[kind]), MAX_CUES);
+export function cueFactor(text: string, kind: SampledKind): number {
+  return 1 + CUE_BONUS * Math.min(countPhrases(text, CUES[kind]), MAX_CUES);
 }

@@ -24,7 +24,10 @@ const isIdle = (word: Word) => word.isBracketed || is(word, 'spare', 'degree');
 const lastPhrase = (words: Word[]) => phrasesOf(words).at(-1) ?? [];
 
 /** "In mice" and "under 12" say whom a statement holds for. "In the valley" and "in June" only place it. */
-function isScope([first, second]: Word[], grammar: Lexicon['grammar']): boolean {
+function isScope(
+  [first, second]: Word[],
+  grammar: Lexicon['grammar'],
+): boolean {
   if (is(second, 'figure', 'symbol')) {
     return is(first, 'threshold');
   }
@@ -145,8 +148,7 @@ function isConjunct({ before, gap, after }: Cut): boolean {
 function isAdjunct({ before, gap, after }: Cut): boolean {
   const [first] = gap;
   const clause = [...lastPhrase(before), ...(phrasesOf(after)[0] ?? [])];
-  const isShare =
-    is(first, 'binding') && is(before.at(-1), 'figure', 'symbol');
+  const isShare = is(first, 'binding') && is(before.at(-1), 'figure', 'symbol');
   if (
     gap.length < 2 ||
     isShare ||

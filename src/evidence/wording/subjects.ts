@@ -54,7 +54,9 @@ export function antecedent(words: Word[], textBefore: string): string[] | null {
     if (
       subject.length === 0 ||
       /["“”]/.test(sentence) ||
-      rest.some(word => (isContent(word) || is(word, 'article')) && isRival(word))
+      rest.some(
+        word => (isContent(word) || is(word, 'article')) && isRival(word),
+      )
     ) {
       return null;
     }

@@ -116,7 +116,9 @@ export function wordsOf(text: string, lexicon: Lexicon): Word[] {
       // "5 mW" is not "5 MW", and "No, taxes rose" is not "No taxes rose".
       const isUnit = token.length <= 3 && is(words.at(-1), 'figure');
       const isReply =
-        words.length === 0 && roles.includes('negation') && keys[at + 1] === ',';
+        words.length === 0 &&
+        roles.includes('negation') &&
+        keys[at + 1] === ',';
       words.push({
         key: isUnit && length === 1 ? token : key + (isReply ? ',' : ''),
         roles,

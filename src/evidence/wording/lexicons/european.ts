@@ -50,7 +50,8 @@ export const FRENCH: Lexicon = {
       cette`,
     determiner: 'le la les l un une ce cet cette ces son sa ses leur leurs',
     pronoun: 'il elle ils elles lui son sa ses leur leurs cela ce cette y',
-    spare: 'également cependant toutefois donc enfin en_outre en_effet par_exemple',
+    spare:
+      'également cependant toutefois donc enfin en_outre en_effet par_exemple',
     degree: 'déjà très nettement fortement',
     preposition: `à au aux de d du des dans en sur sous avec par pour chez parmi
       pendant durant depuis après avant vers malgré lors grâce_à`,
