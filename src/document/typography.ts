@@ -30,6 +30,7 @@ export const SPACED_LETTERS = [
   HANGUL,
 ].join('');
 export const DIGITS = '0-9０-９\\u0660-\\u0669\\u06F0-\\u06F9\\u0966-\\u096F';
+export const RAISED_DIGITS = '⁰¹²³⁴-⁹';
 export const CURRENCIES = '$¢-¥\\u20A0-\\u20C0＄￡￥';
 
 /**

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { titleMatches } from '../evidence/search/titleMatches';
+import { containsQuery } from '../evidence/search/query';
 import type { LibraryEntry, Snippet } from '../types/document';
 import { useRested } from './useRested';
 
@@ -16,7 +16,7 @@ export interface LibraryMatch {
 export function useLibrarySearch(entries: LibraryEntry[], typed: string) {
   const { library } = useServices();
   const query = typed.trim();
-  const { data, isPlaceholderData, isFetching, error } = useQuery({
+  const { data, isPlaceholderData, isFetching, error, refetch } = useQuery({
     // An import or a replacement puts a new date first, and is searched too.
     queryKey: ['search', query, entries[0]?.importedAt],
     enabled: query !== '',
@@ -38,7 +38,7 @@ export function useLibrarySearch(entries: LibraryEntry[], typed: string) {
     const byText: LibraryMatch[] = [];
     for (const entry of entries) {
       const hit = hits?.[entry.id];
-      if (query === '' || titleMatches(entry.title, query)) {
+      if (query === '' || containsQuery(entry.title, query)) {
         byTitle.push({ entry, hit });
       } else if (hit) {
         byText.push({ entry, hit });
@@ -47,5 +47,5 @@ export function useLibrarySearch(entries: LibraryEntry[], typed: string) {
     return [...byTitle, ...byText];
   }, [entries, hits, query]);
 
-  return { matches, query, searching: isFetching, error };
+  return { matches, query, searching: isFetching, error, retry: refetch };
 }

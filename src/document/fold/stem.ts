@@ -5,7 +5,7 @@ const ENDINGS: [RegExp, number][] = [
   [/(?<=ss)es$|(?<![su])s$/, 3],
   [/(?<![ip])ly$/, 4],
   [/(?:ing|(?<!e)ed)$/, 3],
-  [/(?:ment|ness|ion|ung(?:en)?|(?<=ee)d)$/, 4],
+  [/(?:ment|(?<!si)ness|ion|ung(?:en)?|(?<=ee)d)$/, 4],
   [/ate?$/, 5],
   [/en$/, 3],
   // The vowel that most Latin, Greek and Cyrillic inflection changes.

@@ -37,3 +37,7 @@ export const STOP_WORD_LISTS: string[][] = [
   ],
   ['bir bu da de hangi için ile kaç kim mi mu nasıl ne neden nedir nerede ve'],
 ];
+
+/** The words with which Chinese, Japanese and Korean ask, which no space sets apart. */
+export const UNSPACED_QUESTION_WORDS =
+  /[为為]?什[么麼](?:时候|時候)?|怎[么麼样樣]+|哪[里裡个個些]?|多少|如何|[谁誰吗嗎呢的是]|いつ|どこ|なぜ|[でま]すか|언제|어디|무엇|누구/g;

@@ -1,65 +1,50 @@
-import { printedAt, typedForm } from '../search/typedForm';
-import { CJK_LETTERS, HANGUL } from '../../document/scripts';
+import { codePointEdge } from '../../document/codePoints';
+import { fold, STRICT } from '../../document/fold/fold';
+import type { SourceText, TextRange } from '../../types/document';
+import { quoteForms } from '../locating/quoteForms';
+import { prepareStretch } from '../locating/stretch';
+import { scan, type ScanOptions } from '../search/scan';
+import { createSieve } from '../search/sieve';
 
-const STEP = 4000;
-/** How much text may be retyped for one passage. */
-const BUDGET = 200_000;
-const MAX_CLUES = 8;
-/** A line's end may break one clue. A stretch that lacks two is tried last. */
-const UNLIKELY = 2;
+/** A clip may start or end inside a word, and its letter case must match. */
+const CLIP_RULES = {
+  isEdge: (text: string, at: number) => codePointEdge(text, at) === at,
+  forgivesCase: () => false,
+  withAsides: true,
+};
 
-/** Short runs that print leaves as they are typed. A CJK line can break anywhere, so its runs are shorter. */
-const CLUE = new RegExp(
-  `[A-Za-z\\d\\u0370-\\u0E7F]{2,5}|[${CJK_LETTERS}${HANGUL}]{2}`,
-  'g',
-);
-const MAYBE_LIGATURE = /f+[il]?/g;
-
-function cluesIn(typed: string): string[] {
-  return [...new Set(typed.replace(MAYBE_LIGATURE, ' ').match(CLUE))]
-    .sort((a, b) => b.length - a.length)
-    .slice(0, MAX_CLUES);
+/** Every place that has the typed words, exactly or in another typography. */
+export function documentWordings(
+  source: SourceText,
+  typed: string,
+  options: ScanOptions = {},
+): Promise<TextRange[]> {
+  const forms = quoteForms(source.kind, typed).map(form => fold(form, STRICT));
+  return scan(
+    source,
+    {
+      length: typed.length,
+      sieves: forms.map(form => createSieve(form.text)),
+      placesIn: (_, range) =>
+        forms.flatMap(prepareStretch(source, range, CLIP_RULES)),
+    },
+    options,
+  );
 }
 
-function missingClues(stretch: string, clues: string[]): number {
-  let missing = 0;
-  for (let i = 0; i < clues.length && missing < UNLIKELY; i++) {
-    missing += stretch.indexOf(clues[i]) < 0 ? 1 : 0;
-  }
-  return missing;
-}
-
-/** Overlapping stretches of the text, the likeliest first, as many as the budget allows. */
-function likelyStretches(text: string, typed: string): string[] {
-  const overlap = 2 * typed.length + 100;
-  const step = Math.max(STEP, overlap);
-  const stretchAt = (start: number) =>
-    text.slice(start, start + step + overlap);
-  const clues = cluesIn(typed);
-  const startsByMissing: number[][] = [[], [], []];
-  for (let start = 0; start < text.length; start += step) {
-    startsByMissing[missingClues(stretchAt(start), clues)].push(start);
-  }
-  return startsByMissing
-    .flat()
-    .slice(0, Math.floor(BUDGET / (step + overlap)))
-    .map(stretchAt);
-}
-
-/** The source's own slice that differs from the passage in typography alone. Letter case must match. */
-export function documentWording(text: string, passage: string): string | null {
-  const typed = passage.length > BUDGET ? '' : typedForm(passage);
-  if (typed.trim() === '') {
-    return null;
-  }
-  for (const stretch of likelyStretches(text, typed)) {
-    const index = typedForm(stretch).indexOf(typed);
-    if (index >= 0) {
-      return stretch.slice(
-        printedAt(stretch, index).start,
-        printedAt(stretch, index + typed.length - 1).end,
-      );
-    }
-  }
-  return null;
+/** @deprecated Use `documentWordings`. */
+export function documentWording(text: string, typed: string): string | null {
+  const source: SourceText = {
+    kind: 'text',
+    text,
+    pageStarts: [],
+    printMarks: null,
+  };
+  const whole = { start: 0, end: Math.min(text.length, 200_000) };
+  const [place] = prepareStretch(
+    source,
+    whole,
+    CLIP_RULES,
+  )(fold(typed, STRICT));
+  return place ? text.slice(place.start, place.end) : null;
 }

@@ -1,4 +1,6 @@
 import type { TextRange } from '../../types/document';
+import { insideWord } from '../../document/fold/edges';
+import type { Folded } from '../../document/fold/fold';
 import { HANGUL } from '../../document/scripts';
 import {
   CURRENCIES,
@@ -11,22 +13,24 @@ import {
   SOFT_HYPHEN,
   SPACED_LETTERS,
 } from '../../document/typography';
-import { insideWord } from './edges';
-import type { Reading } from './glyphs';
+
+export interface View extends Folded {
+  /** What a document stores at a gap: also the line breaks, hyphens and marks that reading hides. */
+  storedGap?(gap: TextRange): string;
+}
 
 /** The spaces, dashes, quote marks and markup between two glyphs. */
 export interface Gap extends TextRange {
-  reading: Reading;
+  view: View;
 }
 
 const INVISIBLE = new RegExp(`[${INVISIBLES}]`, 'g');
 const SOFT_HYPHENS = new RegExp(SOFT_HYPHEN, 'g');
-const LINK_TARGET = /\](?:\(.*\)|\[.*\])/;
 const BROKEN_WORD = new RegExp(
-  `[${SPACED_LETTERS}](?:${SOFT_HYPHEN}|[${HYPHENS}${SOFT_HYPHEN}] *\\n\\s*)[${SPACED_LETTERS}]$`,
+  `^[${SPACED_LETTERS}](?:${SOFT_HYPHEN}|[${HYPHENS}${SOFT_HYPHEN}] *\\n\\s*)[${SPACED_LETTERS}]$`,
 );
 /** Korean lines break inside words as well as between them. */
-const BROKEN_HANGUL = new RegExp(`[${HANGUL}]\\n[${HANGUL}]$`);
+const BROKEN_HANGUL = new RegExp(`^[${HANGUL}]\\n[${HANGUL}]$`);
 /** A short dash that touches the number after it and nothing before it. */
 const MINUS = new RegExp(
   `(?<![${SPACED_LETTERS}\\d%)\\]”’-])[${SHORT_DASHES}][${DIGITS}${CURRENCIES}.]$`,
@@ -54,17 +58,13 @@ function signsOf(typed: string, before: string, after: string): string {
   return `signs:${signs.replaceAll(' ', '')}`;
 }
 
-/** Every spelling that the gap may be taken for: with its markup, without, and without a link's target. */
-function spellings({ reading, start, end }: Gap): string[] {
-  const { raw, visible } = reading;
-  const before = visible.slice(Math.max(0, start - 2), start);
-  const after = visible.charAt(end);
-  const written = raw.slice(start, end);
-  const forms = new Set([
-    written,
-    written.replace(LINK_TARGET, ']'),
-    visible.slice(start, end),
-  ]);
+/** Every spelling that the gap may be taken for, as it reads and as it is stored. */
+function spellings({ view, start, end }: Gap): string[] {
+  const { text } = view;
+  const before = text.slice(Math.max(0, start - 2), start);
+  const after = text.charAt(end);
+  const read = text.slice(start, end);
+  const forms = new Set([read, view.storedGap?.({ start, end }) || read]);
   return [...forms].flatMap(form => {
     const gap = form.replace(INVISIBLE, '');
     const inPlace = before.slice(-1) + gap + after;
@@ -75,17 +75,17 @@ function spellings({ reading, start, end }: Gap): string[] {
     if (BROKEN_HANGUL.test(inPlace)) {
       return [typed, ''];
     }
-    const spacingIsFree = typed.includes('-') || !insideWord(visible, start);
+    const spacingIsFree = typed.includes('-') || !insideWord(text, start);
     return spacingIsFree ? [typed, signsOf(typed, before, after)] : [typed];
   });
 }
 
-function rawText({ reading, start, end }: Gap): string {
-  return reading.raw.slice(start, end);
+function textOf({ view, start, end }: Gap): string {
+  return view.text.slice(start, end);
 }
 
 export function gapsAgree(quoted: Gap, printed: Gap): boolean {
-  if (rawText(quoted) === rawText(printed)) {
+  if (textOf(quoted) === textOf(printed)) {
     return true;
   }
   // The glyphs of a ligature overlap, so there is no place at all between them.

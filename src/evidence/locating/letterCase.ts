@@ -1,4 +1,4 @@
-import type { Reading } from './glyphs';
+import type { Folded } from '../../document/fold/fold';
 
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 /** Shorter runs of capitals are abbreviations and units, such as US and MW. */
@@ -18,25 +18,22 @@ function inCapitalHeading(text: string, offset: number): boolean {
   return heading === heading.toUpperCase() && WORD_IN_CAPITALS.test(heading);
 }
 
-/** Whether the quote's glyph at `index` may stand for the source's, given that they are the same letter. */
-export function caseAgrees(
-  quote: Reading,
+/** Whether the quote's glyph at `index` may stand for the source's, which is the same letter in another case. */
+export function forgivesCase(
+  quote: Folded,
   index: number,
-  source: Reading,
+  source: Folded,
   sourceIndex: number,
 ): boolean {
   const quoted = quote.glyphs[index];
   const printed = source.glyphs[sourceIndex];
-  if (quoted === printed) {
-    return true;
-  }
   // The first letter may be a ligature, which has several glyphs.
   const first = sourceIndex - index + quote.glyphs.search(LETTER_OR_DIGIT);
   if (source.starts[sourceIndex] === source.starts[first]) {
     return hasCapital(quoted + printed);
   }
   return (
-    inCapitalHeading(source.visible, source.starts[sourceIndex]) &&
+    inCapitalHeading(source.text, source.starts[sourceIndex]) &&
     !UNIT_PREFIX.test(quote.glyphs.slice(index - 1, index + 2))
   );
 }

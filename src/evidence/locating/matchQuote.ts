@@ -1,45 +1,61 @@
+import { gapBefore, placesOf, type Folded } from '../../document/fold/fold';
 import type { TextRange } from '../../types/document';
-import { isCleanEdge } from './edges';
-import { type Gap, gapsAgree } from './gaps';
-import type { Reading } from './glyphs';
-import { caseAgrees } from './letterCase';
+import { type Gap, gapsAgree, type View } from './gaps';
 
-/** Bounds the work on a text that repeats itself, such as a table of zeros. */
-const MAX_COMPARISONS = 100;
+/** What a model's quote and a passage typed for a clip are held to differently. */
+export interface MatchRules {
+  /** Whether a match may start or end at this offset of a text. */
+  isEdge(text: string, at: number): boolean;
+  /** Whether one glyph may stand for the other, from which it differs in case alone. */
+  forgivesCase(
+    quote: Folded,
+    index: number,
+    source: Folded,
+    sourceIndex: number,
+  ): boolean;
+}
+
 /** How much longer than the quote's own the source's signs at an edge may be. */
 const EDGE_SLACK = 4;
 
-/** The gap before the glyph at `index`, or after the last glyph. */
-function gapAt(reading: Reading, index: number): Gap {
-  return {
-    reading,
-    start: reading.ends[index - 1] ?? reading.range.start,
-    end: reading.starts[index] ?? reading.range.end,
-  };
+function gapAt(view: View, index: number): Gap {
+  const { start, end } = gapBefore(view, index);
+  return { view, start, end };
 }
 
 /**
- * A quote can open or close with signs, like the minus of -5. Returns the
- * shortest part of the source's gap that has them too.
+ * A quote can open or close with signs, like the minus of -5. Returns the outer
+ * end of the shortest part of the source's gap that has them too.
  */
-function edgeGap(quoted: Gap, printed: Gap, side: 'start' | 'end'): Gap | null {
-  const longest = Math.min(
-    printed.end - printed.start,
-    quoted.end - quoted.start + EDGE_SLACK,
-  );
-  for (let length = 0; length <= longest; length++) {
+function edgeOf(
+  quoted: Gap,
+  { view, start, end }: Gap,
+  side: keyof TextRange,
+): number | null {
+  const signs = quoted.view.text.slice(quoted.start, quoted.end);
+  const at = side === 'start' ? end - signs.length : start;
+  if (signs.length <= end - start && view.text.startsWith(signs, at)) {
+    return side === 'start' ? at : at + signs.length;
+  }
+  const longest = Math.min(end - start, signs.length + EDGE_SLACK);
+  for (let length = signs.trim() ? 0 : 1; length <= longest; length++) {
     const part =
       side === 'start'
-        ? { ...printed, start: printed.end - length }
-        : { ...printed, end: printed.start + length };
+        ? { view, start: end - length, end }
+        : { view, start, end: start + length };
     if (gapsAgree(quoted, part)) {
-      return isCleanEdge(printed.reading.visible, part[side]) ? part : null;
+      return part[side];
     }
   }
   return null;
 }
 
-function agreesAt(quote: Reading, source: Reading, at: number): boolean {
+function agreesAt(
+  quote: Folded,
+  source: View,
+  at: number,
+  { forgivesCase }: MatchRules,
+): boolean {
   for (let i = 0; i < quote.key.length; i++) {
     const bothUnbroken =
       quote.ends[i - 1] === quote.starts[i] &&
@@ -48,32 +64,32 @@ function agreesAt(quote: Reading, source: Reading, at: number): boolean {
       i === 0 ||
       bothUnbroken ||
       gapsAgree(gapAt(quote, i), gapAt(source, at + i));
-    if (!gapAgrees || !caseAgrees(quote, i, source, at + i)) {
+    const caseAgrees =
+      quote.glyphs[i] === source.glyphs[at + i] ||
+      forgivesCase(quote, i, source, at + i);
+    if (!gapAgrees || !caseAgrees) {
       return false;
     }
   }
   return true;
 }
 
-/** The first place in the source with the quote's glyphs whose edges, gaps and letter case also agree. */
-export function matchQuote(quote: Reading, source: Reading): TextRange | null {
-  const { key } = quote;
-  let comparisons = 0;
-  for (
-    let at = key === '' ? -1 : source.key.indexOf(key);
-    at >= 0 && comparisons < MAX_COMPARISONS;
-    at = source.key.indexOf(key, at + 1)
-  ) {
-    const opening = edgeGap(gapAt(quote, 0), gapAt(source, at), 'start');
-    const closing =
-      opening &&
-      edgeGap(gapAt(quote, key.length), gapAt(source, at + key.length), 'end');
-    if (closing) {
-      if (agreesAt(quote, source, at)) {
-        return { start: opening.start, end: closing.end };
-      }
-      comparisons++;
-    }
+/** The places in the source with the quote's glyphs whose edges, gaps and letter case also agree. */
+export function matchQuote(
+  quote: Folded,
+  source: View,
+  rules: MatchRules,
+): TextRange[] {
+  function edgeAt(index: number, at: number, side: keyof TextRange) {
+    const edge = edgeOf(gapAt(quote, index), gapAt(source, at + index), side);
+    return edge !== null && rules.isEdge(source.text, edge) ? edge : null;
   }
-  return null;
+
+  return placesOf(quote, source, at => {
+    const start = edgeAt(0, at, 'start');
+    const end = start === null ? null : edgeAt(quote.key.length, at, 'end');
+    return start !== null && end !== null && agreesAt(quote, source, at, rules)
+      ? { start, end }
+      : null;
+  });
 }

@@ -1,5 +1,6 @@
 import type { TextRange } from '../../types/document';
 import { codePointEdge } from '../../document/codePoints';
+import type { Folded } from '../../document/fold/fold';
 import {
   DOUBLE_QUOTES,
   INVISIBLES,
@@ -7,7 +8,6 @@ import {
   plainPunctuation,
   SINGLE_QUOTES,
 } from '../../document/typography';
-import type { Reading } from './glyphs';
 
 const MARKS = `\\s${INVISIBLES}${SINGLE_QUOTES}${DOUBLE_QUOTES}…⋯`;
 const BRACKETED_ELLIPSIS = '[[(](?:…|\\.{3})[\\])]';
@@ -36,17 +36,20 @@ function sameMark(a = ' ', b = ' '): boolean {
 /** Widens a match over as much of the quote's wrapping as the source has too. */
 export function rewrap(
   match: TextRange,
-  quote: Reading,
-  { raw, range }: Reading,
+  quote: Folded,
+  { text, range }: Folded,
 ): TextRange {
   let { start, end } = match;
   let before = quote.range.start - 1;
-  while (start > range.start && sameMark(raw[start - 1], quote.raw[before--])) {
+  while (
+    start > range.start &&
+    sameMark(text[start - 1], quote.text[before--])
+  ) {
     start--;
   }
   let after = quote.range.end;
-  while (end < range.end && sameMark(raw[end], quote.raw[after++])) {
+  while (end < range.end && sameMark(text[end], quote.text[after++])) {
     end++;
   }
-  return { start, end: codePointEdge(raw, end) };
+  return { start, end: codePointEdge(text, end) };
 }

@@ -1,36 +1,44 @@
+import { Mutex } from 'async-mutex';
 import { LRUCache } from 'lru-cache';
-import type { SearchableText } from '../../evidence/search/findInText';
-import type { DocumentInfo } from '../../types/document';
+import type { TextFilter } from '../../evidence/search/textFilter';
+import type { DocumentInfo, SourceDocument } from '../../types/document';
 
 /** Room for the largest document, or for 200 of 100 KB. */
-const CACHED_CHARACTERS = 42_000_000;
+const CACHED_CHARACTERS = 21_000_000;
 
-/** The hash gives away a text that was replaced while it was being prepared. */
-type Prepared = SearchableText & Pick<DocumentInfo, 'textHash'>;
-
-const sizeOf = ({ text, form }: SearchableText) => text.length + form.length;
-
-/**
- * Texts prepared for search. A full cache takes no more: every search reads the
- * library in the same order, so eviction would drop each text before its reuse.
- */
+/** What search keeps in memory. The hash gives away a text that was replaced while it was being read. */
 export function createSearchCache() {
-  const cache = new LRUCache<string, Prepared>({
+  const sources = new LRUCache<string, SourceDocument>({
     maxSize: CACHED_CHARACTERS,
-    sizeCalculation: sizeOf,
+    sizeCalculation: source => source.text.length || 1,
   });
+  const filters = new Map<string, { textHash: string; filter: TextFilter }>();
 
   return {
-    get({ id, textHash }: DocumentInfo): SearchableText | undefined {
-      const prepared = cache.get(id);
-      return prepared?.textHash === textHash ? prepared : undefined;
+    /** Filters are made one at a time, so that one text is in memory for them. */
+    building: new Mutex(),
+
+    source({ id, textHash }: DocumentInfo): SourceDocument | undefined {
+      const source = sources.get(id);
+      return source?.textHash === textHash ? source : undefined;
     },
-    offer({ id, textHash }: DocumentInfo, searchable: SearchableText): void {
-      if (cache.calculatedSize + sizeOf(searchable) <= CACHED_CHARACTERS) {
-        cache.set(id, { ...searchable, textHash });
-      }
+    keepSource(source: SourceDocument): void {
+      sources.set(source.id, source);
     },
-    drop: (id: string) => cache.delete(id),
-    clear: () => cache.clear(),
+    filter({ id, textHash }: DocumentInfo): TextFilter | undefined {
+      const kept = filters.get(id);
+      return kept?.textHash === textHash ? kept.filter : undefined;
+    },
+    keepFilter({ id, textHash }: DocumentInfo, filter: TextFilter): void {
+      filters.set(id, { textHash, filter });
+    },
+    drop(id: string): void {
+      sources.delete(id);
+      filters.delete(id);
+    },
+    clear(): void {
+      sources.clear();
+      filters.clear();
+    },
   };
 }

@@ -1,83 +1,83 @@
-import {
-  findInText,
-  prepareForSearch,
-  type SearchableText,
-} from '../../evidence/search/findInText';
-import type { Snippet } from '../../types/document';
+import { snippetAt } from '../../document/snippets';
+import { searchFor } from '../../evidence/search/findAll';
+import { createReporter, scan } from '../../evidence/search/scan';
+import { filterTest } from '../../evidence/search/textFilter';
+import type { DocumentInfo, Snippet } from '../../types/document';
 import type { Library, TextHits } from '../../types/services';
 import { createPause } from '../pacing';
 import type { StorageParts } from '../storage/parts';
+import { loadSearchFilter, saveSearchFilter } from './searchFilters';
 
-const PARTIAL_HITS_EVERY_MS = 150;
+const FILTERS_READ_AT_ONCE = 32;
 
 /** In some engines a slice of a string keeps the whole string in memory. */
 const detached = (hit: Snippet): Snippet => JSON.parse(JSON.stringify(hit));
 
-function collectHits(onPartial?: (hits: TextHits) => void) {
-  const hits: TextHits = {};
-  let reportedAt = Date.now();
-  let hasUnreported = false;
-  return {
-    hits,
-    add(id: string, hit: Snippet): void {
-      hits[id] = detached(hit);
-      hasUnreported = true;
-    },
-    reportIfDue(): void {
-      if (hasUnreported && Date.now() - reportedAt >= PARTIAL_HITS_EVERY_MS) {
-        onPartial?.({ ...hits });
-        reportedAt = Date.now();
-        hasUnreported = false;
-      }
-    },
-  };
-}
-
-/** An aborted search rejects, so that part of a result is never taken for the whole. */
-export function createTextSearch({
-  store,
-  catalog,
-  texts,
-}: StorageParts): Library['searchText'] {
+/**
+ * A search that is aborted or cannot read a text rejects, so that part of a
+ * result is never taken for the whole. A damaged document is passed over here
+ * and reported by the store.
+ */
+export function createTextSearch(parts: StorageParts): Library['searchText'] {
+  const { store, catalog, texts } = parts;
   const cache = texts.searchCache;
 
-  async function prepare(
-    id: string,
-    pause: () => Promise<void>,
-  ): Promise<SearchableText | null> {
-    const source = await store.turn(async () => {
+  const read = ({ id }: DocumentInfo) =>
+    store.turn(async () => {
       const entry = await catalog.find(id);
-      return entry && texts.readInPassing(entry);
+      const source = entry && (await texts.readInPassing(entry));
+      if (source) {
+        cache.keepSource(source);
+      }
+      return source;
     });
-    if (!source) {
-      return null;
-    }
-    const searchable = await prepareForSearch(source, pause);
-    cache.offer(source, searchable);
-    return searchable;
-  }
 
   return async (query, { signal, onPartial }) => {
-    const found = collectHits(onPartial);
-    const pause = createPause();
-    async function pauseOrStop(): Promise<void> {
-      await pause();
+    const hits: TextHits = {};
+    let hitCount = 0;
+    const sought = searchFor(query);
+    const passes = filterTest(query);
+    const report = createReporter(() => onPartial?.({ ...hits }));
+    const rest = createPause();
+    async function pause(): Promise<void> {
+      await rest();
       signal.throwIfAborted();
-      found.reportIfDue();
+      report(hitCount);
     }
 
-    for (const entry of await store.turn(catalog.entries)) {
-      await pauseOrStop();
-      // A damaged document is passed over here and reported by the store.
-      const searchable =
-        cache.get(entry) ??
-        (await prepare(entry.id, pauseOrStop).catch(() => null));
-      const hit = searchable && findInText(searchable, query);
-      if (hit) {
-        found.add(entry.id, hit);
+    async function search(entry: DocumentInfo): Promise<void> {
+      const kept = cache.source(entry) ?? (await read(entry));
+      if (!kept) {
+        return;
+      }
+      // A copy, so that the blocks read for one search do not stay with every cached text.
+      const source = { ...kept };
+      const [place] = await scan(source, sought, { pause, limit: 1 });
+      if (place) {
+        hits[entry.id] = detached(snippetAt(source, place));
+        hitCount++;
+      }
+    }
+
+    const entries = await store.turn(catalog.entries);
+    const lacksFilter = (entry: DocumentInfo) => !cache.filter(entry);
+    for (let at = 0; at < entries.length; at += FILTERS_READ_AT_ONCE) {
+      const batch = entries.slice(at, at + FILTERS_READ_AT_ONCE);
+      await Promise.all(
+        batch.filter(lacksFilter).map(entry => loadSearchFilter(parts, entry)),
+      );
+      await pause();
+      for (const entry of batch) {
+        const filter = cache.filter(entry);
+        if (!filter || passes(filter)) {
+          await search(entry);
+        }
       }
     }
     signal.throwIfAborted();
-    return found.hits;
+    entries
+      .filter(lacksFilter)
+      .forEach(entry => saveSearchFilter(parts, entry));
+    return hits;
   };
 }

@@ -1,11 +1,15 @@
 import fc from 'fast-check';
-import { locateQuotes } from '../../src/evidence/locating/locateQuotes';
+import { locateQuote } from '../../../src/evidence/locating/locateQuote';
 import {
   awkwardText,
   rangeIn,
   SEEDED,
   splitsPair,
-} from '../support/awkwardText';
+} from '../../support/awkwardText';
+import { markdownFile, textFile, wholeOf } from '../../support/sourceTexts';
+
+const placesOf = (source, quote) =>
+  locateQuote(source, [wholeOf(source)], quote);
 
 const anyText = fc.oneof(awkwardText(), fc.string({ unit: 'binary' }));
 const lettersAndDigits = text =>
@@ -30,9 +34,10 @@ test('any range found lies in the given chunks and splits no character', () => {
   let found = 0;
   fc.assert(
     fc.property(cases, ([text, given, quotes]) => {
-      const ranges = locateQuotes(text, given, quotes);
-      expect(ranges).toHaveLength(quotes.length);
-      for (const { start, end } of ranges.filter(Boolean)) {
+      const ranges = [textFile(text), markdownFile(text)].flatMap(source =>
+        quotes.flatMap(quote => locateQuote(source, given, quote)),
+      );
+      for (const { start, end } of ranges) {
         found++;
         expect(end).toBeGreaterThan(start);
         expect(splitsPair(text, start) || splitsPair(text, end)).toBe(false);
@@ -48,14 +53,14 @@ test('any range found lies in the given chunks and splits no character', () => {
 
 test('an excerpt has the letters and digits of its quote, whatever was put into it', () => {
   const cases = awkwardText(12)
-    .filter(text => !text.includes(']'))
+    // A list's number may be left out.
+    .filter(text => !/\d\.\s/.test(text))
     .chain(text => fc.tuple(fc.constant(text), rangeIn(text), awkwardText(1)));
   fc.assert(
     fc.property(cases, ([text, edit, inserted]) => {
       const quote = text.slice(0, edit.start) + inserted + text.slice(edit.end);
-      const whole = [{ start: 0, end: text.length }];
-      const [range] = locateQuotes(text, whole, [quote]);
-      fc.pre(range !== null && !inserted.includes(']'));
+      const [range] = placesOf(textFile(text), quote);
+      fc.pre(range !== undefined);
       expect(lettersAndDigits(text.slice(range.start, range.end))).toBe(
         lettersAndDigits(quote),
       );
@@ -81,8 +86,7 @@ test('any run of whole words is found again after it is typeset', () => {
       words => {
         const text = words.map(([w, set, space]) => set(w) + space).join('');
         const quote = words.map(([w]) => w).join(' ');
-        const whole = [{ start: 0, end: text.length }];
-        expect(locateQuotes(text, whole, [quote])).not.toEqual([null]);
+        expect(placesOf(markdownFile(text), quote)).not.toEqual([]);
       },
     ),
     SEEDED,
@@ -103,10 +107,10 @@ test.each([
   '> ',
 ])('a chunk that only repeats %j is searched to its end', piece => {
   const text = `${piece.repeat(10_000 / piece.length)}\n\nThe lamp failed`;
-  const whole = [{ start: 0, end: text.length }];
-  const quotes = [`${piece.repeat(200)}00`, 'The lamp failed'];
-  expect(locateQuotes(text, whole, quotes)).toEqual([
-    null,
-    { start: text.length - 15, end: text.length },
-  ]);
+  for (const source of [textFile(text), markdownFile(text)]) {
+    expect(placesOf(source, `${piece.repeat(200)}00`)).toEqual([]);
+    expect(placesOf(source, 'The lamp failed')).toEqual([
+      { start: text.length - 15, end: text.length },
+    ]);
+  }
 });

@@ -1,31 +1,43 @@
-import { locateQuotes } from '../../src/evidence/locating/locateQuotes';
+import { unpaged } from '../../../src/document/pages';
+import { locateQuote } from '../../../src/evidence/locating/locateQuote';
+import { markedPdf, textFile, wholeOf } from '../../support/sourceTexts';
 
-/** The source's own slice for the quote, or null. */
-function excerptFor(text, quote, given = [{ start: 0, end: text.length }]) {
-  const [range] = locateQuotes(text, given, [quote]);
-  return range && text.slice(range.start, range.end);
+const ANY_KIND = ['text', 'markdown'];
+
+/** The source's own slice at each place of the quote. */
+function excerptsOf(source, quote, given = [wholeOf(source)]) {
+  return locateQuote(source, given, quote).map(({ start, end }) =>
+    source.text.slice(start, end),
+  );
+}
+
+function excerptFor(text, quote, given) {
+  return excerptsOf(textFile(text), quote, given)[0] ?? null;
 }
 
 /** In each source, ⟦ and ⟧ stand around the excerpt expected. */
-function finds(title, cases) {
-  describe(`may differ: ${title}`, () => {
+function finds(title, cases, kinds = ANY_KIND) {
+  describe.each(kinds)(`may differ in %s: ${title}`, kind => {
     test.each(cases)('%j has %j', (marked, quote) => {
-      const text = marked.replace(/[⟦⟧]/g, '');
-      const whole = [{ start: 0, end: text.length }];
-      expect(locateQuotes(text, whole, [quote])).toEqual([
+      const source = unpaged(kind, marked.replace(/[⟦⟧]/g, ''));
+      expect(locateQuote(source, [wholeOf(source)], quote)).toEqual([
         { start: marked.indexOf('⟦'), end: marked.indexOf('⟧') - 1 },
       ]);
     });
   });
 }
 
-function refuses(title, cases) {
-  describe(`never accepted: ${title}`, () => {
+function refuses(title, cases, kinds = ANY_KIND) {
+  describe.each(kinds)(`never accepted in %s: ${title}`, kind => {
     test.each(cases)('%j lacks %j', (text, quote) => {
-      expect(excerptFor(text, quote)).toBeNull();
+      expect(excerptsOf(unpaged(kind, text), quote)).toEqual([]);
     });
   });
 }
+
+const findsInMarkdown = (title, cases) => finds(title, cases, ['markdown']);
+const refusesInMarkdown = (title, cases) => refuses(title, cases, ['markdown']);
+const refusesInText = (title, cases) => refuses(title, cases, ['text']);
 
 finds('spaces and line breaks', [
   ['So ⟦the tide\n   came  in⟧ early.', 'the tide came in'],
@@ -103,7 +115,7 @@ finds('quote marks, an ellipsis or end punctuation around the quote', [
   ['She said ⟦“It failed.”⟧ Then she left.', '"It failed."'],
 ]);
 
-finds('Markdown marks and the target of a link', [
+findsInMarkdown('marks, escapes, entities and the target of a link', [
   ['It ⟦is **not** *very* _safe_ here⟧.', 'is not very safe here'],
   ['It ⟦is ***not*** __at all__ safe⟧.', 'is not at all safe'],
   ['It ⟦is **far *too*\nbright** now⟧.', 'is far too bright now'],
@@ -121,6 +133,43 @@ finds('Markdown marks and the target of a link', [
   ['So ⟦see [the log](log.md) now⟧.', 'see [the log](log.md) now'],
   ['See [the ⟦log](log.md) now⟧.', 'log](log.md) now'],
   ['> The ⟦tide came\n> in early⟧.', 'tide came in early'],
+  ['Set ⟦max\\_depth for R&amp;D now⟧.', 'max_depth for R&D now'],
+  ['Set ⟦max\\_depth for R&amp;D now⟧.', 'max\\_depth for R&amp;D now'],
+  ['Un ⟦caf&eacute; noir⟧.', 'café noir'],
+  ['It ⟦is <b>not</b> safe⟧.', 'is not safe'],
+  ['It ⟦is <!-- check --> not safe⟧.', 'is not safe'],
+  ['⟦Rent is ~~$900~~ $950⟧.', 'Rent is $950'],
+  ['It ⟦rose[^1] in May⟧.\n\n[^1]: By a third.', 'rose in May'],
+  ['⟦1. Scope⟧\n2. Costs', '1. Scope'],
+  ['It ⟦failed.\n\n## The `lamp` case⟧', 'failed. ## The lamp case'],
+  ['|a|b|c|\n|-|-|-|\n|⟦Quarry||8⟧|', 'Quarry | | 8'],
+]);
+
+refusesInMarkdown('what is struck out, hidden or only in the quote’s marks', [
+  ['Rent is ~~$900~~ $950.', 'Rent is $900'],
+  ['Rent is ~~$900~~ $950.', '$900'],
+  ['It is ~~not~~ safe.', 'It is ~~not~~ safe'],
+  ['It is safe.', 'It is ~~not~~ *safe*'],
+  ['It is safe.', 'It is <not> *safe*'],
+  ['It is safe.', 'It [is](not) safe'],
+  ['It is safe.', 'It is [[not|safe]]'],
+  ['It is <!-- far from --> safe.', 'far from'],
+  ['---\nstatus: all approved\n---\n\nText.', 'all approved'],
+  ['See [the log](lamp-failed).', 'lamp-failed'],
+  ['It was [in](a.md)significant here.', 'significant here'],
+  ['1. *Scope*', '7. *Scope*'],
+  ['When x is 5 we *stop*.', '> 5 we *stop*'],
+  ['|a|b|c|\n|-|-|-|\n|Quarry||8|', 'Quarry | 8'],
+]);
+
+refusesInText('a sign dropped that only Markdown would hide', [
+  ['So 2*3*4 is the size.', 'So 234 is the size'],
+  ['It is *not* safe.', 'It is not safe'],
+  ['When x\n> 5 we stop.', 'When x 5 we stop'],
+  ['Call __init__() first.', 'Call init() first'],
+  ['So (a)*(b)*(c) is the size.', 'So (a)(b)(c) is the size'],
+  ['Then [x](y.z) holds.', 'Then x holds'],
+  ['Type &lt; for less.', 'Type < for less'],
 ]);
 
 finds('nothing else, though the quote lies beside a sign', [
@@ -173,7 +222,6 @@ refuses('a digit, exponent, decimal mark, sign, symbol or unit changed', [
   ['Run it with --force now.', 'with -force now'],
   ['When x < 5 we stop.', 'When x > 5 we stop'],
   ['When x ≠ 5 we stop.', 'When x = 5 we stop'],
-  ['When x\n> 5 we stop.', 'When x 5 we stop'],
   ['It costs $420 each.', 'It costs 420 each'],
   ['It costs $420 each.', 'It costs €420 each'],
   ['It rose 5% in May.', 'It rose 5 in May'],
@@ -187,12 +235,10 @@ refuses('a digit, exponent, decimal mark, sign, symbol or unit changed', [
   ['So 2*3*4 is the size.', 'So 234 is the size'],
   ['So x**2 + y**2 is the size.', 'So x*2 + y*2 is the size'],
   ['So a * b * c is the size.', 'So a b c is the size'],
-  ['So (a)*(b)*(c) is the size.', 'So (a)(b)(c) is the size'],
   ['Pass *args and **kwargs on.', 'Pass args and kwargs on'],
   ['Set max_line_length first.', 'Set maxlinelength first'],
   ['Set max_line_length first.', 'Set max line length first'],
   ['Call `__init__` first.', 'Call init first'],
-  ['Call __init__() first.', 'Call init() first'],
   ['Read cell[i][j] first.', 'Read celli first'],
   ['As shown [1][2] before.', 'As shown 1 before'],
 ]);
@@ -309,20 +355,58 @@ describe('the chunks given to the model', () => {
   test('a repeated phrase is found in the chunk that was given', () => {
     const twice = 'It failed again. It failed again.';
     expect(
-      locateQuotes(twice, [{ start: 17, end: 33 }], ['It failed']),
+      locateQuote(textFile(twice), [{ start: 17, end: 33 }], 'It failed'),
     ).toEqual([{ start: 17, end: 26 }]);
   });
 
-  test('each quote gets its own answer, in order', () => {
-    const ranges = locateQuotes(
-      text,
-      [from('Lamps', '15%.')],
-      ['Costs rose', 'Costs fell', 'Birds fell'],
+  test('every place is given, in order', () => {
+    const source = textFile(
+      'It failed. So it\nfailed. Unit failed. It failed.',
     );
-    expect(ranges).toEqual([
-      from('Costs', 'rose'),
-      null,
-      from('Birds', 'fell'),
+    const given = [
+      { start: 38, end: 48 },
+      { start: 0, end: 37 },
+    ];
+    expect(locateQuote(source, given, 'it failed').map(p => p.start)).toEqual([
+      0, 14, 38,
     ]);
+  });
+});
+
+describe('a printed page', () => {
+  const source = markedPdf([
+    'Each berth costs $450⟦noteMark:²⟧ a year and covers 12 m² of water. It is ⟦struck:not ⟧open. We found no sign that the old tim-\n\n⟦footnote:² The fee was set in 2019.⟧\n\n⟦aside:Page 1⟧',
+    '⟦aside:Harbor Survey⟧\n\nber pier is safe, and we planted\n\n⟦aside:12⟧\n\nseedlings there.',
+  ]);
+
+  test.each([
+    ['no sign that the old timber pier is safe', /^no sign[^]+is safe$/],
+    ['we planted seedlings', /^we planted\s+12\s+seedlings$/],
+    ['costs $450 a year', /^costs \$450² a year$/],
+    ['costs $450² a year', /^costs \$450² a year$/],
+    ['Each berth costs $450', /^Each berth costs \$450$/],
+    ['It is open', /^It is not open$/],
+    ['The fee was set in 2019.', /^The fee was set in 2019\.$/],
+  ])('has %j', (quote, excerpt) => {
+    expect(excerptsOf(source, quote)).toEqual([expect.stringMatching(excerpt)]);
+  });
+
+  test.each([
+    'planted 12 seedlings',
+    'Harbor Survey',
+    'Page 1',
+    'ber pier is safe',
+    'the old tim',
+    'tim- ² The fee was set',
+    'costs $4502 a year',
+    'covers 12 m of water',
+    'It is not open',
+  ])('lacks %j', quote => {
+    expect(excerptsOf(source, quote)).toEqual([]);
+  });
+
+  test('has no quote that runs on into a page that was not given', () => {
+    const given = [{ start: 0, end: source.pageStarts[1] }];
+    expect(excerptsOf(source, 'the old timber pier', given)).toEqual([]);
   });
 });

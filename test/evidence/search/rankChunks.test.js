@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 import { chunkAt } from '../../../src/evidence/chunking/chunks';
 import { rankChunks } from '../../../src/evidence/ranking/rankChunks';
-import { textFile } from '../../support/sourceTexts';
-import { anyText, prose, SEEDED } from './documents';
+import {
+  markdownFile,
+  markedPdf,
+  pdfText,
+  textFile,
+} from '../../support/sourceTexts';
+import { anyText, prose, SEEDED } from '../selection/documents';
 
 const amidProse = (...sentences) =>
   textFile(['', ...sentences, ''].join(` ${prose(3000)}`));
@@ -26,6 +31,10 @@ test.each([
   ['a ligature', 'Which office?', 'The ofﬁce shut.'],
   ['a hyphen at a line end', 'Which inspection?', 'An in-\nspection followed.'],
   ['a soft hyphen', 'Which inspection?', 'An in\u00ADspection followed.'],
+  ['a space for a hyphen', 'Is it peer to peer?', 'It is peer-to-peer.'],
+  ['a hyphen left out', 'Which email?', 'Her e-mail bounced.'],
+  ['Persian letter forms', 'کتاب', 'هذا كِتَاب جديد.'],
+  ['a name that is a stop word too', 'What is in May?', 'Otters come in May.'],
   ['an accent left out', 'Zurich?', 'She left Zürich.'],
   [
     'signs that mean something in a pattern',
@@ -39,6 +48,7 @@ test.each([
 
 test.each([
   ['unknown words', 'Zebra stripes?'],
+  ['stop words and an unknown word', 'When is the zebra on it?'],
   ['no words', '?! 😀'],
   ['a short word inside another', 'art'],
   ['a number inside another', '19'],
@@ -46,6 +56,41 @@ test.each([
   expect(
     await rankChunks(amidProse('The chart dates from 1919.'), question),
   ).toEqual([]);
+});
+
+test.each([
+  ['Wann ist die Frist?', 'Die Fähre ist alt, und wann sie fährt, ist offen.'],
+  ['Où est le délai ?', 'Le bac est vieux, et on ne sait pas où il est.'],
+  ['¿Cuál es el plazo?', 'El barco es viejo y no se sabe cuál sale.'],
+  ['Когда был срок?', 'Когда паром был новым, он ходил часто.'],
+  ['猫是什么？', '这是什么船的灯？'],
+])('%j matches nothing in %j', async (question, text) => {
+  expect(await rankChunks(textFile(text), question)).toEqual([]);
+});
+
+test('words such as "when" do not push out the passage with the answer', async () => {
+  const source = amidProse(
+    ...Array(7).fill('When it is wet, when it is dark, when is it for?'),
+    'We must receive comments by September 21.',
+  );
+  const chunks = await rankChunks(source, 'When is the deadline for comments?');
+  expect(chunks[0].text).toContain('September 21');
+});
+
+test('asides, struck words and link targets do not score', async () => {
+  const page = `⟦aside:Otter Survey⟧\n\n${prose(3000)}`;
+  const pages = [...Array(20).fill(page), `${page} An otter slept.`];
+  const chunks = await rankChunks(markedPdf(pages), 'otter');
+  expect(chunks.map(({ text }) => text.includes('slept'))).toEqual([true]);
+  const note = markdownFile('A ~~otter~~ [seal](otter.md). <!-- otter -->');
+  expect(await rankChunks(note, 'otter')).toEqual([]);
+});
+
+test.each([
+  markedPdf(['We saw the inspec-\n\n⟦aside:Page 1⟧', 'tion end.']),
+  markdownFile('We saw the **in**spection end.'),
+])('finds a word that only reading puts together, in $kind', async source => {
+  expect(await rankChunks(source, 'Which inspection?')).toHaveLength(1);
 });
 
 test('a rare word outweighs common ones', async () => {
@@ -67,7 +112,10 @@ test('two of the words outweigh one repeated', async () => {
 });
 
 test('gives six chunks at most, the earlier of equals first', async () => {
-  const source = { text: 'otter '.repeat(3525), pageStarts: [0, 2000] };
+  const source = {
+    ...pdfText(['otter '.repeat(3525)], ''),
+    pageStarts: [0, 1998],
+  };
   const chunks = await rankChunks(source, 'otter');
   expect(chunks.map(({ index, page }) => [index, page])).toEqual([
     [0, 1],

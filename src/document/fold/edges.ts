@@ -1,4 +1,4 @@
-import { codePointEdge } from '../../document/codePoints';
+import { codePointEdge } from '../codePoints';
 import {
   CURRENCIES,
   DIGITS,
@@ -8,7 +8,7 @@ import {
   SINGLE_QUOTES,
   SOFT_HYPHEN,
   SPACED_LETTERS,
-} from '../../document/typography';
+} from '../typography';
 
 const UNSEEN = `[${INVISIBLES}${SOFT_HYPHEN}]*`;
 const LETTER = `[${SPACED_LETTERS}]`;
