@@ -1,7 +1,8 @@
-import type { PDFDocumentProxy } from 'pdfjs-dist';
-import type { PdfText } from '../../src/types/pdf';
+import type { PDFPageProxy } from 'pdfjs-dist';
+import type { PdfText, PrintedPage } from '../../src/types/pdf';
 import { PdfError } from '../../src/types/errors';
-import { pageText } from './pageText';
+import { fieldsOf, strikeOutsOf } from './annotations';
+import { readDrawing, type Layers, type Library } from './drawing';
 
 interface PdfjsSetup {
   /** pdf.js takes the buffer over, so each call must return one of its own. */
@@ -17,11 +18,22 @@ function rethrowAsPdfError(cause: unknown): never {
   throw new PdfError(isLocked ? 'locked' : 'damaged', { cause });
 }
 
-async function readPage(pdf: PDFDocumentProxy, index: number) {
-  const page = await pdf.getPage(index + 1);
-  const { items } = await page.getTextContent();
+async function readPage(
+  pdfjs: Library,
+  page: PDFPageProxy,
+  layers: Layers,
+): Promise<PrintedPage> {
+  const viewport = page.getViewport({ scale: 1, rotation: 0 });
+  const [drawn, annotations] = await Promise.all([
+    readDrawing(pdfjs, page, viewport, layers),
+    page.getAnnotations(),
+  ]);
   page.cleanup();
-  return pageText(items.filter(item => 'str' in item));
+  return {
+    ...drawn,
+    fields: fieldsOf(annotations, viewport.transform),
+    strikeOuts: strikeOutsOf(annotations, viewport.transform),
+  };
 }
 
 export function createPdfjsText({
@@ -43,17 +55,27 @@ export function createPdfjsText({
         cMapUrl: `${packageRoot}cmaps/`,
         standardFontDataUrl: `${packageRoot}standard_fonts/`,
         isEvalSupported: false,
+        // Nothing is drawn, so no picture is decoded and no font installed.
+        maxImageSize: 0,
+        disableFontFace: true,
         verbosity: pdfjs.VerbosityLevel.ERRORS,
       });
-      const pdf = await loading.promise.catch(async cause => {
+      try {
+        const pdf = await loading.promise;
+        const layers = await pdf.getOptionalContentConfig();
+        return {
+          pageCount: pdf.numPages,
+          readPage: index =>
+            pdf
+              .getPage(index + 1)
+              .then(page => readPage(pdfjs, page, layers))
+              .catch(rethrowAsPdfError),
+          close: () => loading.destroy(),
+        };
+      } catch (cause) {
         await loading.destroy();
         return rethrowAsPdfError(cause);
-      });
-      return {
-        pageCount: pdf.numPages,
-        readPage: index => readPage(pdf, index).catch(rethrowAsPdfError),
-        close: () => loading.destroy(),
-      };
+      }
     },
   };
 }

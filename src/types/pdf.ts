@@ -41,6 +41,8 @@ export interface PrintedPage {
   rules?: PdfBox[];
   /** What strike-out annotations cover, a box for each line. */
   strikeOuts?: PdfBox[];
+  /** Whether one picture covers half of the page or more, as in a scan. */
+  isPictured?: boolean;
 }
 
 export const MAX_RULE_THICKNESS = 3;

@@ -1,24 +1,22 @@
-import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 import { MAX_PDF_CHARACTERS, MAX_PDF_PAGES } from '../../constants/limits';
-import type { OpenPdf, PdfText } from '../../types/pdf';
+import { createLayout } from '../../document/layout/createLayout';
+import { pagesWithoutText } from '../../document/outline';
 import type { SourceText } from '../../types/document';
+import type { OpenPdf, PdfPage, PdfText } from '../../types/pdf';
 import { createPause } from '../pacing';
 import type { OnProgress } from '../storage/slices';
 import { ImportRefusal } from './ImportRefusal';
 import { dropByteOrderMarks, normalizeLineEndings } from './normalize';
 
-/** Keeps the words of two pages apart, and gives a blank page an offset of its own. */
-const PAGE_END = '\n\n';
-const LEGIBLE = /[^\s\uFFFD]/;
-
-/**
- * Engines give NULs and lone surrogates for glyphs that they cannot map. Both
- * become U+FFFD before offsets are taken, so the text reads back as it was hashed.
- */
-function storablePage(raw: string): string {
-  const wellFormed = utf8toString(utf8fromStringLoose(raw));
-  const withoutNuls = wellFormed.replaceAll('\0', '\uFFFD');
-  return normalizeLineEndings(dropByteOrderMarks(withoutNuls));
+function characterCount(page: PdfPage): number {
+  if (typeof page === 'string') {
+    return page.length;
+  }
+  const { runs, fields = [] } = page;
+  return (
+    runs.reduce((count, { text }) => count + text.length, 0) +
+    fields.reduce((count, { value }) => count + String(value).length, 0)
+  );
 }
 
 async function readPages(
@@ -29,33 +27,29 @@ async function readPages(
     throw new ImportRefusal('tooManyPages');
   }
   const pause = createPause();
-  const pages: string[] = [];
-  const pageStarts: number[] = [];
-  let length = 0;
-  let hasText = false;
+  const layout = createLayout();
+  let characters = 0;
 
   for (let index = 0; index < pdf.pageCount; index++) {
-    const given = await pdf.readPage(index);
-    const raw =
-      typeof given === 'string'
-        ? given
-        : given.runs.map(run => run.text).join(' ');
-    if (length + raw.length > MAX_PDF_CHARACTERS) {
+    const page = await pdf.readPage(index);
+    characters += characterCount(page);
+    if (characters > MAX_PDF_CHARACTERS) {
       throw new ImportRefusal('tooMuchText');
     }
-    const page = storablePage(raw) + PAGE_END;
-    pages.push(page);
-    pageStarts.push(length);
-    length += page.length;
-    hasText ||= LEGIBLE.test(page);
+    layout.addPage(
+      typeof page === 'string'
+        ? normalizeLineEndings(dropByteOrderMarks(page))
+        : page,
+    );
     onProgress((index + 1) / pdf.pageCount);
     await pause();
   }
 
-  if (!hasText) {
+  const source = layout.finish();
+  if (pagesWithoutText(source).length === pdf.pageCount) {
     throw new ImportRefusal('textlessPdf');
   }
-  return { kind: 'pdf', text: pages.join(''), pageStarts, printMarks: null };
+  return source;
 }
 
 export async function readPdfFile(

@@ -1,0 +1,69 @@
+import { countUpTo } from '../offsets';
+import { edgesOf, sliceWord } from './characters';
+import { isNear, middleOf } from './geometry';
+import type { Word } from './types';
+
+const SPACING = '`´ˆ^˜~¯ˉ˘˙¨˚˝ˇ¸˛';
+const COMBINING =
+  '\u0300\u0301\u0302\u0302\u0303\u0303\u0304\u0304\u0306\u0307\u0308\u030A\u030B\u030C\u0327\u0328';
+const AT_AN_END = new RegExp(`^[${SPACING}]|[${SPACING}]$`);
+const DOTTED: Record<string, string> = { ı: 'i', ȷ: 'j' };
+/** How many pieces away in the file an accent's letter may be. */
+const REACH = 2000;
+
+function splitOffAccents(piece: Word): Word[] {
+  const { text } = piece;
+  const start = SPACING.includes(text[0]) ? 1 : 0;
+  const isLast = text.length > 1 && SPACING.includes(text[text.length - 1]);
+  const end = text.length - (isLast ? 1 : 0);
+  if (end - start === text.length) {
+    return [piece];
+  }
+  return [
+    sliceWord(piece, 0, start),
+    sliceWord(piece, start, end),
+    sliceWord(piece, end, text.length),
+  ].filter(part => part.text !== '');
+}
+
+function putOn(host: Word | undefined, accent: Word): boolean {
+  const middle = middleOf(accent);
+  if (
+    !host ||
+    middle <= host.left ||
+    middle >= host.right ||
+    !isNear(host.baseline, accent.baseline, 0.45 * host.size)
+  ) {
+    return false;
+  }
+  const { text } = host;
+  const at = countUpTo(edgesOf(host), middle) - 1;
+  const letter = DOTTED[text[at]] ?? text.charAt(at);
+  if (letter.toLowerCase() === letter.toUpperCase()) {
+    return false;
+  }
+  const accented = letter + COMBINING[SPACING.indexOf(accent.text)];
+  host.text = text.slice(0, at) + accented.normalize() + text.slice(at + 1);
+  host.isSpaced ||= at === 0 && accent.isSpaced;
+  return true;
+}
+
+/** TeX and others draw an accent as a glyph of its own, over its letter. */
+export function withAccentsJoined(pieces: Word[]): Word[] {
+  if (!pieces.some(piece => AT_AN_END.test(piece.text))) {
+    return pieces;
+  }
+  return pieces.flatMap(splitOffAccents).filter((piece, index, all) => {
+    if (piece.text.length === 1 && SPACING.includes(piece.text)) {
+      for (let away = 1; away < Math.min(all.length, REACH); away++) {
+        if (
+          putOn(all[index + away], piece) ||
+          putOn(all[index - away], piece)
+        ) {
+          return false;
+        }
+      }
+    }
+    return true;
+  });
+}

@@ -1,0 +1,69 @@
+import type { PrintMark } from '../../types/printMarks';
+import { groupBy, most } from './geometry';
+import {
+  endsSentence,
+  isCapitals,
+  isContentsEntry,
+  startsSmall,
+  startsWithBullet,
+  wordCount,
+} from './textClues';
+import type { Line } from './types';
+
+const SECTION_NUMBER = /^(?:\d{1,2}|[A-Z](?=\.))((?:\.\d{1,2})*)\.? /;
+const CAPTION = /^(?:fig|tab|abb|exhibit|chart|listing)\S* [\dA-Z][\d.-]*/i;
+const A_WORD = /\p{L}{3}|[\u2E80-\uD7AF]/u;
+const DEEPEST = 6;
+
+export function isHeading(lines: Line[], bodySize: number): boolean {
+  if (lines.length > 3) {
+    return false;
+  }
+  const text = lines.map(line => line.text).join(' ');
+  const [{ size, face }] = lines;
+  const isNumbered = SECTION_NUMBER.test(text);
+  const isLarge = size > 1.14 * bodySize;
+  const standsOut =
+    most(lines[0].words, word => word.size) > 0.88 * bodySize &&
+    (lines.every(line => line.face.isBold) ||
+      (isNumbered && (face.isItalic || size > 1.05 * bodySize)) ||
+      (lines.length === 1 && isCapitals(text) && !/\d{3}|[=<>]/.test(text)));
+  if (!isLarge && !standsOut) {
+    return false;
+  }
+  const words = wordCount(text);
+  const isSentence =
+    /[,;]$/.test(text) ||
+    (endsSentence(text) && !text.endsWith('?') && !(isNumbered && words < 12));
+  return (
+    words <= (isLarge ? 25 : 16) &&
+    A_WORD.test(text) &&
+    !isSentence &&
+    (isLarge || !startsSmall(text)) &&
+    !startsWithBullet(text) &&
+    !isContentsEntry(text) &&
+    !CAPTION.test(text)
+  );
+}
+
+/** The higher, the more a heading stands out. */
+export function prominenceOf([{ text, size, face }]: Line[]): number {
+  const depth = SECTION_NUMBER.exec(text)?.[1].split('.').length ?? 1;
+  return 100 * Math.round(size) - 10 * depth + (face.isBold ? 1 : 0);
+}
+
+/** A style that is used once, as on a cover, opens no level of its own unless it is the title's. */
+export function setLevels(headings: { mark: PrintMark; prominence: number }[]) {
+  const styles = groupBy(headings, heading => heading.prominence);
+  const title = most(headings, heading => heading.prominence);
+  const ranks = [...styles]
+    .filter(
+      ([prominence, uses]) =>
+        uses.length > 1 || prominence === title || styles.size <= 3,
+    )
+    .map(([prominence]) => prominence);
+  for (const { mark, prominence } of headings) {
+    const above = ranks.filter(rank => rank > prominence).length;
+    mark.level = Math.min(DEEPEST, above + 1);
+  }
+}

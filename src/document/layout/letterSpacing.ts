@@ -1,0 +1,72 @@
+import { cutWhere, isNear, lengthOf, median, share } from './geometry';
+import type { Word } from './types';
+
+const LETTER = /^[A-Za-zÀ-ÖØ-öø-\u024F\u0386-\u052F]/;
+const VOWEL = /[^b-df-hj-np-tv-xz\W\d]|[\u00C0-\u052F]/i;
+const FEWEST_LETTERS = 4;
+/** In ems. Wider gaps are those of a table. */
+const WIDEST_SPACING = 0.9;
+
+const gapsOf = (letters: Word[]) =>
+  letters.slice(1).map((letter, at) => letter.left - letters[at].right);
+
+/** As against "a b c d", a formula or a row of grades. */
+function spellsWords(glyphs: Word[]): boolean {
+  const letters = glyphs.filter(glyph => LETTER.test(glyph.text));
+  return (
+    letters.length >= FEWEST_LETTERS &&
+    letters.length >= 0.55 * glyphs.length &&
+    lengthOf(glyphs) <= 1.3 * glyphs.length &&
+    letters.some(letter => VOWEL.test(letter.text)) &&
+    (share(glyphs, glyph => glyph.isSpaced) < 0.6 ||
+      (lengthOf(letters) <= letters.length + 1 &&
+        new Set(letters.map(letter => letter.text)).size > 2 &&
+        letters.some(({ text }, at) => at > 0 && text < letters[at - 1].text)))
+  );
+}
+
+function closeUp(glyphs: Word[]): Word[] {
+  if (glyphs.length < FEWEST_LETTERS || !spellsWords(glyphs)) {
+    return glyphs;
+  }
+  const [{ size }] = glyphs;
+  const spacing = median(gapsOf(glyphs));
+  if (spacing > WIDEST_SPACING * size) {
+    return glyphs;
+  }
+  const words = cutWhere(
+    glyphs,
+    (a, b) => b.left - a.right > spacing + 0.15 * size,
+  );
+  return words.map((letters, index) => ({
+    ...letters[0],
+    text: letters.map(letter => letter.text).join(''),
+    // A wide space between such words must not pass for the edge of a cell.
+    right: words[index + 1]
+      ? words[index + 1][0].left - 0.3 * size
+      : letters[letters.length - 1].right,
+  }));
+}
+
+const isGlyph = ({ text }: Word) => text.length <= 2;
+
+/** Reads "N O T I C E" as one word. */
+export function withoutLetterSpacing(words: Word[]): Word[] {
+  let inARow = 0;
+  const hasEnough = words.some(word => {
+    inARow = isGlyph(word) ? inARow + 1 : 0;
+    return inARow >= FEWEST_LETTERS;
+  });
+  return hasEnough
+    ? cutWhere(
+        words,
+        (a, b) =>
+          !isGlyph(a) ||
+          !isGlyph(b) ||
+          a.face !== b.face ||
+          a.isStruck !== b.isStruck ||
+          !isNear(a.baseline, b.baseline, 0.05 * a.size) ||
+          b.left - a.right > 2.5 * a.size,
+      ).flatMap(closeUp)
+    : words;
+}

@@ -1,0 +1,129 @@
+import { isRightToLeft } from './direction';
+import {
+  boxOf,
+  byOrder,
+  cutWhere,
+  isNear,
+  least,
+  most,
+  rowsOf,
+  sharedWidth,
+  widthOf,
+} from './geometry';
+import { guttersOf } from './gutters';
+import { joinPhrases } from './lines';
+import { proseShare } from './prose';
+import { isMarker } from './textClues';
+import type { Box, Line, Row, Table } from './types';
+import { zoneAt, type Zone } from './zones';
+
+export type Item = Line | Table;
+
+/** A part of the page that is read in one go. */
+interface Region extends Box {
+  items: Item[];
+  order: number;
+}
+
+/** These bound the work on a page such as a map, which then keeps the file's order. */
+const MOST_REGIONS = 300;
+const MOST_GUTTERS = 12;
+const DEEPEST = 12;
+
+function isOneLine(a: Line, b: Line): boolean {
+  const lastOrder = (line: Line) => most(line.words, word => word.order);
+  const gap = (b.left - a.right) / b.size;
+  return (
+    gap > -0.5 &&
+    (b.order === lastOrder(a) + 1 ||
+      a.order === lastOrder(b) + 1 ||
+      a.text.endsWith(':') ||
+      gap < (isMarker(a.text) ? 4 : 0.8))
+  );
+}
+
+/** Stretches of lines that the file draws one below the other. */
+function stacksOf(rows: Row[]): Region[] {
+  const lines = rows
+    .flatMap(row => cutWhere(row, (a, b) => !isOneLine(a, b)).map(joinPhrases))
+    .sort(byOrder);
+  return cutWhere(
+    lines,
+    (a, b) =>
+      b.baseline <= a.baseline ||
+      b.baseline - a.baseline > 1.9 * b.size ||
+      sharedWidth(a, b) <= 0,
+  ).map(items => ({ ...boxOf(items), items, order: items[0].order }));
+}
+
+/** The file's order, except that nothing comes before what stands above it. */
+function inOrder(unordered: Region[]): Item[] {
+  const regions = [...unordered].sort(byOrder);
+  if (regions.length > MOST_REGIONS) {
+    return regions.flatMap(region => region.items);
+  }
+  const precedes = (a: Region, b: Region) =>
+    a.top < b.bottom && b.top < a.bottom
+      ? a.order < b.order
+      : a.bottom <= b.top && sharedWidth(a, b) > 0;
+  const waits = regions.map(b => regions.filter(a => precedes(a, b)).length);
+  const ordered: Region[] = [];
+  let next = 0;
+  while (regions.length > 0) {
+    next = waits[next] === 0 ? next : Math.max(0, waits.indexOf(0));
+    const [region] = regions.splice(next, 1);
+    waits.splice(next, 1);
+    regions.forEach((other, at) => {
+      waits[at] -= precedes(region, other) ? 1 : 0;
+    });
+    ordered.push(region);
+  }
+  return ordered.flatMap(region => region.items);
+}
+
+function regionsIn(zone: Zone, rules: Box[], depth: number): Region[] {
+  if ('table' in zone) {
+    return [{ ...zone.table, items: [zone.table] }];
+  }
+  const phrases = zone.sides.flat();
+  const sides = isRightToLeft(phrases.map(phrase => phrase.text).join(''))
+    ? [...zone.sides].reverse()
+    : zone.sides;
+  const [first, second] = sides.map(side => regionsOf(side, rules, depth));
+  const orderOf = (side: Region[]) => least(side, region => region.order);
+  const [width, otherWidth] = sides.map(side => widthOf(boxOf(side)));
+  const isBackwards =
+    orderOf(first) > most(second, region => region.order) &&
+    isNear(width, otherWidth, 0.25 * width) &&
+    sides.every(side => proseShare(rowsOf(side)) > 0.3);
+  return zone.isInterleaved || isBackwards
+    ? [
+        {
+          ...boxOf(phrases),
+          items: [...inOrder(first), ...inOrder(second)],
+          order: Math.min(orderOf(first), orderOf(second)),
+        },
+      ]
+    : [...first, ...second];
+}
+
+function regionsOf(phrases: Line[], rules: Box[], depth: number): Region[] {
+  const rows = rowsOf(phrases);
+  const gutters = depth < DEEPEST ? guttersOf(rows) : [];
+  for (const gutter of gutters.slice(0, MOST_GUTTERS)) {
+    const zone = zoneAt(rows, gutter, rules);
+    if (zone) {
+      return [
+        ...regionsOf(rows.slice(0, zone.start).flat(), rules, depth + 1),
+        ...regionsIn(zone, rules, depth + 1),
+        ...regionsOf(rows.slice(zone.end).flat(), rules, depth + 1),
+      ];
+    }
+  }
+  return stacksOf(rows);
+}
+
+/** A page's lines and tables, as a person would read them. */
+export function inReadingOrder(phrases: Line[], rules: Box[]): Item[] {
+  return inOrder(regionsOf(phrases, rules, 0));
+}

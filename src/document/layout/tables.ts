@@ -1,0 +1,185 @@
+import { isRightToLeft } from './direction';
+import {
+  baselineOf,
+  boxOf,
+  byLeft,
+  cutWhere,
+  least,
+  most,
+  sharedWidth,
+  sizeOf,
+  widthOf,
+} from './geometry';
+import { joinPhrases } from './lines';
+import { isFigure, startsSmall, wordCount } from './textClues';
+import type { Box, Extent, Line, Row, Table } from './types';
+
+/** One printed line of a table, with its text under each column. */
+interface Band {
+  row: Row;
+  cells: (Line | undefined)[];
+}
+
+const isIn = (column: Extent) => (phrase: Line) =>
+  sharedWidth(column, phrase) >= 0;
+
+/** Narrow phrases place the columns, so that one which spans several joins none. */
+function columnsOf(rows: Row[]): Extent[] {
+  const columns: Extent[] = [];
+  for (const phrase of rows.flat().sort((a, b) => widthOf(a) - widthOf(b))) {
+    const under = columns.filter(column => isIn(column)(phrase));
+    if (under.length === 0) {
+      columns.push({ left: phrase.left, right: phrase.right });
+    } else if (under.length === 1) {
+      under[0].left = Math.min(under[0].left, phrase.left);
+      under[0].right = Math.max(under[0].right, phrase.right);
+    }
+  }
+  return cutWhere(columns.sort(byLeft), (a, b) => areApart(rows, a, b)).map(
+    parts => ({ left: parts[0].left, right: parts[parts.length - 1].right }),
+  );
+}
+
+/** A wide space in one cell, or a title set off from its figures, makes no column. */
+function areApart(rows: Row[], a: Extent, b: Extent): boolean {
+  const [inA, inB] = [isIn(a), isIn(b)];
+  const inBoth = rows.filter(row => row.some(inA) && row.some(inB));
+  const spanning = inBoth.filter(row => row.some(p => inA(p) && inB(p)));
+  const isTitleAlone = (isInside: typeof inA) =>
+    !rows.slice(1).some(row => row.some(isInside));
+  return inBoth.length === 0
+    ? !isTitleAlone(inA) && !isTitleAlone(inB)
+    : 2 * spanning.length <= inBoth.length;
+}
+
+export function isRuledBetween(above: Row, row: Row, rules: Box[]): boolean {
+  const top = baselineOf(above);
+  const bottom = baselineOf(row) - 0.6 * sizeOf(row);
+  const isUnderline = (rule: Box) =>
+    rule.top < top + 0.2 * above[0].size &&
+    above.some(phrase => sharedWidth(rule, phrase) > 0.9 * widthOf(rule));
+  return rules.some(
+    rule =>
+      rule.top > top &&
+      rule.top < bottom &&
+      row.some(phrase => sharedWidth(rule, phrase) > 0.9 * widthOf(phrase)) &&
+      !isUnderline(rule),
+  );
+}
+
+const linesUnder = (bands: Band[], column: number) =>
+  bands.flatMap(band => band.cells[column] ?? []);
+
+/** Whether a band's text wraps from the cells above, where only the words can tell. */
+function wraps(bands: Band[], band: Band, columns: Extent[]): boolean {
+  const filled = band.cells.flatMap((line, column) =>
+    line ? { line, column, above: linesUnder(bands, column) } : [],
+  );
+  const isFull = ({ line, column, above }: (typeof filled)[0]) =>
+    widthOf(above[above.length - 1]) + widthOf(line.words[0]) + line.size >
+    widthOf(columns[column]);
+  const goesOn = ({ line, above }: (typeof filled)[0]) =>
+    startsSmall(line.text) && !startsSmall(above[0].text);
+  const isWordy = ({ above }: (typeof filled)[0]) =>
+    wordCount(above[0].text) > 1;
+  const isPartial = columns.some(
+    (_, column) => !band.cells[column] && linesUnder(bands, column).length > 0,
+  );
+  if (filled.some(({ above }) => above.length === 0)) {
+    // Cells set at the foot or in the middle of their row start below the tallest.
+    const wrapped = filled.filter(({ above }) => above.length > 0);
+    return wrapped.length > 0 && wrapped.every(c => goesOn(c) && isFull(c));
+  }
+  if (!band.cells[0]) {
+    return filled.every(isFull) || filled.some(goesOn);
+  }
+  return isPartial
+    ? filled.every(isFull) &&
+        (goesOn(filled[0]) || wordCount(filled[0].above[0].text) > 4)
+    : goesOn(filled[0]) && filled.every(cell => isFull(cell) && isWordy(cell));
+}
+
+/** Groups printed lines into the table's rows. */
+function tableRows(bands: Band[], columns: Extent[], rules: Box[]): Band[][] {
+  const pitchOver = (at: number) =>
+    (baselineOf(bands[at].row) - baselineOf(bands[at - 1].row)) /
+    sizeOf(bands[at].row);
+  const edges = bands.slice(1).map((band, at) => ({
+    pitch: pitchOver(at + 1),
+    isRuled: isRuledBetween(bands[at].row, band.row, rules),
+  }));
+  const leading = Math.min(
+    1.5,
+    least(edges, ({ pitch }) => (pitch < 0.95 ? 2 * pitch : pitch)),
+  );
+  const isMarked = ({ pitch, isRuled }: (typeof edges)[0]) =>
+    isRuled || pitch > 1.15 * leading;
+  const isFigureUnderFigure = (above: Band, band: Band) =>
+    band.cells.some(
+      (line, column) =>
+        line &&
+        isFigure(line.text) &&
+        isFigure(above.cells[column]?.text ?? ''),
+    );
+  const isComplete = ({ cells }: Band) =>
+    cells.every(line => line && !startsSmall(line.text));
+  // Rules or space may part every row, or only groups of rows.
+  const marksEveryRow =
+    edges.slice(1).some(isMarked) &&
+    edges.every(
+      (edge, at) =>
+        isMarked(edge) ||
+        !(
+          isFigureUnderFigure(bands[at], bands[at + 1]) ||
+          (at > 0 && isComplete(bands[at + 1]))
+        ),
+    );
+  const isGrid =
+    marksEveryRow && edges.filter(edge => edge.isRuled).length >= 2;
+
+  return cutWhere(bands, (above, band, row, at) => {
+    const edge = edges[at - 1];
+    if (isMarked(edge)) {
+      return edge.isRuled || !isGrid || band.cells[0] !== undefined;
+    }
+    if (isFigureUnderFigure(above, band)) {
+      return true;
+    }
+    const isDrawnWithin =
+      least(band.row, phrase => phrase.order) <
+        most(row[0].row, phrase => phrase.order) &&
+      most(row[0].row, phrase => phrase.order) <
+        least(bands[bands.length - 1].row, phrase => phrase.order);
+    return !(
+      edge.pitch < 0.95 ||
+      (marksEveryRow && (isGrid || band.cells.includes(undefined))) ||
+      isDrawnWithin ||
+      wraps(row, band, columns)
+    );
+  });
+}
+
+export function tableOf(rows: Row[], rules: Box[]): Table {
+  const phrases = rows.flat();
+  const columns = columnsOf(rows);
+  if (isRightToLeft(phrases.map(phrase => phrase.text).join(''))) {
+    columns.reverse();
+  }
+  const bands = rows.map(row => {
+    const homes = row.map(phrase =>
+      columns.findIndex(column => isIn(column)(phrase)),
+    );
+    const cells = columns.map((_, column) => {
+      const inside = row.filter((__, at) => homes[at] === column);
+      return inside.length > 0 ? joinPhrases(inside) : undefined;
+    });
+    return { row, cells };
+  });
+  return {
+    ...boxOf(phrases),
+    order: least(phrases, phrase => phrase.order),
+    cells: tableRows(bands, columns, rules).map(row =>
+      columns.map((_, column) => linesUnder(row, column)),
+    ),
+  };
+}
