@@ -5,7 +5,7 @@ import type { TurboModule } from 'react-native';
 export interface Spec extends TurboModule {
   /** Resolves to the number of pages. */
   openDocument(path: string): Promise<number>;
-  /** Pages count from 0. One without text gives "". */
+  /** Pages count from 0. Gives JSON: a `PrintedPage` on Android, a `PdfKitPage` on iOS. */
   readPage(path: string, index: number): Promise<string>;
   closeDocument(path: string): Promise<void>;
 }

@@ -102,7 +102,11 @@ export function createBrowserModel(): Pick<Device, 'model' | 'modelSupport'> {
             inSession({}, session => session.measureContextUsage(prompt)),
           )
           .catch(() => null),
-      offReason: async () => (await currentState()).offReason,
+      offReason: () =>
+        currentState().then(
+          state => state.offReason,
+          () => 'unanswered',
+        ),
       requestDownload(onProgress) {
         const monitor = (download: CreateMonitor) =>
           download.addEventListener('downloadprogress', ({ loaded }) =>

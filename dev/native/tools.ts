@@ -4,8 +4,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 /** Returns what the program printed. A failure throws, with its error output. */
-export function run(program: string, args: string[]): string {
+export function run(program: string, args: string[], cwd?: string): string {
   const { status, stdout, stderr, error } = spawnSync(program, args, {
+    cwd,
     encoding: 'utf8',
     maxBuffer: Infinity,
   });

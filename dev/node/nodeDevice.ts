@@ -3,6 +3,7 @@ import { basename, resolve } from 'node:path';
 import type { Device, PickedFile } from '../../src/types/device';
 import { createStandInModel } from '../../test/support/standInModel';
 import { nodePdfText } from '../pdf/nodePdfText';
+import { pdfboxText } from '../pdfbox/pdfboxText';
 import { createMemoryKeyValues } from './memoryKeyValues';
 import { createNodeFiles } from './nodeFiles';
 import { nodeHasher } from './nodeHasher';
@@ -37,7 +38,7 @@ export function createNodeDevice(rootDir: string): NodeDevice {
     },
     inbox: { take: async () => [], onArrival: () => ignore },
     queuePick: paths => picks.push(paths),
-    pdfText: nodePdfText,
+    pdfText: process.env.PDF_READER === 'pdfbox' ? pdfboxText : nodePdfText,
     hasher: nodeHasher,
     shareSheet: { shareText: ignore, shareMarkdownFile: ignore },
     keyValues: createMemoryKeyValues(),

@@ -41,6 +41,7 @@ export const MODEL_CHOICES = {
     mode: 'off',
     offReason: 'downloadable',
   }),
+  unanswered: standIn('No answer', { mode: 'off', offReason: 'unanswered' }),
   unsupported: standIn('Unsupported', { mode: 'unsupported' }),
 } satisfies Record<string, ModelChoice>;
 

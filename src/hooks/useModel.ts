@@ -19,6 +19,14 @@ export function useModelState(): ModelState | undefined {
   }).data;
 }
 
+export function useModelRecheck() {
+  const client = useQueryClient();
+  const { mutate, isSuccess } = useMutation({
+    mutationFn: () => client.invalidateQueries({ queryKey: modelKey }),
+  });
+  return { start: () => mutate(), done: isSuccess };
+}
+
 export function useModelDownload() {
   const { requestDownload } = useServices();
   const client = useQueryClient();

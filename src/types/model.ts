@@ -21,8 +21,12 @@ export interface ModelLimits {
   replyTokens: number;
 }
 
-/** `preparing`: the system is fetching its model. `downloadable`: it waits to be asked. */
-export type OffReason = 'disabled' | 'preparing' | 'downloadable';
+/**
+ * `preparing`: the system is fetching its model. `downloadable`: it waits to be asked.
+ * `unanswered`: asking failed, which may pass.
+ */
+export type OffReason =
+  'disabled' | 'preparing' | 'downloadable' | 'unanswered';
 
 export interface ModelSupport {
   limits(): Promise<ModelLimits>;

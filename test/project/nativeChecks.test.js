@@ -20,7 +20,7 @@ function edited(file, from, to) {
 test.each([
   ['PdfTextModule.swift', /\}\n$/, ''],
   ['LocalModelModule.swift', 'do {', 'do {{ )'],
-  ['PdfPages.kt', /\}\n$/, ''],
+  ['Layers.kt', /\}\n$/, ''],
   ['LocalModelModule.kt', 'val job =', 'val = job'],
 ])('a syntax error in %s is found', (file, from, to) => {
   expect(syntaxProblems(edited(file, from, to))).toContainEqual(

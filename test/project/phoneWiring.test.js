@@ -5,7 +5,13 @@ import { holds, readNativeSources } from '../../dev/native/sources';
 import { version } from '../../package.json';
 import { APP_VERSION } from '../../src/constants/version';
 import { fonts } from '../../src/constants/scales';
-import { IOS_APP, readPlist, readText } from '../support/nativeProjects';
+import {
+  ANDROID_SRC,
+  IOS_APP,
+  readElements,
+  readPlist,
+  readText,
+} from '../support/nativeProjects';
 
 const info = readPlist(`${IOS_APP}/Info.plist`);
 
@@ -35,6 +41,48 @@ test('iOS is told what a Markdown file is, so that the picker offers it', () => 
       },
     },
   ]);
+});
+
+test('iOS offers "Open in Citelamp", and hands over a copy in the inbox folder', () => {
+  expect(info.LSSupportsOpeningDocumentsInPlace).toBe(false);
+  expect(info.CFBundleDocumentTypes).toMatchObject([
+    {
+      LSHandlerRank: 'Alternate',
+      LSItemContentTypes: [
+        'com.adobe.pdf',
+        'public.plain-text',
+        'net.daringfireball.markdown',
+      ],
+    },
+  ]);
+});
+
+test('Android offers Open and Share, for content and never for a path', () => {
+  const valuesOf = (tag, attribute) =>
+    readElements(`${ANDROID_SRC}/main/AndroidManifest.xml`, tag).flatMap(
+      element => element[`android:${attribute}`] ?? [],
+    );
+  expect(valuesOf('action', 'name')).toEqual(
+    ['MAIN', 'VIEW', 'SEND', 'SEND_MULTIPLE'].map(
+      name => `android.intent.action.${name}`,
+    ),
+  );
+  expect(valuesOf('data', 'scheme')).toEqual(['content']);
+  expect(valuesOf('data', 'mimeType')).toEqual(
+    expect.arrayContaining(['application/pdf', 'text/plain', 'text/markdown']),
+  );
+});
+
+test("the desktop check of the page reader uses the app's Kotlin and PdfBox", () => {
+  const versions = readElements('dev/pdfbox/pom.xml', 'version').map(
+    ({ text }) => text,
+  );
+  expect(versions).toEqual(
+    expect.arrayContaining([
+      readText('android/build.gradle').match(/kotlinVersion = "(.*)"/)[1],
+      readText('android/app/build.gradle').match(/pdfbox-android:(.*)"/)[1],
+    ]),
+  );
 });
 
 test("both apps and Settings have the package's version", () => {

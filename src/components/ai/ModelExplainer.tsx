@@ -1,13 +1,32 @@
 import {
   AI_EXPLAINER,
   AI_STILL_WORKS,
+  AI_UNANSWERED,
   MODEL_ADVICE,
 } from '../../constants/messages/availability';
-import { useModelDownload, useModelState } from '../../hooks/useModel';
+import {
+  useModelDownload,
+  useModelRecheck,
+  useModelState,
+} from '../../hooks/useModel';
 import { Button } from '../common/Button';
 import { Label } from '../common/Label';
 import { Meter } from '../common/Meter';
 import { Notice } from '../common/Notice';
+
+function CheckAgain() {
+  const recheck = useModelRecheck();
+  return (
+    <>
+      {recheck.done && (
+        <Label role="alert" variant="control">
+          Still no answer. Wait a minute, or restart the device.
+        </Label>
+      )}
+      <Button label="Check again" icon="refresh" onPress={recheck.start} />
+    </>
+  );
+}
 
 /** Says why the model cannot be used and what to do. Draws nothing while it can. */
 export function ModelExplainer() {
@@ -20,7 +39,7 @@ export function ModelExplainer() {
     <Notice
       tint="unchecked"
       icon="information-circle"
-      title={AI_EXPLAINER}
+      title={state === 'unanswered' ? AI_UNANSWERED : AI_EXPLAINER}
       details={[MODEL_ADVICE[state], AI_STILL_WORKS]}
     >
       {download.running && (
@@ -40,6 +59,7 @@ export function ModelExplainer() {
           onPress={download.start}
         />
       )}
+      {state === 'unanswered' && <CheckAgain />}
     </Notice>
   );
 }

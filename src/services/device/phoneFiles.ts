@@ -36,7 +36,3 @@ export const phoneFiles: Files = {
   remove: unlink,
   makeDir: path => mkdir(path, { NSURLIsExcludedFromBackupKey: true }),
 };
-
-export function fileUrl(path: string): string {
-  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
-}

@@ -3,11 +3,12 @@ import {
   exists,
   readDir,
 } from '@dr.pogodin/react-native-fs';
+import { Mutex } from 'async-mutex';
 import { Linking } from 'react-native';
 import NativeInboxAndroid from '../../../specs/NativeInboxAndroid';
 import type { OfferedFile, Spec } from '../../../specs/NativeInboxAndroid';
 import type { Inbox } from '../../types/device';
-import { fileUrl } from './phoneFiles';
+import { fileUrl } from './fileUrls';
 import { pickedFiles } from './pickedCopies';
 
 /**
@@ -31,8 +32,10 @@ const iosInbox: Pick<Spec, 'take' | 'onArrival'> = {
 
 export function createPhoneInbox(): Inbox {
   const system = NativeInboxAndroid ?? iosInbox;
+  // On iOS a file stays listed until it has been moved.
+  const taking = new Mutex();
   return {
-    take: async () => pickedFiles(await system.take()),
+    take: () => taking.runExclusive(() => system.take().then(pickedFiles)),
     onArrival(listener) {
       const subscription = system.onArrival(listener);
       return () => subscription.remove();

@@ -1,7 +1,7 @@
 import Share from 'react-native-share';
 import type { ShareOptions } from 'react-native-share';
 import type { ShareSheet } from '../../types/device';
-import { fileUrl } from './phoneFiles';
+import { fileUrl } from './fileUrls';
 
 async function openSheet(content: ShareOptions): Promise<void> {
   await Share.open({ ...content, failOnCancel: false });

@@ -15,6 +15,7 @@ import type {
 } from '../../../specs/NativeInboxAndroid';
 import { MAX_FILE_BYTES } from '../../constants/limits';
 import type { PickedFile } from '../../types/device';
+import { pathOf } from './fileUrls';
 
 /** Each copy has a cache folder named by a new UUID, as the picker library makes them. */
 const COPY_FOLDER = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
@@ -24,9 +25,6 @@ const COPY_NAME = 'picked';
 const PICKER_FOLDER = /-Inbox$/;
 
 type PrivateCopy = Pick<PickedFile, 'copy' | 'discard'>;
-
-const pathOf = (url: string) =>
-  decodeURIComponent(url.replace(/^file:\/\//, ''));
 
 async function removeIfThere(path: string): Promise<void> {
   if (await exists(path)) {

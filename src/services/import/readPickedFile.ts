@@ -15,20 +15,54 @@ import { readTextFile } from './readTextFile';
 type Readers = Pick<Device, 'files' | 'pdfText'>;
 type FileContent = SourceText & Pick<DocumentInfo, 'title' | 'byteSize'>;
 
-const KINDS = new Map<string, DocumentKind>([
+const KINDS_BY_EXTENSION = new Map<string, DocumentKind>([
   ['.pdf', 'pdf'],
   ['.txt', 'text'],
   ['.md', 'markdown'],
   ['.markdown', 'markdown'],
 ]);
 
-function titleAndKind(name: string): Pick<DocumentInfo, 'title' | 'kind'> {
-  const dot = name.lastIndexOf('.');
-  const kind = KINDS.get(name.slice(dot).toLowerCase());
-  if (!kind) {
+const KINDS_BY_TYPE = new Map<string, DocumentKind>([
+  ['application/pdf', 'pdf'],
+  ['text/plain', 'text'],
+  ['text/markdown', 'markdown'],
+  ['text/x-markdown', 'markdown'],
+]);
+
+/** "Minutes 3.5" and "2301.12345v2" have none. */
+const EXTENSION = /\.[a-z][a-z0-9]*$/i;
+const NO_REAL_TYPE = /^$|\*|octet-stream/;
+const PDF_SIGNATURE = '%PDF-';
+
+/** The kind is null when neither the name nor the system says anything. */
+function titleAndKind({ name, type }: PickedFile) {
+  const extension = name.match(EXTENSION)?.[0].toLowerCase() ?? '';
+  const named = KINDS_BY_EXTENSION.get(extension);
+  if (named) {
+    return {
+      title: name.slice(0, -extension.length).trim() || name,
+      kind: named,
+    };
+  }
+  const bareType = (type ?? '').split(';')[0].trim().toLowerCase();
+  const kind = KINDS_BY_TYPE.get(bareType) ?? null;
+  // Many formats are reported as plain text, so only a PDF's type outranks an extension.
+  if (extension ? kind !== 'pdf' : !kind && !NO_REAL_TYPE.test(bareType)) {
     throw new ImportRefusal('wrongType');
   }
-  return { title: name.slice(0, dot).trim() || name, kind };
+  return { title: name.trim() || name, kind };
+}
+
+/** iOS and browsers take a file's type from its extension, and report none without one. */
+async function kindOfContent(
+  files: Readers['files'],
+  path: string,
+): Promise<DocumentKind> {
+  const start = await files.read(path, 0, PDF_SIGNATURE.length);
+  if (String.fromCharCode(...start) !== PDF_SIGNATURE) {
+    throw new ImportRefusal('wrongType');
+  }
+  return 'pdf';
 }
 
 function refuseIfOversized(size: number | null): void {
@@ -42,7 +76,7 @@ async function readContent(
   file: PickedFile,
   onProgress: OnProgress,
 ): Promise<FileContent> {
-  const { title, kind } = titleAndKind(file.name);
+  const { title, kind: statedKind } = titleAndKind(file);
   refuseIfOversized(file.size);
   const path = await file.copy();
   // The picker may not know the size, or may be wrong about it.
@@ -51,6 +85,7 @@ async function readContent(
   if (byteSize === 0) {
     throw new ImportRefusal('empty');
   }
+  const kind = statedKind ?? (await kindOfContent(files, path));
   const source =
     kind === 'pdf'
       ? await readPdfFile(pdfText, path, onProgress)
@@ -66,7 +101,7 @@ function refusalFor(cause: unknown, file: PickedFile): ImportRefusal {
     const reason = cause.code === 'locked' ? 'lockedPdf' : 'damagedPdf';
     return new ImportRefusal(reason, { cause });
   }
-  // Android's picker fails to copy an empty file.
+  // Some providers refuse to open an empty file.
   return new ImportRefusal(file.size === 0 ? 'empty' : 'unreadable', { cause });
 }
 

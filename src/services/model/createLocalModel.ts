@@ -87,7 +87,7 @@ export function createLocalModel(backend: ModelBackend): LocalModel {
   }
 
   return {
-    isAvailable: () => backend.isAvailable().catch(() => 'unsupported'),
+    isAvailable: () => backend.isAvailable().catch(() => 'off'),
     generate,
     cancel: () => inFlight.forEach(request => request.abort()),
   };

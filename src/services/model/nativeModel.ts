@@ -20,6 +20,9 @@ import { createLocalModel } from './createLocalModel';
 const TEMPERATURE = 0.2;
 /** Assumed when the system does not say. */
 const SMALLEST_WINDOW = 4096;
+/** The status can lag behind the end of a download. */
+const CHECKS_AFTER_DOWNLOAD = 30;
+const CHECK_EVERY_MS = 1000;
 
 const retryAdvice = z.object({
   userInfo: z.object({ retryAfterMs: z.number().positive() }),
@@ -79,21 +82,37 @@ export function createNativeModel(
     };
   }
 
-  function requestDownload(onProgress: (fraction: number) => void) {
+  /** A phone without the system's service says so by an error. Any other error may pass. */
+  const currentStatus = () =>
+    bridge.status().catch(error => {
+      if (rejectionCode(error, ['unavailable'])) {
+        return 'unsupported';
+      }
+      throw error;
+    });
+  const isAvailable = () => currentStatus().then(availabilityOf);
+  const offReason = () =>
+    currentStatus().then(offReasonOf, (): OffReason => 'unanswered');
+  const model = createLocalModel({ isAvailable, request });
+
+  async function requestDownload(onProgress: (fraction: number) => void) {
     const progress = bridge.onDownloadProgress(({ doneBytes, totalBytes }) =>
       onProgress(totalBytes > 0 ? Math.min(doneBytes / totalBytes, 1) : 0),
     );
-    return bridge
+    await bridge
       .download()
       .catch(throwModelError)
       .finally(() => progress.remove());
+    for (let check = 0; check < CHECKS_AFTER_DOWNLOAD; check++) {
+      if ((await model.isAvailable()) === 'available') {
+        return;
+      }
+      await new Promise<void>(resolve => setTimeout(resolve, CHECK_EVERY_MS));
+    }
   }
 
-  const isAvailable = () => bridge.status().then(availabilityOf);
-  const offReason = () => bridge.status().then(offReasonOf, () => null);
-
   return {
-    model: createLocalModel({ isAvailable, request }),
+    model,
     modelSupport: {
       limits,
       offReason,

@@ -3,6 +3,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { Platform, Settings } from 'react-native';
 import Share from 'react-native-share';
 import launchTheme from '../../../specs/NativeLaunchThemeAndroid';
+import system from '../../../specs/NativeSystem';
 import { createPhoneDevice } from '../../../src/services/device/phoneDevice';
 import {
   APPLE_MODEL,
@@ -24,6 +25,8 @@ jest.mock('@react-native-clipboard/clipboard', () => ({
 jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: jest.fn(),
 }));
+jest.mock('../../../specs/NativeInboxAndroid', () => null);
+jest.mock('../../../specs/NativeSystem', () => ({ keepScreenOn: jest.fn() }));
 jest.mock('../../../specs/NativePdfText', () => ({}));
 jest.mock('../../../specs/NativeLocalModel', () => ({
   contextTokens: async () => 32_768,
@@ -88,4 +91,14 @@ test('the launch appearance goes to UserDefaults on iOS, and to the system on An
   deviceOn('android').rememberLaunchAppearance('system');
   expect(Settings.set.mock.calls).toEqual([[{ launchAppearance: 'dark' }]]);
   expect(launchTheme.remember.mock.calls).toEqual([['system']]);
+});
+
+test('the screen stays on until the last holder lets go, however often another does', () => {
+  const { keepAwake } = deviceOn('ios');
+  const [endRun, endImport] = [keepAwake(), keepAwake()];
+  endRun();
+  endRun();
+  expect(system.keepScreenOn.mock.calls).toEqual([[true]]);
+  endImport();
+  expect(system.keepScreenOn.mock.calls).toEqual([[true], [false]]);
 });

@@ -1,5 +1,8 @@
 import * as library from '@dr.pogodin/react-native-fs';
+import system from '../../../specs/NativeSystem';
 import { phoneFiles } from '../../../src/services/device/phoneFiles';
+
+jest.mock('../../../specs/NativeSystem', () => ({ flush: jest.fn() }));
 
 jest.mock('react-native-quick-base64', () => ({
   toByteArray: text => new Uint8Array(Buffer.from(text, 'base64')),
@@ -57,4 +60,10 @@ test('the data folder is made with the mark that keeps it out of iCloud', async 
 
 test("exports go under the cache, the only private folder that Android's share sheet can read", () => {
   expect(phoneFiles.cacheDir).toBe('/app/Caches/citelamp');
+});
+
+test('a flush that fails is not taken for one that worked', async () => {
+  system.flush.mockRejectedValue(new Error('failed'));
+  await expect(phoneFiles.flush('/file')).rejects.toThrow('failed');
+  expect(system.flush).toHaveBeenCalledWith('/file');
 });

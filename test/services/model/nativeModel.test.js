@@ -28,15 +28,22 @@ describe('availability', () => {
     expect(await modelSupport.offReason()).toBe(reason);
   });
 
-  test('a phone that throws when asked is unsupported, until it answers', async () => {
-    const { bridge, model, modelSupport } = setUp();
-    bridge.status.mockRejectedValue(nativeRejection('failed'));
-    expect(await model.isAvailable()).toBe('unsupported');
-    expect(await modelSupport.offReason()).toBeNull();
+  test.each([
+    ['unavailable', 'unsupported', null],
+    ['failed', 'off', 'unanswered'],
+    ['busy', 'off', 'unanswered'],
+  ])(
+    'a status call that fails as %s means %s, until it answers',
+    async (code, availability, reason) => {
+      const { bridge, model, modelSupport } = setUp();
+      bridge.status.mockRejectedValue(nativeRejection(code));
+      expect(await model.isAvailable()).toBe(availability);
+      expect(await modelSupport.offReason()).toBe(reason);
 
-    bridge.status.mockResolvedValue('available');
-    expect(await model.isAvailable()).toBe('available');
-  });
+      bridge.status.mockResolvedValue('available');
+      expect(await model.isAvailable()).toBe('available');
+    },
+  );
 });
 
 describe('a request', () => {
@@ -71,11 +78,46 @@ describe('a request', () => {
     );
   });
 
+  test.each([
+    [{ retryAfterMs: 4500 }, 4500],
+    [{ retryAfterMs: 0 }, undefined],
+    [{ retryAfterMs: null }, undefined],
+    [null, undefined],
+  ])(
+    'refused with %j is to be tried after %s ms',
+    async (userInfo, retryAfterMs) => {
+      const { bridge, generate } = setUp();
+      bridge.generate.mockRejectedValue(nativeRejection('busy', userInfo));
+      await expect(generate()).rejects.toMatchObject({
+        code: 'busy',
+        retryAfterMs,
+      });
+    },
+  );
+
+  test("hears no other request's text, keeps its own through an error, and stops listening", async () => {
+    const { bridge, model } = setUp({ reply: 'Half done', errorCode: 'busy' });
+    const onText = jest.fn();
+    const { signal } = new AbortController();
+    const reply = model.generate('A prompt.', { maxChars: 99, signal, onText });
+    bridge.onReplyText.emit({ requestId: 'another', soFar: 'Not mine' });
+    await expect(reply).rejects.toMatchObject({ code: 'busy' });
+    expect(onText.mock.calls).toEqual([['Half ']]);
+    expect(bridge.onReplyText.listeners.size).toBe(0);
+  });
+
   test('reports any other rejection as failed', async () => {
     await expect(
       setUp({ errorCode: 'EUNSPECIFIED' }).generate(),
     ).rejects.toMatchObject({ code: 'failed' });
   });
+});
+
+test('the system counts tokens and loads its model', async () => {
+  const { bridge, modelSupport } = setUp();
+  modelSupport.warmUp();
+  expect(bridge.warmUp).toHaveBeenCalledTimes(1);
+  expect(await modelSupport.countTokens('Three short words')).toBe(3);
 });
 
 describe('limits', () => {
@@ -122,6 +164,22 @@ describe('a download', () => {
     await modelSupport.requestDownload(fraction => fractions.push(fraction));
     bridge.emitProgress(100, 200);
     expect(fractions).toEqual([0, 0.25, 1]);
+  });
+
+  test.each([
+    ['catches up', 'available', 1000],
+    ['never catches up', 'preparing', 30_000],
+  ])('ends when the status %s', async (_, status, waitMs) => {
+    jest.useFakeTimers();
+    const { bridge, modelSupport } = setUp({ status: 'downloadable' });
+    const ended = jest.fn();
+    modelSupport.requestDownload(() => {}).then(ended);
+    await jest.advanceTimersByTimeAsync(3000);
+    expect(ended).not.toHaveBeenCalled();
+    bridge.status.mockResolvedValue(status);
+    await jest.advanceTimersByTimeAsync(waitMs);
+    expect(ended).toHaveBeenCalled();
+    jest.useRealTimers();
   });
 
   test('that fails rejects with a ModelError and stops listening', async () => {

@@ -8,4 +8,10 @@ module.exports = {
     await press(page, 'Open sample', 'Summarize');
     await stop('summary-ai-off', button(page, 'Download the model'));
   },
+
+  async 'no answer from the model'(page, stop) {
+    await openApp(page, { model: 'unanswered' });
+    await press(page, 'Open sample', 'Summarize', 'Check again');
+    await stop('summary-ai-unanswered', page.getByText('Still no answer'));
+  },
 };
