@@ -18,11 +18,17 @@ const SchemeContext = createContext<Scheme>('light');
 
 interface Props {
   appearance: Appearance;
+  /** False for a default that stands in for a setting that could not be read. */
+  isSaved?: boolean;
   children: ReactNode;
 }
 
 /** Draws nothing until the saved appearance is in force, so that no frame has the wrong one. */
-export function AppearanceProvider({ appearance, children }: Props) {
+export function AppearanceProvider({
+  appearance,
+  isSaved = true,
+  children,
+}: Props) {
   const { rememberLaunchAppearance } = useServices();
   const scheme = useAppliedScheme(appearance);
   const [started, setStarted] = useState(false);
@@ -37,8 +43,10 @@ export function AppearanceProvider({ appearance, children }: Props) {
   }, []);
 
   useEffect(() => {
-    rememberLaunchAppearance(appearance);
-  }, [appearance, rememberLaunchAppearance]);
+    if (isSaved) {
+      rememberLaunchAppearance(appearance);
+    }
+  }, [appearance, isSaved, rememberLaunchAppearance]);
 
   return (
     started && (

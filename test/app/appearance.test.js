@@ -8,13 +8,16 @@ const COVERED_TOO = { includeHiddenElements: true };
 const searchField = () =>
   screen.getByLabelText('Search titles and text', COVERED_TOO);
 
+const barStyleOf = scheme =>
+  scheme === 'dark' ? 'light-content' : 'dark-content';
+
 function checkScheme(scheme) {
   const { ink, inkSecondary, accent } = palette[scheme];
   expect(screen.getByText('Library', COVERED_TOO)).toHaveStyle({
     color: ink.toLowerCase(),
   });
   expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(
-    scheme === 'dark' ? 'light-content' : 'dark-content',
+    barStyleOf(scheme),
   );
   expect(searchField().props).toMatchObject({
     keyboardAppearance: scheme,
@@ -30,22 +33,27 @@ async function chooseAppearance(name) {
   await screen.findByRole('radio', { name, checked: true });
 }
 
-test.each([
+const PAIRS = [
   ['Light', 'light', 'light', 'light'],
   ['Light', 'dark', 'light', 'light'],
   ['Dark', 'light', 'dark', 'dark'],
   ['Dark', 'dark', 'dark', 'dark'],
   ['System', 'light', 'light', 'unspecified'],
   ['System', 'dark', 'dark', 'unspecified'],
-])('%s on a %s phone is %s', async (setting, phoneScheme, scheme, request) => {
-  await phone.setColorScheme(phoneScheme);
-  const device = await launch();
-  await press('Settings');
-  await chooseAppearance(setting);
-  await expectScheme(scheme);
-  expect(phone.appearanceRequests().at(-1)).toBe(request);
-  expect(device.launchAppearances.at(-1)).toBe(setting.toLowerCase());
-});
+];
+
+test.each(PAIRS)(
+  '%s on a %s phone is %s',
+  async (setting, phoneScheme, scheme, request) => {
+    await phone.setColorScheme(phoneScheme);
+    const device = await launch();
+    await press('Settings');
+    await chooseAppearance(setting);
+    await expectScheme(scheme);
+    expect(phone.appearanceRequests().at(-1)).toBe(request);
+    expect(device.launchAppearances.at(-1)).toBe(setting.toLowerCase());
+  },
+);
 
 test('after Dark and then System, a change in the background is followed and nothing typed is lost', async () => {
   await launch();
@@ -67,22 +75,34 @@ test('after Dark and then System, a change in the background is followed and not
   expect(fieldBefore).toHaveDisplayValue('half a wo');
 });
 
-test('the first screen of a launch is already in the saved appearance', async () => {
-  const device = await launch();
-  await press('Settings');
-  await chooseAppearance('Dark');
-  await waitFor(() =>
-    expect(device.storedValues.get('settings')).toContain('dark'),
-  );
-  screen.unmount();
-  await phone.reset();
+describe.each([
+  ['Android', async () => {}],
+  ['iOS', device => phone.startScene(device.launchAppearances.at(-1))],
+])('the first screen of a launch on %s', (_, start) => {
+  test.each(PAIRS)(
+    'with %s on a %s phone is %s',
+    async (setting, phoneScheme, scheme) => {
+      const device = await launch();
+      await press('Settings');
+      await chooseAppearance(setting);
+      await waitFor(() =>
+        expect(device.storedValues.get('settings') ?? 'system').toContain(
+          setting.toLowerCase(),
+        ),
+      );
+      screen.unmount();
+      await phone.reset();
+      await phone.setColorScheme(phoneScheme);
+      await start(device);
 
-  const barStyles = jest.spyOn(StatusBar, 'pushStackEntry');
-  await launch(device);
-  checkScheme('dark');
-  expect(barStyles.mock.calls.map(([props]) => props.barStyle)).toEqual([
-    'light-content',
-  ]);
+      const barStyles = jest.spyOn(StatusBar, 'pushStackEntry').mockClear();
+      await launch(device);
+      checkScheme(scheme);
+      expect(barStyles.mock.calls.map(([props]) => props.barStyle)).toEqual([
+        barStyleOf(scheme),
+      ]);
+    },
+  );
 });
 
 test('a choice that cannot be stored is reported and taken back', async () => {

@@ -27,7 +27,6 @@ function asUpload(file) {
     typeof file === 'string'
       ? { name: basename(file), content: readFileSync(file) }
       : file;
-  // The app goes by a file's name, never by its type.
   const mimeType = 'application/octet-stream';
   return { name, mimeType, buffer: Buffer.from(content) };
 }
@@ -41,4 +40,20 @@ async function importFiles(page, ...files) {
   await chooser.setFiles(files.map(asUpload));
 }
 
-module.exports = { openApp, importFiles };
+/** Drops files on the page, which stands for "Open in Citelamp". */
+function dropFiles(page, ...files) {
+  const dropped = files
+    .map(asUpload)
+    .map(({ name, buffer }) => [name, [...buffer]]);
+  return page.evaluate(entries => {
+    const dataTransfer = new DataTransfer();
+    for (const [name, bytes] of entries) {
+      dataTransfer.items.add(new File([Uint8Array.from(bytes)], name));
+    }
+    document.body.dispatchEvent(
+      new DragEvent('drop', { dataTransfer, bubbles: true }),
+    );
+  }, dropped);
+}
+
+module.exports = { openApp, importFiles, dropFiles };

@@ -10,6 +10,13 @@ export const phone = {
     await act(async () => announceScheme());
   },
 
+  /** As SceneDelegate.swift leaves a cold launch: the window is styled, and no event will follow. */
+  async startScene(appearance) {
+    appearanceState.requests = [appearance];
+    await act(async () => announceScheme());
+    await phone.setAppState('inactive');
+  },
+
   /** Moves the app to 'active', 'inactive' or 'background'. */
   async setAppState(state) {
     await act(async () =>
