@@ -1,13 +1,16 @@
 import { blocksIn } from '../../document/blocks';
-import { contains, mergeRanges } from '../../document/ranges';
+import { firstWhere } from '../../document/offsets';
+import { contains, mergeRanges, widen } from '../../document/ranges';
 import type { SourceText, TextRange } from '../../types/document';
 import type { Block } from '../../types/reading';
 import { cellCount, cellRange, roughCellRange } from './grid';
 
 /** A text of up to this many cells is read whole. A longer one is only probed. */
-const READ_WHOLE = 64;
-const PROBES = 256;
-const MOST_READ = 12;
+const READ_WHOLE = 24;
+const PROBES = 512;
+/** Reading at a probe is slow, so it stops after this many have found little. */
+const MOST_MISSES = 8;
+const WIDE = 600;
 /** A run that no language has: image data, an address or blank space. */
 const UNLIKE_PROSE = /^(?:[!-~]{60}|\s{60})/;
 
@@ -29,20 +32,27 @@ function unreadParts(block: Block): TextRange[] {
 function emptyStretches(source: SourceText): TextRange[] {
   const { text } = source;
   const emptyIn = (range: TextRange) =>
-    blocksIn(source, range).flatMap(unreadParts);
+    mergeRanges(blocksIn(source, range).flatMap(unreadParts)).filter(
+      ({ start, end }) => end - start >= Math.min(WIDE, text.length),
+    );
   if (cellCount(text) <= READ_WHOLE) {
-    return mergeRanges(emptyIn({ start: 0, end: text.length }));
+    return emptyIn({ start: 0, end: text.length });
   }
   let found: TextRange[] = [];
-  for (let probe = 0, read = 0; probe < PROBES && read < MOST_READ; probe++) {
+  for (
+    let probe = 0, misses = 0;
+    probe < PROBES && misses < MOST_MISSES;
+    probe++
+  ) {
     const start = Math.floor((probe * text.length) / PROBES);
     const range = { start, end: start + 60 };
     if (
       UNLIKE_PROSE.test(text.slice(start, range.end)) &&
-      !found.some(stretch => contains(stretch, range))
+      range.end > (found.at(-1)?.end ?? 0)
     ) {
-      found = mergeRanges([...found, ...emptyIn(range)]);
-      read += 1;
+      const wide = emptyIn(widen(text, range, WIDE));
+      found = mergeRanges([...found, ...wide]);
+      misses += wide.length === 0 ? 1 : 0;
     }
   }
   return found;
@@ -52,12 +62,11 @@ function emptyStretches(source: SourceText): TextRange[] {
 export function cellsWithSentences(source: SourceText): number[] | null {
   const { text } = source;
   const count = cellCount(text);
-  const wide = emptyStretches(source).filter(
-    ({ start, end }) => end - start >= text.length / count / 2,
-  );
+  const wide = emptyStretches(source);
   const isEmpty = (cell: number) => {
     const rough = roughCellRange(text, cell);
-    const stretch = wide.find(({ end }) => 2 * end > rough.start + rough.end);
+    const middle = (rough.start + rough.end) / 2;
+    const stretch = wide[firstWhere(wide, ({ end }) => end > middle)];
     return (
       stretch !== undefined &&
       stretch.start < rough.end &&

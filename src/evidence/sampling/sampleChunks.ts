@@ -1,15 +1,16 @@
-import { mergeRanges } from '../../document/ranges';
 import type { SourceText, TextRange } from '../../types/document';
 import { chunksWithin, passageCount } from '../chunking/chunks';
 import { sentencesOfChunk } from '../chunking/sentencesOfChunk';
+import { mergeRanges } from '../../document/ranges';
 import { cueFactor, type SampledKind } from './cues';
-import { chunksNeeded, evenlySpaced } from './spread';
+import { createSpread, evenlySpaced, gapsAfter } from './spread';
 import {
   surveyOf,
   unweighed,
   type Candidate,
   type SampledChunk,
 } from './survey';
+import { createTopicCoverage } from './topics';
 
 export type { SampledChunk };
 
@@ -19,103 +20,35 @@ interface SampleOptions {
   kind?: SampledKind;
 }
 
-/** What is left of a topic's weight once a chosen chunk holds it. */
-const COVERED_FACTOR = 0.6;
-/** No unread gap is wider than this many times the even spacing. */
-const WIDEST_GAP = 2;
+/** Past the surveyed chunks, so many are offered for each that is wanted. */
+const OFFERED_PER_TURN = 3;
 
-/** The unread chunks to choose from, in order. Apparatus is offered only when nothing else is left. */
-function offer(source: SourceText, read: Set<number>, count: number) {
+const byIndex = (a: Candidate, b: Candidate) => a.chunk.index - b.chunk.index;
+
+/** The unread chunks to choose from, in order. Apparatus waits until nothing else is left, unless the whole document fits. */
+function offer(
+  source: SourceText,
+  read: Set<number>,
+  count: number,
+): Candidate[] {
   const surveyed = surveyOf(source).candidates.filter(
     ({ chunk }) => !read.has(chunk.index),
   );
-  if (surveyed.length >= count) {
+  if (surveyed.length >= 2 * count) {
     return surveyed;
   }
-  const taken = new Set([...read, ...surveyed.map(({ chunk }) => chunk.index)]);
-  const rest = [...Array(passageCount(source)).keys()].filter(
-    index => !taken.has(index),
+  const total = passageCount(source);
+  const taken = [...read, ...surveyed.map(({ chunk }) => chunk.index)].sort(
+    (a, b) => a - b,
   );
-  const all = evenlySpaced(rest.length, 3 * count)
-    .map(at => unweighed(source, rest[at]))
+  const nthOther = (nth: number) =>
+    taken.reduce((index, other) => (other <= index ? index + 1 : index), nth);
+  const all = evenlySpaced(total - taken.length, OFFERED_PER_TURN * count)
+    .map(nth => unweighed(source, nthOther(nth)))
     .concat(surveyed)
-    .sort((a, b) => a.chunk.index - b.chunk.index);
+    .sort(byIndex);
   const prose = all.filter(({ chunk }) => chunk.section !== 'apparatus');
-  return prose.length === 0 || (read.size === 0 && all.length <= count)
-    ? all
-    : prose;
-}
-
-function choose(
-  source: SourceText,
-  { count, alreadyRead, kind }: Required<SampleOptions>,
-): SampledChunk[] {
-  const { candidates, essential, desirable, apparatus } = surveyOf(source);
-  const read = new Set(
-    alreadyRead.flatMap(range => chunksWithin(source, range)).map(c => c.index),
-  );
-  let open = offer(source, read, count);
-  if (open.length <= count) {
-    return open.map(({ chunk }) => chunk);
-  }
-
-  const { length } = source.text;
-  const skipped = mergeRanges(apparatus);
-  const body = skipped.reduce((sum, r) => sum - (r.end - r.start), length);
-  const offered = open.map(({ chunk }) => chunk);
-  const covered = mergeRanges([...alreadyRead, ...skipped]);
-  const chosen: SampledChunk[] = [];
-  const factors = new Map(
-    open.map(each => [
-      each,
-      each.proseShare * cueFactor(each.chunk.text, kind),
-    ]),
-  );
-  const left = new Map<number, number>();
-  const cover = ({ topics }: Candidate) =>
-    topics.forEach(({ id }) =>
-      left.set(id, (left.get(id) ?? 1) * COVERED_FACTOR),
-    );
-  const take = (candidate: Candidate) => {
-    cover(candidate);
-    chosen.push(candidate.chunk);
-    open = open.filter(other => other !== candidate);
-  };
-  const needed = (widest: number, more: TextRange[] = []) =>
-    chunksNeeded(
-      { length, offered, covered: [...covered, ...chosen, ...more] },
-      widest,
-    );
-  candidates.filter(({ chunk }) => read.has(chunk.index)).forEach(cover);
-  essential
-    .flatMap(chunk => open.find(each => each.chunk === chunk) ?? [])
-    .slice(0, Math.floor(count / 2))
-    .forEach(take);
-
-  let widest = (WIDEST_GAP * body) / (read.size + count);
-  while (needed(widest) > count - chosen.length) {
-    widest *= 1.1;
-  }
-  while (chosen.length < count) {
-    const ranked = open
-      .map(candidate => ({
-        candidate,
-        score:
-          (desirable.includes(candidate.chunk) ? 2 : 1) *
-          (factors.get(candidate) ?? 1) *
-          candidate.topics.reduce(
-            (sum, { id, weight }) => sum + weight * (left.get(id) ?? 1),
-            0,
-          ),
-      }))
-      .sort((a, b) => b.score - a.score);
-    const best = ranked.find(
-      ({ candidate }) =>
-        needed(widest, [candidate.chunk]) < count - chosen.length,
-    );
-    take((best ?? ranked[0]).candidate);
-  }
-  return chosen.sort((a, b) => a.index - b.index);
+  return prose.length === 0 || total <= count ? all : prose;
 }
 
 /**
@@ -130,7 +63,59 @@ export function sampleChunks(
   if (passageCount(source) === 0) {
     return [];
   }
-  return choose(source, { count, alreadyRead, kind }).filter(
-    chunk => sentencesOfChunk(source, chunk).length > 0,
+  const { candidates, essential, body } = surveyOf(source);
+  const read = new Set(
+    alreadyRead.flatMap(range =>
+      chunksWithin(source, range).map(chunk => chunk.index),
+    ),
   );
+  const open = new Set(offer(source, read, count));
+  const offered = [...open].map(({ chunk }) => chunk);
+  const topics = createTopicCoverage();
+  candidates
+    .filter(({ chunk }) => read.has(chunk.index))
+    .forEach(candidate => topics.cover(candidate.topics));
+
+  const chosen: SampledChunk[] = [];
+  function take(candidate: Candidate): boolean {
+    const isPassage =
+      open.delete(candidate) &&
+      sentencesOfChunk(source, candidate.chunk).length > 0;
+    if (isPassage) {
+      topics.cover(candidate.topics);
+      chosen.push(candidate.chunk);
+    }
+    return isPassage;
+  }
+
+  if (kind !== 'glossary') {
+    essential.slice(0, Math.floor(count / 2)).forEach(take);
+  }
+  const length = body.reduce((sum, { start, end }) => sum + end - start, 0);
+  const spread = createSpread(
+    mergeRanges([...alreadyRead, ...chosen]).reduce(gapsAfter, body),
+    offered,
+    { turns: count - chosen.length, spacing: length / (read.size + count) },
+  );
+  const cues = new Map(
+    offered.map(chunk => [chunk, cueFactor(chunk.text, kind)]),
+  );
+  while (chosen.length < count && open.size > 0) {
+    const isAllowed = spread.allowed();
+    const ranked = [...open]
+      .map(candidate => ({
+        candidate,
+        worth:
+          candidate.factor *
+          (cues.get(candidate.chunk) ?? 1) *
+          (1 + topics.worth(candidate.topics)),
+      }))
+      .sort((a, b) => b.worth - a.worth)
+      .map(({ candidate }) => candidate);
+    const best = ranked.find(({ chunk }) => isAllowed(chunk)) ?? ranked[0];
+    if (take(best)) {
+      spread.take(best.chunk);
+    }
+  }
+  return chosen.sort((a, b) => a.index - b.index);
 }

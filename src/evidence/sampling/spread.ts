@@ -1,6 +1,11 @@
+import { firstWhere } from '../../document/offsets';
+import { overlaps } from '../../document/ranges';
 import type { TextRange } from '../../types/document';
 
-/** Up to `length` of the items, evenly spaced from the first to the last. */
+/** No unread gap is wider than this many times the even spacing. */
+const WIDEST_GAP = 2;
+
+/** Up to `length` of the indexes below `count`, evenly spaced from the first to the last. */
 export function evenlySpaced(count: number, length: number): number[] {
   const step = count <= length ? 1 : (count - 1) / Math.max(1, length - 1);
   return Array.from({ length: Math.min(count, length) }, (_, at) =>
@@ -8,46 +13,72 @@ export function evenlySpaced(count: number, length: number): number[] {
   );
 }
 
-/** The stretches of a text that none of the ranges, given in order, covers. */
-function gapsBetween(ranges: TextRange[], length: number): TextRange[] {
-  let reached = 0;
-  return [...ranges, { start: length, end: length }].map(({ start, end }) => {
-    const gap = { start: reached, end: start };
-    reached = Math.max(reached, end);
-    return gap;
-  });
+/** What is left of the gaps once a range is covered. */
+export function gapsAfter(gaps: TextRange[], range: TextRange): TextRange[] {
+  return gaps.flatMap(gap =>
+    overlaps(gap, range)
+      ? [
+          { start: gap.start, end: range.start },
+          { start: range.end, end: gap.end },
+        ].filter(({ start, end }) => start < end)
+      : gap,
+  );
 }
 
-/** What is covered of a text, and the chunks, in order, that could cover more. */
-export interface Spread {
-  length: number;
-  covered: TextRange[];
-  offered: TextRange[];
-}
-
-/** The fewest more chunks that leave no gap wider than `widest`, as far as those offered can. */
-export function chunksNeeded(
-  { length, covered, offered }: Spread,
+/** The fewest of the offered chunks that leave no gap wider than `widest`, as far as they can. */
+function chunksNeeded(
+  gaps: TextRange[],
+  offered: TextRange[],
   widest: number,
 ): number {
-  const ordered = [...covered].sort((a, b) => a.start - b.start);
   let needed = 0;
-  let next = 0;
-  for (const gap of gapsBetween(ordered, length)) {
-    let reached = gap.start;
-    while (gap.end - reached > widest) {
-      while (
-        offered[next]?.end <= reached ||
-        offered[next + 1]?.start <= reached + widest
-      ) {
-        next += 1;
-      }
-      if (next === offered.length || offered[next].start >= gap.end) {
+  for (const gap of gaps) {
+    for (let reached = gap.start; gap.end - reached > widest; needed += 1) {
+      const first = firstWhere(offered, ({ end }) => end > reached);
+      const tooFar = firstWhere(
+        offered,
+        ({ start }) => start > reached + widest,
+      );
+      const next = offered[Math.max(first, tooFar - 1)];
+      if (!next || next.start >= gap.end) {
         break;
       }
-      reached = offered[next].end;
-      needed += 1;
+      reached = next.end;
     }
   }
   return needed;
+}
+
+export interface Spread {
+  /** Of the chunks that may be taken now, which leave enough turns to cover the rest evenly. */
+  allowed(): (chunk: TextRange) => boolean;
+  take(chunk: TextRange): void;
+}
+
+/** Keeps `turns` choices among the offered chunks, given in order, spread over the gaps. */
+export function createSpread(
+  unread: TextRange[],
+  offered: TextRange[],
+  { turns, spacing }: { turns: number; spacing: number },
+): Spread {
+  let gaps = unread;
+  let left = turns;
+  let widest = Math.max(1, WIDEST_GAP * spacing);
+  const needed = (some: TextRange[]) => chunksNeeded(some, offered, widest);
+  while (needed(gaps) > left) {
+    widest *= 1.05;
+  }
+  return {
+    allowed() {
+      const spare = left - needed(gaps);
+      return chunk => {
+        const touched = gaps.filter(gap => overlaps(gap, chunk));
+        return spare > 0 || needed(gapsAfter(touched, chunk)) < needed(touched);
+      };
+    },
+    take(chunk) {
+      gaps = gapsAfter(gaps, chunk);
+      left -= 1;
+    },
+  };
 }

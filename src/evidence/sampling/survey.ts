@@ -1,5 +1,6 @@
 import { firstWhere } from '../../document/offsets';
 import { overlaps } from '../../document/ranges';
+import { extentOf } from '../../document/reading';
 import type { SourceText, TextRange } from '../../types/document';
 import {
   chunkAt,
@@ -11,7 +12,7 @@ import { countFormulas, findBoilerplate } from './boilerplate';
 import { contentsShare } from './contents';
 import { referenceShare } from './references';
 import { keySectionsOf } from './sections';
-import { evenlySpaced } from './spread';
+import { evenlySpaced, gapsAfter } from './spread';
 import { recurringTopics, type Topic } from './topics';
 
 /**
@@ -26,23 +27,24 @@ export type SampledChunk = Chunk & { section: Section | null };
 export interface Candidate {
   chunk: SampledChunk;
   topics: Topic[];
-  /** How much of it is prose, from 0 to 1. */
-  proseShare: number;
+  /** What its form and its place do to the weight of its topics. */
+  factor: number;
 }
 
 /** What a look at some of a document's chunks shows of it. */
 export interface Survey {
   /** In document order. */
   candidates: Candidate[];
-  /** The chunks that open its key sections, and then those that complete them. */
-  essential: SampledChunk[];
-  desirable: SampledChunk[];
-  apparatus: TextRange[];
+  /** Those that open its key sections. */
+  essential: Candidate[];
+  /** All of the text but its apparatus. */
+  body: TextRange[];
 }
 
 /** Weighing a chunk takes time, so no more are weighed however long the document. */
 const SURVEYED = 72;
 const MOSTLY = 0.5;
+const KEY_SECTION_FACTOR = 2;
 /** The first few sentences of a section. */
 const SECTION_OPENING = 550;
 
@@ -84,33 +86,46 @@ function chunksHolding(source: SourceText, range: TextRange): Chunk[] {
     .filter((_, at, all) => !(all[at - 1]?.end >= range.end));
 }
 
+/** The chunks that open the key sections, and those that complete them. */
 function keyChunks(source: SourceText, opening: Chunk, ending: Chunk) {
   const { summaries, conclusion } = keySectionsOf(source, ending.end);
-  const whole = (range: TextRange | null | undefined, section: Section) =>
-    (range ? chunksHolding(source, range) : []).map(chunk => ({
-      ...chunk,
-      section,
-    }));
-  const head = ({ start }: TextRange, section: Section) =>
-    whole({ start, end: start + SECTION_OPENING }, section);
-  const essential: SampledChunk[] = [
-    ...(summaries[0] ? head(summaries[0], 'summary') : []),
-    ...(conclusion ? head(conclusion, 'conclusion') : []),
-    ...(summaries[0] ? [] : [{ ...opening, section: 'opening' as const }]),
-    ...(conclusion ? [] : [{ ...ending, section: 'ending' as const }]),
-  ];
-  const desirable = [
-    ...whole(summaries[0], 'summary'),
-    ...whole(conclusion, 'conclusion'),
-    ...whole(summaries[1], 'summary'),
-  ];
-  const isFirst = (chunk: SampledChunk) =>
-    [...essential, ...desirable].find(({ index }) => index === chunk.index) ===
-    chunk;
+  const marked = (chunks: Chunk[], section: Section): SampledChunk[] =>
+    chunks.map(chunk => ({ ...chunk, section }));
+  const whole = (range: TextRange) => chunksHolding(source, range);
+  const head = ({ start }: TextRange) =>
+    whole({ start, end: start + SECTION_OPENING });
   return {
-    essential: essential.filter(isFirst),
-    desirable: desirable.filter(isFirst),
+    heads: [
+      summaries.length > 0
+        ? marked(head(summaries[0]), 'summary')
+        : marked([opening], 'opening'),
+      conclusion
+        ? marked(head(conclusion), 'conclusion')
+        : marked([ending], 'ending'),
+    ],
+    rest: [
+      ...marked(summaries.flatMap(whole), 'summary'),
+      ...marked(conclusion ? whole(conclusion) : [], 'conclusion'),
+    ],
   };
+}
+
+/** A text says what it is about soon after it opens. */
+function placeFactor({ index, section }: SampledChunk, opening: Chunk): number {
+  return section
+    ? KEY_SECTION_FACTOR
+    : 1 + 0.2 * Math.exp(-Math.abs(index - opening.index) / 3);
+}
+
+/** Apparatus runs on from one surveyed chunk of it to the next. */
+function bodyOf(chunks: Chunk[], isProse: boolean[]): TextRange[] {
+  return chunks
+    .flatMap(({ start, end }, at) =>
+      isProse[at]
+        ? []
+        : { start, end: isProse[at + 1] === false ? chunks[at + 1].end : end },
+    )
+    .reduce(gapsAfter, [extentOf(chunks)]);
 }
 
 function makeSurvey(source: SourceText): Survey {
@@ -124,27 +139,30 @@ function makeSurvey(source: SourceText): Survey {
   // A document that is all contents or references has them for its body.
   const isProse = found.includes(true) ? found : found.map(() => true);
   const { opening, ending } = bodyEdges(source, chunks, isProse);
-  const { essential, desirable } = keyChunks(source, opening, ending);
-  const key = [...essential, ...desirable];
-  const others = chunks.flatMap((chunk, at) =>
-    isProse[at] && !key.some(({ index }) => index === chunk.index)
-      ? { chunk: { ...chunk, section: null }, proseShare: shares[at] }
-      : [],
-  );
-  const weighed = [
-    ...key.map(chunk => ({ chunk, proseShare: 1 })),
-    ...others,
-  ].sort((a, b) => a.chunk.index - b.chunk.index);
-  const topics = recurringTopics(weighed.map(({ chunk }) => chunk.text));
+  const { heads, rest } = keyChunks(source, opening, ending);
+  const others = chunks
+    .filter((_, at) => isProse[at])
+    .map(chunk => ({ ...chunk, section: null }));
+  const weighed = [...heads.flat(), ...rest, ...others]
+    .sort((a, b) => a.index - b.index)
+    .filter(({ index }, at, all) => index !== all[at - 1]?.index);
+  const topics = recurringTopics(weighed.map(chunk => chunk.text));
+  const candidates = weighed.map((chunk, at) => ({
+    chunk,
+    topics: topics[at],
+    factor:
+      (shares[chunks.findIndex(({ index }) => index === chunk.index)] ?? 1) *
+      placeFactor(chunk, opening),
+  }));
   return {
-    candidates: weighed.map((each, at) => ({ ...each, topics: topics[at] })),
-    essential,
-    desirable,
-    apparatus: chunks.flatMap(({ start, end }, at) =>
-      isProse[at]
-        ? []
-        : { start, end: isProse[at + 1] === false ? chunks[at + 1].end : end },
+    candidates,
+    // The first chunk of each section comes before the second of either.
+    essential: [0, 1].flatMap(nth =>
+      heads.flatMap(head =>
+        candidates.filter(({ chunk }) => chunk.index === head[nth]?.index),
+      ),
     ),
+    body: bodyOf(chunks, isProse),
   };
 }
 
@@ -160,13 +178,7 @@ export function surveyOf(source: SourceText): Survey {
 /** A chunk that the survey did not weigh. */
 export function unweighed(source: SourceText, index: number): Candidate {
   const chunk = chunkAt(source, index);
-  const middle = (chunk.start + chunk.end) / 2;
-  const isApparatus = surveyOf(source).apparatus.some(range =>
-    overlaps(range, { start: middle, end: middle }),
-  );
-  return {
-    chunk: { ...chunk, section: isApparatus ? 'apparatus' : null },
-    topics: [],
-    proseShare: 1,
-  };
+  const isBody = surveyOf(source).body.some(range => overlaps(range, chunk));
+  const section = isBody && proseShare(chunk) > MOSTLY ? null : 'apparatus';
+  return { chunk: { ...chunk, section }, topics: [], factor: 1 };
 }

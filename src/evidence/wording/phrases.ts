@@ -22,14 +22,19 @@ export function isVerb(words: Word[], at: number): boolean {
   if (!isContent(word) || is(before, 'article', 'preposition') || !before) {
     return false;
   }
+  const takesObject =
+    is(after, 'article') ||
+    (/[^s]s$/.test(word.key) &&
+      is(after, 'determiner', 'figure', 'symbol') &&
+      !is(after, 'time'));
   return (
     SUBJECT.test(before.key) ||
     IRREGULAR_PAST.test(word.key) ||
     is(word, 'finding') ||
     (is(word, 'participle') && word.key.endsWith('ed')) ||
-    (/[^s]s$/.test(word.key) &&
-      after?.pause === '' &&
-      is(after, 'article', 'determiner', 'figure', 'symbol'))
+    (after?.pause === '' &&
+      !is(word, 'time', 'figure', 'symbol') &&
+      takesObject)
   );
 }
 
@@ -52,6 +57,15 @@ export function phrasesOf(words: Word[]): Word[][] {
     phrases[phrases.length - 1].push(word);
   }
   return phrases;
+}
+
+export function lastPhrase(words: Word[]): Word[] {
+  return phrasesOf(words).at(-1) ?? [];
+}
+
+/** It does not change what its sentence states. */
+export function isIdle(word: Word): boolean {
+  return word.isBracketed || is(word, 'spare', 'degree');
 }
 
 /** Without the words that `drops` picks, whose punctuation passes to the next word. */

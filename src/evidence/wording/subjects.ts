@@ -1,5 +1,5 @@
 import { ENGLISH } from './lexicons/english';
-import { isContent, isVerb, phrasesOf, without } from './phrases';
+import { isContent, isIdle, isVerb, phrasesOf, without } from './phrases';
 import { has, is, keysOf, wordsOf, type Word } from './words';
 
 /** Only for looking back at a few sentences: a wrong break there names nobody. */
@@ -17,8 +17,7 @@ const RIVALS = new Map<string, (word: Word) => boolean>([
   ['they', word => /[^s]s$|^(?:people|children|police|staff)$/.test(word.key)],
 ]);
 
-const plainWords = (words: Word[]) =>
-  without(words, word => word.isBracketed || is(word, 'spare', 'degree'));
+const plainWords = (words: Word[]) => without(words, isIdle);
 
 /** The words before a sentence's verb, where they are one plain noun phrase. */
 export function subjectOf(words: Word[]): Word[] {

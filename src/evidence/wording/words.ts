@@ -1,3 +1,4 @@
+import { stopWordsFor } from '../../document/fold/terms';
 import { CJK_LETTERS } from '../../document/scripts';
 import {
   foldCase,
@@ -61,9 +62,11 @@ export function lexiconOf(text: string): Lexicon {
       keys.filter(key => roles.get(key)?.includes('telltale')).length,
   );
   const most = Math.max(...counts);
-  return most > 0 && most * WORDS_PER_TELLTALE >= keys.length
-    ? LEXICONS[counts.indexOf(most)]
-    : UNKNOWN;
+  const lexicon = LEXICONS[counts.indexOf(most)];
+  // Dutch and Danish share many small words with English.
+  const isNeighbour = lexicon === ENGLISH && !stopWordsFor(text).has('the');
+  const isClear = most > 0 && most * WORDS_PER_TELLTALE >= keys.length;
+  return isClear && !isNeighbour ? lexicon : UNKNOWN;
 }
 
 /** How many tokens the word or set phrase at `at` has, and its key. */

@@ -26,7 +26,8 @@ export const ENGLISH: Lexicon = {
   ],
   roles: rolesOf({
     telltale: `the and with that from were which this these not you they their
-      she it been would should could must than each after there`,
+      she it been would should could must than each after there of by in is was
+      are has have will its our for`,
     article: 'the a an',
     indefinite: 'a an',
     determiner: `this these those its his her their our my your each every all
@@ -53,14 +54,17 @@ export const ENGLISH: Lexicon = {
       than like using after before since despite as due_to because_of`,
     scoping: 'in on at for of with among during under',
     threshold: 'over under above below than',
+    terms: 'with under on upon for during after before while where as',
     binding: 'of that which who whom whose where than',
     opener: `because since after before while whereas although though as so
       so_that which who whom whose where including such_as especially
       particularly namely as_well_as compared_with compared_to`,
     time: `today yesterday tomorrow overnight later earlier last next now here
-      first second third overall afterwards eventually subsequently`,
+      first second third overall afterwards eventually subsequently twice daily
+      year month week night spring summer autumn winter`,
     and: 'and but yet so as_well_as',
     contrast: 'but yet while whereas although though',
+    figure: 'half quarter majority minority many some much',
     auxiliary: 'is are was were am be been has have had do does did will',
     modal: `may might can could must shall should would ought required allowed
       permitted entitled eligible`,
@@ -93,12 +97,13 @@ export const ENGLISH: Lexicon = {
       intended attempted failed would-be hypothetical theoretical fictional
       imaginary simulated preliminary provisional draft unconfirmed unproven
       unverified uncertain unclear disputed false untrue wrong incorrect fake
-      mock former deputy vice acting average median minimum maximum
+      mock toy replica former deputy vice acting average median minimum maximum
       insignificant nonsignificant non-significant retracted withdrawn
       overturned reversed refuted disproved debunked cancelled canceled
       theory principle scenario simulation simulations assumption hypothesis
       opinion view belief myth rumour rumor dream joke lie exception consent
-      permission approval
+      permission approval eyes critics opponents sceptics skeptics supporters
+      proponents
       according_to say says said claim claims claimed allege alleges argue
       argues argued believe believes believed think thinks thought insist
       insists insisted assert asserts asserted contend contends maintains

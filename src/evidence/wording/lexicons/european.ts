@@ -18,6 +18,7 @@ export const GERMAN: Lexicon = {
       für durch über unter um entlang während wegen trotz innerhalb gegenüber`,
     scoping: 'bei beim für mit unter',
     threshold: 'über unter',
+    terms: 'bei mit unter für nach',
     binding: 'der des von dass als',
     opener: 'weil da nachdem obwohl während sodass darunter einschließlich',
     and: 'und aber sowie',
@@ -56,6 +57,7 @@ export const FRENCH: Lexicon = {
     preposition: `à au aux de d du des dans en sur sous avec par pour chez parmi
       pendant durant depuis après avant vers malgré lors grâce_à`,
     scoping: 'chez parmi pour avec en sous de d',
+    terms: 'avec sous pour après sur',
     binding: 'de d du des que qu qui dont',
     opener: 'car parce puisque qui dont notamment y_compris tandis alors_que',
     and: 'et mais',
@@ -91,6 +93,7 @@ export const SPANISH: Lexicon = {
     preposition: `a al de del en con por para entre sobre desde durante tras
       hacia mediante bajo después antes pese_a`,
     scoping: 'en con para entre bajo de por',
+    terms: 'con bajo para tras después',
     binding: 'de del que quien cuyo',
     opener: 'porque ya_que aunque mientras que lo_que incluido incluidos',
     and: 'y pero',

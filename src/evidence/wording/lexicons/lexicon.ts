@@ -16,6 +16,8 @@ export type Role =
   | 'scoping'
   /** Before a figure, it sets a bound: "under 12". */
   | 'threshold'
+  /** After "may" or "must", it opens the terms of the rule: "with a permit". */
+  | 'terms'
   /** Binds what follows to the word just before it: "of", "that". */
   | 'binding'
   /** Opens a clause that only adds to the main one: "because", "which". */
