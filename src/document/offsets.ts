@@ -20,3 +20,22 @@ export function firstWhere<Item>(
 export function countUpTo(offsets: number[], offset: number): number {
   return firstWhere(offsets, other => other > offset);
 }
+
+/** Every offset of the token. On Hermes this is many times quicker than a pattern. */
+export function offsetsOfToken(text: string, token: string): number[] {
+  const offsets: number[] = [];
+  let at = text.indexOf(token);
+  for (; at >= 0; at = text.indexOf(token, at + token.length)) {
+    offsets.push(at);
+  }
+  return offsets;
+}
+
+/** Up to `length` characters that end at the offset. */
+export function textBefore(
+  text: string,
+  offset: number,
+  length: number,
+): string {
+  return text.slice(offset > length ? offset - length : 0, offset);
+}

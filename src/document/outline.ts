@@ -1,20 +1,82 @@
-import type { SourceText } from '../types/document';
+import type { SourceText, TextRange } from '../types/document';
 import type { Heading } from '../types/reading';
-import { blocksIn } from './blocks';
+import { blockAt, parsedBlocksIn } from './blocks';
+import { pageRange } from './pages';
+import { extentOf } from './reading';
+
+export interface HeadingOptions {
+  /** Awaited between slices of the work, so that the screen gets a turn. */
+  pause?: () => Promise<void>;
+  /** Once it aborts, the headings found so far are the result. */
+  signal?: AbortSignal;
+  /** Gets all the headings so far, after each slice that adds some. */
+  onPartial?: (headings: Heading[]) => void;
+}
+
+const SLICE = 32_000;
+/** Anything but white space, and the characters that stand for glyphs with no Unicode value. */
+const LEGIBLE = /[^\s\uFFFD\uE000-\uF8FF\uDB80-\uDFFF]/g;
+/** No stamp or running line is this long. */
+const SURELY_TEXT = 600;
 
 export async function headingsOf(
   source: SourceText,
-  pause?: () => Promise<void>,
+  { pause, signal, onPartial }: HeadingOptions = {},
 ): Promise<Heading[]> {
-  await pause?.();
-  return blocksIn(source, { start: 0, end: source.text.length }).filter(
-    block => block.kind === 'heading',
+  const headings: Heading[] = [];
+  for (
+    let from = 0;
+    from < source.text.length && !signal?.aborted;
+    from += SLICE
+  ) {
+    const found = parsedBlocksIn(source, { start: from, end: from + SLICE })
+      .filter(
+        block =>
+          block.kind === 'heading' &&
+          block.start >= from &&
+          !block.continues &&
+          block.live.text,
+      )
+      .map(({ live, level }) => ({
+        ...extentOf(live.spans),
+        text: live.text,
+        level,
+      }));
+    if (found.length > 0) {
+      headings.push(...found);
+      onPartial?.(headings.slice());
+    }
+    await pause?.();
+  }
+  return headings;
+}
+
+function isLegible(text: string): boolean {
+  const sample = text.replace(/\s+/g, '');
+  return (
+    sample.replace(LEGIBLE, '').length < sample.length / 2 ||
+    /[\uD800-\uD8BF]/.test(sample)
   );
 }
 
-/** The pages, from 1, that have nothing to read. */
-export function pagesWithoutText({ text, pageStarts }: SourceText): number[] {
-  return pageStarts.flatMap((start, i) =>
-    /\S/.test(text.slice(start, pageStarts[i + 1])) ? [] : i + 1,
+function hasText(source: SourceText, { start, end }: TextRange): boolean {
+  const middle = Math.floor((start + end) / 2);
+  if (
+    end - start > SURELY_TEXT &&
+    isLegible(source.text.slice(middle, middle + 40))
+  ) {
+    return true;
+  }
+  let block = start < end ? blockAt(source, start) : null;
+  while (block && !isLegible(block.live.text)) {
+    block = block.end < end ? blockAt(source, block.end) : null;
+  }
+  return block !== null;
+}
+
+/** The pages, from 1, that have nothing but asides and unmapped glyphs. */
+export function pagesWithoutText(source: SourceText): number[] {
+  return source.pageStarts.flatMap((_, i) =>
+    hasText(source, pageRange(source, i)) ? [] : i + 1,
   );
 }

@@ -4,18 +4,26 @@ import { countUpTo, firstWhere } from './offsets';
 
 export const PLAIN: readonly InlineStyle[] = [];
 
-/** A range of a reading's text, with other text for it or one more style. */
-export type Edit = TextRange & ({ text: string } | { style: InlineStyle });
+/** A range of a reading's text, with other text for it, one more style, or both. */
+export interface Edit extends TextRange {
+  text?: string;
+  style?: InlineStyle;
+}
 
 const FEW_SPANS = 24;
 const knownOffsets = new WeakMap<Span[], number[]>();
 
-export function spanAt(
-  text: string,
+export function spanOf(
   { start, end }: TextRange,
+  text: string,
   styles = PLAIN,
 ): Span {
-  return { start, end, text: text.slice(start, end), styles };
+  return { start, end, text, styles };
+}
+
+/** A range of the stored text as it stands. */
+export function spanAt(text: string, range: TextRange, styles = PLAIN): Span {
+  return spanOf(range, text.slice(range.start, range.end), styles);
 }
 
 export function readingOf(spans: Span[]): Reading {
@@ -130,19 +138,56 @@ export function rewrite(reading: Reading, edits: Edit[]): Reading {
   const spans: Span[] = [];
   const add = (span: Span) => spans.push(span);
   let done = 0;
-  edits.forEach(edit => {
-    spansBetween(reading.spans, done, edit.start, offsets).forEach(add);
-    const old = spansBetween(reading.spans, edit.start, edit.end, offsets);
-    if ('style' in edit) {
-      old.forEach(span =>
-        add({ ...span, styles: [...span.styles, edit.style] }),
-      );
-    } else if (edit.text) {
-      const { start, end } = extentOf(old);
-      add({ start, end, text: edit.text, styles: old[0].styles });
+  edits.forEach(({ start, end, text, style }) => {
+    spansBetween(reading.spans, done, start, offsets).forEach(add);
+    done = end;
+    if (text === '') {
+      return;
     }
-    done = edit.end;
+    const old = spansBetween(reading.spans, start, end, offsets);
+    const parts = text ? [spanOf(extentOf(old), text, old[0].styles)] : old;
+    parts.forEach(part =>
+      add(style ? spanOf(part, part.text, [...part.styles, style]) : part),
+    );
   });
   spansBetween(reading.spans, done, reading.text.length, offsets).forEach(add);
   return readingOf(spans);
+}
+
+/** Where the pattern, which must be global, matches in the text. */
+export function rangesOf(text: string, pattern: RegExp): TextRange[] {
+  const ranges: TextRange[] = [];
+  pattern.lastIndex = 0;
+  for (let match; (match = pattern.exec(text));) {
+    ranges.push({ start: match.index, end: pattern.lastIndex });
+  }
+  return ranges;
+}
+
+/** Makes one change wherever the pattern matches. */
+export function rewriteAll(
+  reading: Reading,
+  pattern: RegExp,
+  { text, style }: Pick<Edit, 'text' | 'style'>,
+): Reading {
+  return rewrite(
+    reading,
+    rangesOf(reading.text, pattern).map(({ start, end }) => ({
+      start,
+      end,
+      text,
+      style,
+    })),
+  );
+}
+
+/** Swaps one character for another throughout, which splits no span. */
+export function swapped(reading: Reading, from: string, to: string): Reading {
+  return reading.text.includes(from)
+    ? readingOf(
+        reading.spans.map(span =>
+          spanOf(span, span.text.split(from).join(to), span.styles),
+        ),
+      )
+    : reading;
 }

@@ -1,49 +1,161 @@
 import type { TextRange } from '../types/document';
+import { textBefore } from './offsets';
 
-const CLOSERS = `["'”’»)\\]」』）*_]*`;
-/** End punctuation with its closing marks and any footnote number, then the space after it. */
-const STOP = new RegExp(
-  `([.!?…؟।]${CLOSERS}(?:(?<=[a-z]{3}\\W{1,3})\\d{1,2}|(?:\\[\\d+\\])+)?(?=\\s)|[。！？︒]+${CLOSERS})\\s*`,
-  'g',
+/** A space must follow these. Latin, Arabic, Urdu, Indic, Armenian, Ethiopic, Burmese and Khmer. */
+export const STOPS = '.!?…؟۔।॥։።፧။។';
+export const WIDE_STOPS = '。！？︒｡．';
+export const CLOSERS = `"'”’“»«)\\]」』）】》*_`;
+/** A reference or a footnote's number, where the print no longer shows that it was raised. */
+const NOTE =
+  '(?<=[a-z]{3}\\W{1,3})\\d{1,2}|(?:\\[[\\d, –-]{1,20}\\])+|[⁰¹²³⁴-⁹]{1,3}';
+
+const CANDIDATE = new RegExp(`[${STOPS}${WIDE_STOPS}\\n]`, 'g');
+const ENDING = new RegExp(
+  `[${STOPS}][${CLOSERS}]*(?:\\s»(?!\\S))?(?:${NOTE})?(?=\\s)|(?!．[\\d０-９])[${WIDE_STOPS}]+[”’」』）】》)]*`,
+  'y',
+);
+const SPACE = /\s*/y;
+const FINISHED = new RegExp(
+  `(?<=[${STOPS}${WIDE_STOPS}][${CLOSERS}]*(?:\\s»)?(?:(?<!\\d.) ?\\d{1,3}|${NOTE})?)`,
+  'y',
+);
+const PUNCTUATED = new RegExp(
+  `[${STOPS},;:،]\\W{0,3}\\d{0,3}(?:\\s|$)|[${WIDE_STOPS}，、；：]`,
 );
 
-/** Initials, dotted forms such as U.S. and e.g., and titles. */
-export const ABBREVIATION =
-  /(?:^|[\s.(“"])(?:[A-Z]|[a-z]\. ?[a-z]|[vzd]|Mrs?|Ms|Dr|Prof|St|Sr|Sra|Mme|Messrs|Gen|Gov|Sen|Rep|Rev|Capt|Mt|Pub|No|Fig|vs|cf|viz|bzw|vgl|ggf|sog)$/;
-const ITEM_NUMBER = /^[\d.]{1,8}$/;
-/** These can end a sentence too, so they count only before a number or a bracket. */
-const REFERENCE =
-  /\b(?:nos?|nr|figs?|eqs?|secs?|ch|art|vol|pp?|para|tab|ref|abb|stat|al|etc|inc|ltd|co|corp|approx|ca?|est|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)$/i;
-const LOOK_BACK = 12;
+/** These lead on to a name or an example, and never end a sentence. */
+const TITLE =
+  /(?<=(?:^|[\s.(“"‘'[—])(?:Mrs?|Ms|Mx|Drs?|Dra|Prof|Sra?|Srta|Mme|Mlle|Messrs|Gen|Gov|Sen|Rep|Rev|Hon|Capt|Col|Maj|Adm|Pres|Pub|Fed|Ing|Dipl|e\. ?g|i\. ?e|z\. ?B|d\. ?h|vs?|[cC]f|viz|bzw|vgl|ggf|sog|inkl|evtl|incl|excl|esp|ул|им|проф|см))/y;
+/** These can end one too: initials, dotted forms, words without a vowel, and the usual short forms. */
+const INITIALS =
+  /(?<=(?:^|[\s.(“"‘'[-])(?:[A-ZÀ-ÞΑ-ΩА-Яа-я\u0621-\u064Azd]|[A-Z][b-df-hj-np-tv-xz]{1,4})|[A-Za-z]\. ?[a-z])/y;
+const SHORT_FORM =
+  /(?<=\b(?:nos|nr|figs?|eqs?|secs?|ch|chap|vols?|pp?|para|tab|refs?|abb|abs|stat|reg|supp|cir|al|eds?|etc|usw|inc|co|corp|bros|dept|univ|assoc|ave|approx|avg|resp|ca?|est|min|max|tel|ext|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec))/iy;
+const NUMBER_LABEL =
+  /(?<=\b(?:No|Art))|(?<=\b(?:no|art|[A-Z][a-z]{1,3}))\. [\d§]/y;
+/** "2.1." at a line's start, and German ordinals, as in "am 3. Mai". */
+const ORDINAL =
+  /(?<=(?:^|\n)(?:[\d.]{1,8}|[IVX]{1,5})|\b(?:[AaIi]m|[Dd](?:e[mnrs]|ie|as)|[Vv]om|[Zz]u[mr]|beim|bis|seine[mnr]?|ihre[mnr]?) \d{1,3})|(?<=\b\d\d?)\. (?:Januar|Februar|März|Mai|Ju[nl]i|Oktober|Dezember|(?:April|August|September|November) \d{4})\b/y;
+const OPENER =
+  /["“]?(?:The|Th(?:is|at|ese|ose|e[ny]|ere|eir)|It|Its|We|He|She|You|Our|But|However|In|If|When|A)[ ,]/y;
+const SPEECH_TAG =
+  /(?:[A-Z][\w.'’]* ){1,3}(?:said|says|asks|told|thought|went on|[a-z]+ed)\b(?! (?:the|a|his|her)\b)|と|って|[^。！？，：“]{1,8}[说說道问問喊][。，]/y;
+/** No English sentence ends in these. */
+const LEADS_ON =
+  /(?<=[,，、،]|\s(?:the|an?|of|and|n?or|but|not|no|to|in|on|at|by|for|from|with|as|than|that|is|are|was|were|its|their))/y;
 
-function endsSentence(text: string, stop: number, next: number): boolean {
-  if (/[。！？︒]/.test(text[stop])) {
+const BRACKETS = ['()', '“”', '（）', '「」'];
+const LONGEST_INSERTION = 200;
+
+function matchesAt(pattern: RegExp, text: string, offset: number): boolean {
+  pattern.lastIndex = offset;
+  return pattern.test(text);
+}
+
+export function startsInLowerCase(text: string, offset = 0): boolean {
+  const first = text.charAt(offset);
+  // Georgian has capitals, but starts no sentence with one.
+  return first !== first.toUpperCase() && (first < 'ა' || first > 'ჿ');
+}
+
+export function endsInStop(text: string): boolean {
+  return matchesAt(FINISHED, text, text.length);
+}
+
+/** It ends in a comma, or in a word such as "the". */
+export function leadsOn(text: string): boolean {
+  return matchesAt(LEADS_ON, text, text.length);
+}
+
+export function isPunctuated(text: string): boolean {
+  return PUNCTUATED.test(text);
+}
+
+function isShortForm(text: string, dot: number): boolean {
+  return (
+    matchesAt(INITIALS, text, dot) ||
+    matchesAt(SHORT_FORM, text, dot) ||
+    matchesAt(NUMBER_LABEL, text, dot)
+  );
+}
+
+export function endsInAbbreviation(text: string): boolean {
+  const dot = text.length - 1;
+  return (
+    text[dot] === '.' && (matchesAt(TITLE, text, dot) || isShortForm(text, dot))
+  );
+}
+
+function isFullStop(text: string, dot: number, next: number): boolean {
+  const before = textBefore(text, dot, 3);
+  if (text[next] === '.' || before.endsWith('. ') || before.endsWith('..')) {
+    // Three dots are a pause or an omission, and a fourth is a full stop.
+    return before === '...' && !startsInLowerCase(text, next);
+  }
+  if (before.endsWith(' ')) {
     return true;
   }
-  const following = text.charAt(next);
-  if (following !== following.toUpperCase() || following === '.') {
+  if (
+    startsInLowerCase(text, next) ||
+    matchesAt(TITLE, text, dot) ||
+    matchesAt(ORDINAL, text, dot)
+  ) {
     return false;
   }
-  const before = text.slice(Math.max(0, stop - LOOK_BACK), stop);
-  const isAbbreviated =
-    ABBREVIATION.test(before) ||
-    ITEM_NUMBER.test(before) ||
-    (/[\d([$§]/.test(following) && REFERENCE.test(before));
-  return text[stop] !== '.' || !isAbbreviated;
+  return matchesAt(OPENER, text, next) || !isShortForm(text, dot);
+}
+
+function endsSentence(text: string, stop: number, gap: TextRange): boolean {
+  const mark = text[stop];
+  if (mark === '.') {
+    return isFullStop(text, stop, gap.end);
+  }
+  const isQuoted = CLOSERS.includes(text[gap.start - 1]);
+  if (isQuoted ? matchesAt(SPEECH_TAG, text, gap.end) : mark === '…') {
+    return false;
+  }
+  return WIDE_STOPS.includes(mark) || !startsInLowerCase(text, gap.end);
+}
+
+/** Whether the sentence opened a bracket or quotation in its course, which closes soon after the offset. */
+function isInInsertion(text: string, start: number, offset: number): boolean {
+  const sentence = text.slice(start, offset);
+  return BRACKETS.some(pair => {
+    const opened = sentence.lastIndexOf(pair[0]);
+    return (
+      opened > 0 &&
+      !sentence.includes(pair[1], opened) &&
+      text.slice(offset, offset + LONGEST_INSERTION).includes(pair[1])
+    );
+  });
 }
 
 /**
- * The spaces between the sentences of a short text. In doubt there is no
+ * The spaces between the sentences of a text as it reads. In doubt there is no
  * break, because half a sentence can mislead and two sentences cannot.
  */
-export function sentenceBreaks(text: string, range: TextRange): TextRange[] {
-  const part = text.slice(range.start, range.end);
-  return Array.from(part.matchAll(STOP))
-    .filter(({ 0: stop, index }) =>
-      endsSentence(part, index, index + stop.length),
-    )
-    .map(({ 0: stop, 1: punctuation, index }) => ({
-      start: range.start + index + punctuation.length,
-      end: range.start + index + stop.length,
-    }));
+export function sentenceBreaks(text: string): TextRange[] {
+  const breaks: TextRange[] = [];
+  let sentenceStart = 0;
+  for (let from = 0; matchesAt(CANDIDATE, text, from);) {
+    from = CANDIDATE.lastIndex;
+    const stop = from - 1;
+    const endsLine = text[stop] === '\n';
+    if (!endsLine && !matchesAt(ENDING, text, stop)) {
+      continue;
+    }
+    const start = endsLine ? stop : ENDING.lastIndex;
+    matchesAt(SPACE, text, start);
+    const gap = { start, end: SPACE.lastIndex };
+    if (
+      gap.end < text.length &&
+      (endsLine ||
+        (endsSentence(text, stop, gap) &&
+          !isInInsertion(text, sentenceStart, start)))
+    ) {
+      breaks.push(gap);
+      from = sentenceStart = gap.end;
+    }
+  }
+  return breaks;
 }

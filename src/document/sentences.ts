@@ -1,29 +1,164 @@
 import type { SourceText, TextRange } from '../types/document';
-import type { Sentence } from '../types/reading';
-import { blocksIn } from './blocks';
+import type { Reading, Sentence } from '../types/reading';
+import { blockAt, parsedBlocksIn } from './blocks';
+import { piecesOf } from './parsing/cuts';
+import { type ParsedBlock, readingFrom, trimmed } from './parsing/draft';
+import { isOneSentence } from './parsing/liveText';
 import { overlaps } from './ranges';
-import { extentOf, sliceReading } from './reading';
+import { extentOf, readingOf, sliceReading } from './reading';
+import { remembered } from './remembered';
+import { appendRunOn, continuationOf, runsOnFrom, runsOnTo } from './runOn';
 import { sentenceBreaks } from './sentenceBreaks';
 
-/** The whole sentences that overlap the range, ordered by start. */
-export function sentencesIn(source: SourceText, range: TextRange): Sentence[] {
-  return blocksIn(source, range).flatMap(block => {
-    const { kind, text } = block;
-    if (kind === 'aside') {
-      return [];
-    }
-    const breaks = sentenceBreaks(text, { start: 0, end: text.length });
-    return [0, ...breaks.map(gap => gap.end)]
-      .map((start, i) =>
-        sliceReading(block, { start, end: breaks[i]?.start ?? text.length }),
-      )
-      .filter(reading => reading.text)
-      .map(reading => ({
-        ...reading,
-        ...extentOf(reading.spans),
+/** A longer one is cut, at a semicolon or comma if it has one. */
+const LONGEST_SENTENCE = 1200;
+/** Text that runs on without end starts afresh at these intervals, so that it is never followed far. */
+const FRESH_START = 2048;
+
+/** The block's live text, cut at its sentence breaks. */
+const partsAt = remembered((source, offset): Reading[] => {
+  const block = blockAt(source, offset);
+  if (!block?.live.text) {
+    return [];
+  }
+  const { live, kind } = block;
+  let start = 0;
+  const parts = (isOneSentence(kind) ? [] : sentenceBreaks(live.text)).map(
+    gap => {
+      const part = sliceReading(live, { start, end: gap.start });
+      start = gap.end;
+      return part;
+    },
+  );
+  parts.push(start === 0 ? live : readingFrom(live, start));
+  return parts;
+});
+
+function startsAfresh(
+  source: SourceText,
+  previous: ParsedBlock,
+  block: ParsedBlock,
+): boolean {
+  if (
+    Math.floor(previous.start / FRESH_START) ===
+    Math.floor(block.start / FRESH_START)
+  ) {
+    return false;
+  }
+  let length = 0;
+  let other: ParsedBlock | null = previous;
+  while (other && length <= LONGEST_SENTENCE) {
+    const parts = partsAt(source, other.start);
+    length += parts[parts.length - 1].text.length;
+    other =
+      parts.length === 1 && length <= LONGEST_SENTENCE
+        ? runsOnFrom(source, other)
+        : null;
+  }
+  return length > LONGEST_SENTENCE;
+}
+
+function blockBefore(
+  source: SourceText,
+  block: ParsedBlock,
+): ParsedBlock | null {
+  const previous = runsOnFrom(source, block);
+  return previous && !startsAfresh(source, previous, block) ? previous : null;
+}
+
+/** The block's last part, with what the blocks after it add to that sentence. */
+function completed(
+  source: SourceText,
+  block: ParsedBlock,
+  part: Reading,
+): Reading {
+  const spans = [...part.spans];
+  let last = block;
+  let next = runsOnTo(source, block);
+  while (next && !startsAfresh(source, last, next)) {
+    const parts = partsAt(source, next.start);
+    appendRunOn(
+      source,
+      spans,
+      next,
+      continuationOf({ ...next, live: parts[0] }),
+    );
+    last = next;
+    next = parts.length === 1 ? runsOnTo(source, next) : null;
+  }
+  return last === block ? part : readingOf(spans);
+}
+
+function sentencesOf({ kind, turn }: ParsedBlock, whole: Reading): Sentence[] {
+  const sentences: Sentence[] = [];
+  piecesOf(
+    whole.text,
+    { start: 0, end: whole.text.length },
+    LONGEST_SENTENCE,
+  ).forEach(piece => {
+    const words = trimmed(whole.text, piece);
+    const { text, spans } =
+      words.end - words.start === whole.text.length
+        ? whole
+        : sliceReading(whole, words);
+    if (text && kind !== 'aside') {
+      const { start, end } = extentOf(spans);
+      sentences.push({
+        start,
+        end,
+        text,
+        spans,
         kind,
-        speaker: null,
-      }))
-      .filter(sentence => overlaps(sentence, range));
+        speaker: turn?.speaker ?? null,
+      });
+    }
   });
+  return sentences;
+}
+
+/** The block in which the sentence that ends this block starts. */
+function startOfLast(source: SourceText, block: ParsedBlock): ParsedBlock {
+  const previous =
+    partsAt(source, block.start).length === 1
+      ? blockBefore(source, block)
+      : null;
+  return previous ? startOfLast(source, previous) : block;
+}
+
+/**
+ * The whole sentences that overlap the range, ordered by start. One that only
+ * passes over the range's blocks, as over a footnote, is not among them.
+ */
+export function sentencesIn(source: SourceText, range: TextRange): Sentence[] {
+  const blocks = parsedBlocksIn(source, range);
+  const found: Sentence[] = [];
+  const addLast = (block: ParsedBlock) => {
+    const parts = partsAt(source, block.start);
+    found.push(
+      ...sentencesOf(block, completed(source, block, parts[parts.length - 1])),
+    );
+  };
+  blocks.forEach(block => {
+    const parts = partsAt(source, block.start);
+    parts.forEach((part, i) => {
+      const isLast = i === parts.length - 1;
+      const { start, end } = extentOf(part.spans);
+      if ((end <= range.start && !isLast) || (start >= range.end && i > 0)) {
+        return;
+      }
+      const previous = i === 0 ? blockBefore(source, block) : null;
+      if (previous) {
+        if (previous.start < blocks[0].start) {
+          addLast(startOfLast(source, previous));
+        }
+      } else if (isLast) {
+        addLast(block);
+      } else {
+        found.push(...sentencesOf(block, part));
+      }
+    });
+  });
+  return found
+    .filter(sentence => overlaps(sentence, range))
+    .sort((a, b) => a.start - b.start);
 }

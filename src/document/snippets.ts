@@ -5,54 +5,157 @@ import type {
   TextRange,
   WordsInContext,
 } from '../types/document';
+import type { Reading } from '../types/reading';
+import { blocksIn } from './blocks';
 import { flowsIn } from './flows';
 import { pageAt, unpaged } from './pages';
-import { widen } from './ranges';
-import { readRangeOf } from './reading';
+import { overlaps, widen } from './ranges';
+import {
+  extentOf,
+  readingOf,
+  readRangeOf,
+  sourceRangeOf,
+  spanAt,
+} from './reading';
 import { sentencesIn } from './sentences';
+import { CJK } from './typography';
 
 const CONTEXT_LENGTH = 40;
+/** Enough stored text to show that much, though marks and link targets are hidden. */
+const STORED_CONTEXT = 200;
+/** What may be only part of a word. Unspaced text is cut where it falls. */
+const FRAGMENT = `[^ ${CJK}]{0,20}`;
+const OPENING_FRAGMENT = new RegExp(`^(?:${FRAGMENT} )?`);
+const CLOSING_FRAGMENT = new RegExp(` ${FRAGMENT}$|$`);
 
-function snippetIn(
+function showsWords(source: SourceText, range: TextRange): boolean {
+  return (
+    source.text.slice(range.start, range.end).trim() !== '' &&
+    blocksIn(source, range).some(({ spans }) =>
+      spans.some(
+        span =>
+          overlaps(span, range) &&
+          span.text.trim() !== '' &&
+          !span.styles.includes('noteMark'),
+      ),
+    )
+  );
+}
+
+/**
+ * The flow that has both ends of the range. Words that are in none, such as
+ * struck ones or a link's target, are shown as they are stored, marks and all.
+ */
+function readingAround(
   source: SourceText,
-  { start, end }: TextRange,
+  range: TextRange,
   context: TextRange,
-): Snippet {
-  const [flow] = flowsIn(source, context);
-  const all = readRangeOf(flow, context);
-  const words = readRangeOf(flow, { start, end });
+): Reading {
+  const holdsRange = (flow: Reading) => {
+    const words = readRangeOf(flow, range);
+    const { start, end } = sourceRangeOf(flow, words);
+    return (
+      flow.text.slice(words.start, words.end).trim() !== '' &&
+      !showsWords(source, { start: range.start, end: start }) &&
+      !showsWords(source, { start: end, end: range.end })
+    );
+  };
+  return (
+    flowsIn(source, context).find(holdsRange) ??
+    readingOf([spanAt(source.text, context)])
+  );
+}
+
+function partsOf(
+  { text }: Reading,
+  words: TextRange,
+  all: TextRange,
+): WordsInContext {
   return {
-    start,
-    end,
-    page: pageAt(source.pageStarts, start),
-    excerpt: source.text.slice(start, end),
-    before: flow.text.slice(all.start, words.start),
-    words: flow.text.slice(words.start, words.end),
-    after: flow.text.slice(words.end, all.end),
+    before: text.slice(all.start, words.start),
+    words: text.slice(words.start, words.end),
+    after: text.slice(words.end, all.end),
   };
 }
 
-export function snippetAt(source: SourceText, range: TextRange): Snippet {
-  return snippetIn(source, range, widen(source.text, range, CONTEXT_LENGTH));
+function wordsIn(
+  source: SourceText,
+  range: TextRange,
+  context: TextRange,
+): WordsInContext {
+  const reading = readingAround(source, range, context);
+  return partsOf(
+    reading,
+    readRangeOf(reading, range),
+    readRangeOf(reading, context),
+  );
 }
 
-export function inSentence(source: SourceText, range: TextRange): Snippet {
-  const all = [range, ...sentencesIn(source, range)];
-  return snippetIn(source, range, {
-    start: Math.min(...all.map(({ start }) => start)),
-    end: Math.max(...all.map(({ end }) => end)),
+function snippetOf(
+  { text, pageStarts }: SourceText,
+  { start, end }: TextRange,
+  words: WordsInContext,
+): Snippet {
+  return {
+    start,
+    end,
+    page: pageAt(pageStarts, start),
+    excerpt: text.slice(start, end),
+    ...words,
+  };
+}
+
+/** The range on one line with a few words on each side, and an ellipsis where they are cut. */
+export function snippetAt(source: SourceText, range: TextRange): Snippet {
+  const reading = readingAround(
+    source,
+    range,
+    widen(source.text, range, STORED_CONTEXT),
+  );
+  const marked = readRangeOf(reading, range);
+  const all = widen(reading.text, marked, CONTEXT_LENGTH);
+  const [before, words, after] = Object.values(
+    partsOf(reading, marked, all),
+  ).map(part => part.replace(/\s+/g, ' '));
+  return snippetOf(source, range, {
+    before:
+      all.start > 0
+        ? before.replace(OPENING_FRAGMENT, '…')
+        : before.trimStart(),
+    words,
+    after:
+      all.end < reading.text.length
+        ? after.replace(CLOSING_FRAGMENT, '…')
+        : after.trimEnd(),
   });
 }
 
+/** The range inside its whole sentences. */
+export function inSentence(source: SourceText, range: TextRange): Snippet {
+  const reading = readingAround(source, range, range);
+  // The range may pass over a footnote, whose sentences are not its own.
+  const own = sentencesIn(source, range).filter(({ spans }) =>
+    spans.some(span => {
+      const { start, end } = readRangeOf(reading, span);
+      return overlaps(span, range) && start < end;
+    }),
+  );
+  const { start, end } = own.length > 0 ? extentOf(own) : range;
+  const context = {
+    start: Math.min(start, range.start),
+    end: Math.max(end, range.end),
+  };
+  return snippetOf(source, range, wordsIn(source, range, context));
+}
+
+/** How stored slices read without their document, which may be gone. */
 export function readFragment(
   kind: DocumentKind,
-  stored: Pick<Snippet, 'before' | 'excerpt' | 'after'>,
+  { before, excerpt, after }: Pick<Snippet, 'before' | 'excerpt' | 'after'>,
 ): WordsInContext {
-  const text = stored.before + stored.excerpt + stored.after;
-  const { before, words, after } = snippetIn(
-    unpaged(kind, text),
-    { start: stored.before.length, end: text.length - stored.after.length },
-    { start: 0, end: text.length },
-  );
-  return { before, words, after };
+  const text = before + excerpt + after;
+  // The widths of a few cut lines tell nothing, so they are read as plain paragraphs.
+  const source = { ...unpaged(kind, text), printMarks: [] };
+  const range = { start: before.length, end: text.length - after.length };
+  return wordsIn(source, range, { start: 0, end: text.length });
 }

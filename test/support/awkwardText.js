@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { markdownFile, markedPdf, pdfText, textFile } from './sourceTexts';
 
 export const SEEDED = { seed: 7, numRuns: 200 };
 
@@ -33,3 +34,116 @@ export const textWithRange = maxLength =>
   awkwardText(maxLength).chain(text =>
     fc.tuple(fc.constant(text), rangeIn(text)),
   );
+
+const STRUCTURES = [
+  ...[
+    'The keeper lit the lamp on the north quay before the ferry ',
+    'It held. ',
+  ],
+  ...[
+    'came in, and the gulls on the old sea wall did not\n',
+    'Dr. Hale left.\n',
+  ],
+  ...[
+    '\n\n',
+    '\n\n',
+    '\n',
+    '\f\n',
+    'inspec-\ntion ',
+    'Table 2: Costs\n\n',
+    '12\n',
+  ],
+  ...[
+    '\n```\n',
+    '\n<!--\n',
+    '-->\n',
+    '%%',
+    '| a | | b |\n',
+    '|-|-|-|\n',
+    'a\t\tb\n',
+  ],
+  ...[
+    'pier   14   52\n',
+    '  - [x] oil\n',
+    '\n[^1]: A note ',
+    '[^1]',
+    '^[a b]',
+    '¹ A ',
+  ],
+  ...[
+    '~~old~~ ',
+    '<del>',
+    '</del>',
+    '<br>',
+    '<tr><td>',
+    '</td><td>',
+    '<sup>2</sup>',
+  ],
+  ...[
+    '[[a|b]]',
+    '![map](x.png)',
+    '[!note] ',
+    '\nAnn: ',
+    '\n[00:01:02] ',
+    '\nBo  0:03\n',
+  ],
+  ...[
+    '\n00:01.000 --> 00:04.000\n',
+    '<v Ann>',
+    '.......... 7\n',
+    '&#x1F30A;',
+    '  \n',
+  ],
+  `![map](data:image/png;base64,${'Qk0+'.repeat(700)})`,
+];
+
+/** Some stretches repeat, so that paragraphs, lines and tables outgrow a window. */
+const longText = fc
+  .array(
+    fc.tuple(
+      fc.array(fc.constantFrom(...PIECES, ...STRUCTURES), { maxLength: 10 }),
+      fc.constantFrom(1, 1, 1, 1, 1, 2, 6, 40, 400),
+    ),
+    { maxLength: 12, size: 'max' },
+  )
+  .map(stretches =>
+    stretches
+      .map(([pieces, times]) => pieces.join('').repeat(times))
+      .map(text => Array.from(text).slice(0, 14_000).join(''))
+      .join(''),
+  );
+
+const ROLES = [
+  'heading1',
+  'table',
+  'code',
+  'footnote',
+  'aside',
+  'struck',
+  'noteMark',
+];
+const markedPage = fc
+  .array(
+    fc.tuple(
+      fc.constantFrom('', '', '', '', '', ...ROLES),
+      fc.oneof(awkwardText(8), fc.constantFrom(...STRUCTURES.slice(0, 11))),
+    ),
+  )
+  .map(blocks =>
+    blocks
+      .map(([role, text]) =>
+        role && text.trim() ? `⟦${role}:${text.trim()}⟧` : text,
+      )
+      .join('\n\n'),
+  );
+
+/** A source of any kind, dense in all that gives a text its structure. */
+export const awkwardSource = fc.oneof(
+  longText.map(textFile),
+  longText.map(markdownFile),
+  longText.map(markdownFile),
+  fc
+    .array(fc.oneof(longText, awkwardText()), { maxLength: 3 })
+    .map(pages => pdfText(pages)),
+  fc.array(markedPage, { maxLength: 4 }).map(markedPdf),
+);

@@ -1,0 +1,111 @@
+import type { TextRange } from '../../types/document';
+import type { PrintMark } from '../../types/printMarks';
+import type { Reading } from '../../types/reading';
+import { firstWhere } from '../offsets';
+import { overlaps } from '../ranges';
+import { readingOf, rewrite, spanAt, swapped } from '../reading';
+import {
+  CELL_BREAK,
+  type Draft,
+  draftOf,
+  readingFrom,
+  splitRange,
+  trimmed,
+} from './draft';
+import { asListItem, mayBeSigned } from './listMarkers';
+
+const NOTE_LABEL = /^[⁰¹²³⁴-⁹*∗†‡]+/;
+
+function isInline(
+  mark: PrintMark,
+): mark is PrintMark & { role: 'noteMark' | 'struck' } {
+  return mark.role === 'noteMark' || mark.role === 'struck';
+}
+
+function styled(text: string, range: TextRange, marks: PrintMark[]): Reading {
+  return marks
+    .filter(isInline)
+    .filter(mark => overlaps(mark, range))
+    .reduce(
+      (reading, { start, end, role }) =>
+        rewrite(reading, [
+          {
+            start: Math.max(start, range.start) - range.start,
+            end: Math.min(end, range.end) - range.start,
+            style: role,
+          },
+        ]),
+      readingOf([spanAt(text, range)]),
+    );
+}
+
+function footnoteOf(reading: Reading): Draft {
+  const [first] = reading.spans;
+  const label = first.styles.includes('noteMark')
+    ? first.text
+    : NOTE_LABEL.exec(reading.text)?.[0];
+  return label && label !== reading.text
+    ? draftOf(
+        'footnote',
+        readingFrom(reading, label.length).spans,
+        0,
+        label.normalize('NFKC'),
+      )
+    : draftOf('footnote', reading.spans);
+}
+
+function draftsOfBlock(
+  text: string,
+  block: TextRange,
+  marks: PrintMark[],
+): Draft | Draft[] {
+  const mark = marks.find(other => !isInline(other));
+  if (mark?.role === 'table') {
+    return splitRange(text, block, '\n').map(row =>
+      draftOf(
+        'tableRow',
+        swapped(styled(text, row, marks), '\t', CELL_BREAK).spans,
+      ),
+    );
+  }
+  const reading = styled(
+    text,
+    mark?.role === 'code' ? block : trimmed(text, block),
+    marks,
+  );
+  switch (mark?.role) {
+    case 'heading':
+      return draftOf('heading', reading.spans, mark.level ?? 1);
+    case 'footnote':
+      return footnoteOf(reading);
+    case 'aside':
+    case 'code':
+      return draftOf(mark.role, reading.spans);
+    default: {
+      const paragraph = draftOf('paragraph', reading.spans);
+      return mayBeSigned(reading.text) ? paragraph : asListItem(paragraph, 1);
+    }
+  }
+}
+
+/** The blocks in a range of one page of a PDF, whose layout left a blank line between them and marked their roles. */
+export function printedDrafts(
+  text: string,
+  allMarks: PrintMark[],
+  page: TextRange,
+  range: TextRange,
+): Draft[] {
+  const marks = allMarks
+    .slice(
+      firstWhere(allMarks, mark => mark.start >= page.start),
+      firstWhere(allMarks, mark => mark.start >= range.end),
+    )
+    .filter(mark => overlaps(mark, range));
+  return splitRange(text, range, '\n\n').flatMap(block =>
+    draftsOfBlock(
+      text,
+      block,
+      marks.filter(mark => overlaps(mark, block)),
+    ),
+  );
+}

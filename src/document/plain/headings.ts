@@ -1,0 +1,89 @@
+import { isBulleted } from '../parsing/listMarkers';
+import type { Line } from './lines';
+
+const MAX_HEADING_WIDTH = 80;
+const MIN_BODY_WIDTH = 80;
+
+const SECTION_NUMBER =
+  /^(?:\d{1,2}|[A-Z](?=\.)|[IVX]{2,5}(?=\.))(?:\.\d{1,2})*\.?\s+/;
+const SUBSECTION_NUMBER = /^\w{1,2}\.\d/;
+const CHAPTER =
+  /^(?:(?:Chapter|CHAPTER|Part|PART|Book|BOOK|Appendix|APPENDIX|Kapitel|Chapitre|Capítulo|Глава) (?:\d+|[IVXLC]+|[A-Z])(?:\.?$|[.:]? ?[-–—]? ?[A-Z][^.]*[^\d.]\.?$)|第[一二三四五六七八九十百\d]+[章节節回](?:$|\s))/;
+/** Words that start with a capital, with no formula or address among them and no page number after. */
+const TITLE = /^\p{Lu}(?=.*\p{L}{2})[^=<>@|{}©\u2190-\u22FF]*[\p{L})]$/u;
+const LOWER_CASE_WORD = / \p{Ll}{5}/u;
+
+/** Whether the words would do as a heading, wherever they stand. */
+export function looksLikeTitle(line: Line): boolean {
+  const { text, width, role } = line;
+  if (role !== 'paragraph' || width > MAX_HEADING_WIDTH || line.startsLow) {
+    return false;
+  }
+  const words = text.replace(SECTION_NUMBER, '');
+  if (words === text) {
+    return (
+      CHAPTER.test(text) ||
+      (!line.opensItem && !line.isFinished && TITLE.test(words))
+    );
+  }
+  // Legal texts end a heading with a full stop: "2. Basic Permissions."
+  const inTitleCase = !LOWER_CASE_WORD.test(words) && !/ [a-z]+.$/.test(words);
+  return TITLE.test(inTitleCase ? words.replace(/[.?]$/, '') : words);
+}
+
+/** Such as "2.1 Related Work", which no sentence resembles. */
+export function isSubsectionTitle(line: Line): boolean {
+  return (
+    SUBSECTION_NUMBER.test(line.text) &&
+    looksLikeTitle(line) &&
+    !LOWER_CASE_WORD.test(line.text)
+  );
+}
+
+function opensSection(line: Line, isPrinted: boolean): boolean {
+  if (line.role !== 'paragraph') {
+    return line.role === 'heading' && SECTION_NUMBER.test(line.text);
+  }
+  return isBulleted(line.text)
+    ? isPrinted
+    : line.width >= MIN_BODY_WIDTH && !line.startsLow && !line.opensItem;
+}
+
+function levelOf({ text }: Line): number {
+  const number = SECTION_NUMBER.exec(text)?.[0];
+  if (number) {
+    return number.split(/\.\d/).length;
+  }
+  return CHAPTER.test(text) || text === text.toUpperCase() ? 1 : 2;
+}
+
+/** Finds the headings that no mark announces: a title between one section's end and the next one's text. */
+export function markHeadings(lines: Line[], isPrinted: boolean): void {
+  for (let i = lines.length - 2; i >= 0; i--) {
+    const [above, line, next] = [lines[i - 1], lines[i], lines[i + 1]];
+    if (!looksLikeTitle(line)) {
+      continue;
+    }
+    const { text } = line;
+    const isAlone = line.standsApart && next.standsApart;
+    const isPlainly =
+      CHAPTER.test(text) ||
+      SUBSECTION_NUMBER.test(text) ||
+      (text === text.toUpperCase() && next.isFinished);
+    const followsSection =
+      line.standsApart ||
+      SECTION_NUMBER.test(text) ||
+      above.role !== 'paragraph' ||
+      above.isFinished;
+    const headsSubsection =
+      isAlone && next.role === 'heading' && lines[i + 2]?.role !== 'heading';
+    if (
+      (isAlone && isPlainly) ||
+      headsSubsection ||
+      (followsSection && opensSection(next, isPrinted))
+    ) {
+      line.role = 'heading';
+      line.level = levelOf(line);
+    }
+  }
+}
