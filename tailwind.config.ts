@@ -66,7 +66,7 @@ export default {
       touch: px(TOUCH_TARGET),
     },
     extend: {
-      fontFamily: table(fonts, (name, face) => [name, [face]]),
+      fontFamily: {...table(fonts, (name, face) => [name, [face]]), mono: ['monospace']},
       borderRadius: table(radii, (name, radius) => [name, px(radius)]),
       maxWidth: { column: px(COLUMN_WIDTH) },
     },

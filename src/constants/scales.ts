@@ -13,13 +13,17 @@ export const fonts = {
 /** Font size and line height. */
 export const typeScale = {
   caption: [12, 16],
+  aside: [12, 18],
+  code: [13, 20],
   secondary: [14, 20],
   quote: [14, 22],
   body: [16, 22],
   lead: [18, 24],
   reading: [18, 30],
   sheet: [20, 28],
+  section: [22, 30],
   empty: [24, 32],
+  chapter: [26, 34],
   display: [32, 40],
 };
 

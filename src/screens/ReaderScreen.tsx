@@ -26,7 +26,7 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>) {
         {source =>
           !position.isPending && (
             <Reader
-              key={source.textHash}
+              key={`${source.id} ${source.textHash}`}
               source={source}
               savedOffset={position.data ?? 0}
               visit={visit}

@@ -5,6 +5,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { CappedText, Label } from './Label';
 
+/** Stays above a screen's scrolling content. */
+export function TopBar({ children }: { children: ReactNode }) {
+  return (
+    <View
+      className="border-b border-line bg-card"
+      style={{ paddingTop: useSafeAreaInsets().top }}
+    >
+      <CappedText>{children}</CappedText>
+    </View>
+  );
+}
+
+export function BackButton() {
+  const { goBack } = useNavigation();
+  return (
+    <IconButton label="Back" icon="chevron-back" size={24} onPress={goBack} />
+  );
+}
+
 interface Props {
   title: string;
   subtitle?: string;
@@ -14,20 +33,10 @@ interface Props {
 }
 
 export function Header({ title, subtitle, action, children }: Props) {
-  const navigation = useNavigation();
   return (
-    <View
-      className="border-b border-line bg-card"
-      style={{ paddingTop: useSafeAreaInsets().top }}
-    >
-      <CappedText>
+    <TopBar>
         <View className="flex-row items-center gap-1 p-1">
-          <IconButton
-            label="Back"
-            icon="chevron-back"
-            size={24}
-            onPress={navigation.goBack}
-          />
+          <BackButton />
           <View className="flex-1">
             <Label
               role="heading"
@@ -50,7 +59,6 @@ export function Header({ title, subtitle, action, children }: Props) {
           <View className="min-w-touch">{action}</View>
         </View>
         {children}
-      </CappedText>
-    </View>
+    </TopBar>
   );
 }

@@ -16,7 +16,14 @@ const VARIANTS = {
   detail: 'font-medium text-caption',
   caption: 'font-sans text-caption',
   reading: 'font-serif text-reading',
-  readingHeading: 'font-serif text-empty',
+  heading1: 'font-serif text-chapter',
+  heading2: 'font-serif text-section',
+  heading3: 'font-serif-bold text-reading',
+  heading4: 'font-serif-italic text-reading',
+  contentsPart: 'font-serif-bold text-body',
+  contents: 'font-serif text-body',
+  aside: 'font-serif text-aside',
+  code: 'font-mono text-code ios:font-[Menlo]',
   quote: 'font-serif text-quote',
 };
 

@@ -7,9 +7,10 @@ interface Props {
   label: string;
   value: string;
   onChange(value: string): void;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange }: Props) {
+export function SearchField({ label, value, onChange, autoFocus }: Props) {
   return (
     <View className="justify-center">
       <Input
@@ -17,6 +18,7 @@ export function SearchField({ label, value, onChange }: Props) {
         placeholder={label}
         value={value}
         onChangeText={onChange}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

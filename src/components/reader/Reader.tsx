@@ -1,12 +1,18 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { snippetAt } from '../../document/snippets';
+import { rangesToMark } from '../../evidence/display/highlight';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFind } from '../../hooks/useFind';
 import { useReadingPosition } from '../../hooks/useReadingPosition';
 import type { SourceDocument, TextRange } from '../../types/document';
 import type { PanelTab, Visit } from '../../types/navigation';
 import { ClipSheet } from '../board/ClipSheet';
+import { Sheet } from '../common/Sheet';
+import { AppearancePicker } from '../settings/AppearancePicker';
+import { ContentsSheet } from './ContentsSheet';
 import { ReaderHeader } from './ReaderHeader';
-import { ReaderNote } from './ReaderNote';
+import { ReaderNotes } from './ReaderNotes';
 import { ReaderToolbar } from './ReaderToolbar';
 import { SourceView } from './SourceView';
 import { VisitBar } from './VisitBar';
@@ -30,44 +36,88 @@ export function Reader({
   onReturn,
   onOpenPanel,
 }: Props) {
-  const target = visit?.ranges[visit.index];
-  const words = target && source.text.slice(target.start, target.end);
-  const rewritten = target?.excerpt !== undefined && target.excerpt !== words;
-  const highlight = rewritten ? undefined : target;
-  const openAt = Math.min(target?.start ?? savedOffset, source.text.length - 1);
-  const { offset, scrollTo, jumpTo } = useReadingPosition(source.id, openAt);
+  const sliceOf = ({ start, end }: TextRange) => source.text.slice(start, end);
+  const visited = visit?.ranges[visit.index];
+  const position = useReadingPosition(
+    source.id,
+    Math.min(visited?.start ?? savedOffset, source.text.length - 1),
+    visit !== undefined,
+  );
+  const find = useFind(source, visit, position.glanceAt);
+  const [sheet, setSheet] = useState<'contents' | 'appearance' | null>(null);
   const [toClip, setToClip] = useState<TextRange | null>(null);
 
-  useAnnouncement(highlight && `Highlighted: ${words}`);
+  const isFinding = Boolean(find.query) || visit?.query !== undefined;
+  const isRewritten =
+    visited?.excerpt !== undefined && visited.excerpt !== sliceOf(visited);
+  const intact = isRewritten ? undefined : visited;
+  const highlight = isFinding ? find.match : intact;
+  const { marks, spoken } = useMemo(
+    () => ({
+      marks: highlight ? rangesToMark(source, highlight) : [],
+      spoken: highlight && `Highlighted: ${snippetAt(source, highlight).words}`,
+    }),
+    [source, highlight],
+  );
+
+  useAnnouncement(isFinding ? undefined : spoken);
 
   return (
     <View className="flex-1 bg-page">
-      <ReaderHeader source={source} offset={offset} />
-      {rewritten && (
-        <ReaderNote>The quoted words are no longer at this place</ReaderNote>
-      )}
-      <SourceView
-        key={target?.start}
+      <ReaderHeader
         source={source}
-        offset={offset}
-        highlight={highlight}
-        onMove={scrollTo}
+        offset={position.place.offset}
+        find={find}
+        onOpenContents={() => setSheet('contents')}
+        onOpenAppearance={() => setSheet('appearance')}
+      />
+      <ReaderNotes
+        source={source}
+        isRewritten={isRewritten && !isFinding}
+        hiddenWords={highlight && marks.length === 0 ? sliceOf(highlight) : ''}
+      />
+      <SourceView
+        key={position.jumps}
+        source={source}
+        place={position.place}
+        marks={marks}
+        onMove={position.scrollTo}
         onLongPress={setToClip}
       />
       {visit && (
         <VisitBar
           visit={visit}
+          isPaused={find.query !== null}
           onReturn={onReturn}
           onStep={index => {
-            jumpTo(visit.ranges[index].start);
+            position.glanceAt(visit.ranges[index].start);
             onChangeVisit({ ...visit, index });
           }}
         />
       )}
       <ReaderToolbar
+        documentId={source.id}
         onOpenPanel={onOpenPanel}
-        onClip={() => setToClip(NOTHING_YET)}
+        onClip={() =>
+          setToClip((position.isGlance && highlight) || NOTHING_YET)
+        }
       />
+      {sheet === 'contents' && (
+        <ContentsSheet
+          source={source}
+          offset={position.place.offset}
+          onGo={offset => {
+            position.turnTo(offset);
+            setSheet(null);
+          }}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'appearance' && (
+        <Sheet clear title="Appearance" onDismiss={() => setSheet(null)}>
+          <AppearancePicker compact />
+        </Sheet>
+      )}
       {toClip && (
         <ClipSheet
           source={source}

@@ -1,34 +1,70 @@
-import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { memo, useState } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { COLUMN_WIDTH } from '../../constants/scales';
-import { FadeIn } from '../common/FadeIn';
-import { LandingGauge } from './LandingGauge';
-import type { Landing } from './readingLine';
-import { RowList, type RowListProps } from './RowList';
+import type { Place } from '../../hooks/useReadingPosition';
+import type { SourceText, TextRange } from '../../types/document';
+import { useScrollProps } from '../common/useScrollProps';
+import { RowView } from './RowView';
+import { END_SPACE, useTextScroll } from './useTextScroll';
 
-interface Props extends Omit<RowListProps, 'landing'> {
+const HOLD_PLACE = { minIndexForVisible: 0 };
+
+interface Props {
+  source: SourceText;
   /** Where to open. A change moves nothing: give a new `key` to jump. */
-  offset: number;
+  place: Place;
+  marks: TextRange[];
+  onLongPress(words: TextRange): void;
+  /** Gets the offset on the reading line, and how many screens past the landing it is. */
+  onMove(offset: number, screens: number): void;
 }
 
-const TOP: Landing = { row: 0, depth: 0 };
-
-function LandedText({ offset, ...list }: Props) {
-  const [landing, setLanding] = useState(offset === 0 ? TOP : null);
-  return landing ? (
-    <FadeIn fill>
-      <RowList {...list} landing={landing} />
-    </FadeIn>
-  ) : (
-    <LandingGauge
-      source={list.source}
-      offset={offset}
-      onMeasured={setLanding}
-    />
+const ScrollingText = memo(({ place, onMove, ...shared }: Props) => {
+  const screen = useWindowDimensions().height;
+  const { rows, boxes, frame, scroller, landedAt, gaugeFor, ...events } =
+    useTextScroll(shared.source, place, (offset, distance) =>
+      onMove(offset, distance / screen),
+    );
+  return (
+    <View ref={frame} className="flex-1" onLayout={events.onResize}>
+      <ScrollView
+        {...useScrollProps()}
+        ref={scroller}
+        testID="source-text"
+        // Android takes a command to scroll a new view only a frame later.
+        contentOffset={landedAt}
+        maintainVisibleContentPosition={HOLD_PLACE}
+        // Both would go by the few screens drawn. The header shows the true place.
+        showsVerticalScrollIndicator={false}
+        scrollsToTop={false}
+        scrollEventThrottle={32}
+        onScroll={event => events.onScroll(event.nativeEvent)}
+        contentContainerStyle={styles.content}
+      >
+        {rows.map(row => (
+          <RowView
+            key={row.kind === 'page' ? `page ${row.page}` : row.start}
+            {...shared}
+            row={row}
+            boxes={boxes}
+            gauge={gaugeFor(row)}
+          />
+        ))}
+      </ScrollView>
+    </View>
   );
+});
+
+function LandedText({ place, ...text }: Props) {
+  const [landing] = useState(place);
+  return <ScrollingText {...text} place={landing} />;
 }
 
-/** The source text, with an offset on the reading line. */
 export function SourceView(props: Props) {
   // Lines wrap anew when the phone turns or its text size changes, so the place is found again.
   const { width, fontScale } = useWindowDimensions();
@@ -39,3 +75,7 @@ export function SourceView(props: Props) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 8, paddingBottom: END_SPACE },
+});

@@ -3,21 +3,30 @@ import { shadows } from '../../constants/shadows';
 import { useScheme } from '../../context/AppearanceContext';
 import { useChangeSettings, useSettings } from '../../hooks/useSettings';
 import type { Appearance } from '../../types/settings';
+import { Icon, type IconName } from '../common/Icon';
 import { Label } from '../common/Label';
 import { RadioMark } from '../common/RadioMark';
 import { Touchable } from '../common/Touchable';
 import { SchemeMiniature } from './SchemeMiniature';
 
-const OPTIONS: [Appearance, string][] = [
-  ['light', 'Light'],
-  ['dark', 'Dark'],
-  ['system', 'System'],
+const OPTIONS: [Appearance, string, IconName][] = [
+  ['light', 'Light', 'sunny-outline'],
+  ['dark', 'Dark', 'moon-outline'],
+  ['system', 'System', 'contrast-outline'],
 ];
 
-export function AppearancePicker() {
+interface Props {
+  /** Icons in place of the miniatures, for where the page behind shows the effect. */
+  compact?: boolean;
+}
+
+export function AppearancePicker({ compact }: Props) {
   const chosen = useSettings()?.appearance;
   const changeSettings = useChangeSettings();
   const scheme = useScheme();
+  const unchosen = compact
+    ? 'border border-field-border p-px'
+    : 'border-2 border-card bg-card dark:border-line';
   return (
     <View className="gap-2">
       <View
@@ -25,11 +34,13 @@ export function AppearancePicker() {
         aria-label="Appearance"
         className="-m-1 flex-row flex-wrap"
       >
-        {OPTIONS.map(([appearance, label]) => {
+        {OPTIONS.map(([appearance, label, icon]) => {
           const checked = appearance === chosen;
           const look = checked
-            ? 'border-accent bg-accent-tint'
-            : 'border-card bg-card dark:border-line';
+            ? 'border-2 border-accent bg-accent-tint'
+            : unchosen;
+          const tone = checked ? 'accent' : 'ink';
+ const name = <Label variant="control" tone={tone}>{label}</Label>;
           return (
             <View key={appearance} className="min-w-[33%] grow p-1">
               <Touchable
@@ -37,16 +48,23 @@ export function AppearancePicker() {
                 label={label}
                 aria-checked={checked}
                 onPress={() => changeSettings({ appearance })}
-                className={`gap-2 rounded-card border-2 p-1.5 pb-2 ${look}`}
-                style={shadows.card}
+                className={`${compact ? 'rounded-control' : 'rounded-card'} ${look}`}
+                style={compact ? undefined : shadows.card}
               >
+                {compact ? (
+                  <View className="items-center gap-1.5 px-2 py-4">
+                    <Icon name={icon} tone={tone} size={24} />
+                    {name}
+                  </View>
+                ) : (
+                  <View className="gap-2 p-1.5 pb-2">
                 <SchemeMiniature appearance={appearance} />
                 <View className="flex-row items-center justify-center gap-1">
                   <RadioMark checked={checked} />
-                  <Label variant="control" tone={checked ? 'accent' : 'ink'}>
-                    {label}
-                  </Label>
+                  {name}
                 </View>
+                  </View>
+                )}
               </Touchable>
             </View>
           );

@@ -1,84 +1,118 @@
-import type { SourceText, TextRange } from '../../types/document';
-import { chunkEdge } from '../chunking/chunkEdge';
-import { blocksAround } from '../text/layout/blocks';
-import type { BlockStyle } from '../text/layout/line';
+import { blocksIn } from '../../document/blocks';
 import { countUpTo } from '../../document/offsets';
-import { widen } from '../text/snippet';
-import { typesetBlock } from './reflow';
+import type { SourceText, TextRange } from '../../types/document';
+import type { Block } from '../../types/reading';
 
-export type ReaderPart =
-  | { kind: 'page'; page: number; start: number }
-  | (TextRange & {
-      kind: 'paragraph';
-      style: BlockStyle;
-      /** As long as the range, so that offsets map one to one. */
-      display: string;
-    });
-
-/** Rows lie on a grid, so that each is found without reading those before it. */
-const ROW_LENGTH = 2000;
-/** How far an edge may move to reach a break. Under half a row, so edges keep their order. */
-const REACH = 950;
-
-export function rowCount(text: string): number {
-  return Math.max(1, Math.ceil(text.length / ROW_LENGTH));
+/** The start of a page, or a whole run of blank ones. */
+export interface PageRow {
+  kind: 'page';
+  start: number;
+  page: number;
+  lastBlankPage: number | null;
 }
 
-function rowStart(source: SourceText, index: number): number {
-  const { text } = source;
-  if (index <= 0 || index >= rowCount(text)) {
-    return index <= 0 ? 0 : text.length;
-  }
-  const target = index * ROW_LENGTH;
-  const reach = widen(text, { start: target, end: target }, REACH);
-  const nearest = (offsets: number[]) =>
-    offsets
-      .filter(offset => reach.start < offset && offset < reach.end)
-      .sort((a, b) => Math.abs(a - target) - Math.abs(b - target))
-      .at(0);
-  const blocks = blocksAround(source, reach);
-  return (
-    nearest(blocks.map(block => block.start)) ??
-    nearest(blocks.flatMap(block => block.lines.map(line => line.start))) ??
-    chunkEdge(text, target, reach)
-  );
+export type ReaderRow = PageRow | Block;
+
+/** The rows that start in a range: about a screenful, which is quick to draw. */
+export interface Stretch extends TextRange {
+  rows: ReaderRow[];
 }
 
-export function rowIndexAt(source: SourceText, offset: number): number {
-  const last = rowCount(source.text) - 1;
-  const index = Math.min(last, Math.round(offset / ROW_LENGTH));
-  return Math.max(0, offset < rowStart(source, index) ? index - 1 : index);
-}
+const STRETCH_LENGTH = 800;
+const MOST_BLOCKS = 20;
+const BLANK_STEP = 16_384;
 
-function pageMarkers(pageStarts: number[], row: TextRange): ReaderPart[] {
-  const pagesBefore = countUpTo(pageStarts, row.start - 1);
-  return pageStarts
-    .slice(pagesBefore, countUpTo(pageStarts, row.end - 1))
-    .map((start, i) => ({ kind: 'page', page: pagesBefore + i + 1, start }));
-}
+const isShown = (block: Block) => block.text !== '' || block.marker !== null;
 
-function paragraphs(source: SourceText, row: TextRange): ReaderPart[] {
-  return blocksAround(source, row).flatMap(block => {
-    const start = Math.max(block.start, row.start);
-    const end = Math.min(block.end, row.end);
-    if (start >= end) {
-      return [];
+function nextInk(text: string, from: number): number {
+  for (let at = from; at < text.length; at += BLANK_STEP) {
+    const slice = text.slice(at, at + BLANK_STEP);
+    const rest = slice.trimStart();
+    if (rest) {
+      return at + slice.length - rest.length;
     }
-    const display = typesetBlock(source.text, block).slice(
-      start - block.start,
-      end - block.start,
-    );
-    return { kind: 'paragraph', start, end, style: block.style, display };
-  });
+  }
+  return text.length;
 }
 
-export function readerRow(source: SourceText, index: number): ReaderPart[] {
-  const start = rowStart(source, index);
-  const end = rowStart(source, index + 1);
-  // Blank last pages start at the very end of the text.
-  const isLast = index === rowCount(source.text) - 1;
+function endOfInk(text: string, upTo: number): number {
+  for (let at = upTo; at > 0; at -= BLANK_STEP) {
+    const start = Math.max(0, at - BLANK_STEP);
+    const rest = text.slice(start, at).trimEnd();
+    if (rest) {
+      return start + rest.length;
+    }
+  }
+  return 0;
+}
+
+function pageRows({ text, pageStarts }: SourceText, range: TextRange) {
+  const isBlank = (page: number) =>
+    !text.slice(pageStarts[page - 1], pageStarts[page]).trim();
+  // Blank last pages can start at the very end of the text.
+  const end = range.end < text.length ? range.end - 1 : text.length;
+  const lastPage = countUpTo(pageStarts, end);
+  const rows: PageRow[] = [];
+  let page = countUpTo(pageStarts, range.start - 1) + 1;
+  for (; page <= lastPage; page++) {
+    const start = pageStarts[page - 1];
+    if (!isBlank(page)) {
+      rows.push({ kind: 'page', start, page, lastBlankPage: null });
+    } else if (page === 1 || !isBlank(page - 1)) {
+      let last = page;
+      while (last < pageStarts.length && isBlank(last + 1)) {
+        last += 1;
+      }
+      rows.push({ kind: 'page', start, page, lastBlankPage: last });
+    }
+  }
+  return rows;
+}
+
+function stretchOf(
+  source: SourceText,
+  range: TextRange,
+  blocks: Block[],
+): Stretch {
+  const placeOf = (row: ReaderRow) =>
+    row.kind === 'page' ? row.start - 0.5 : row.start;
+  const rows = [...pageRows(source, range), ...blocks];
+  return { ...range, rows: rows.sort((a, b) => placeOf(a) - placeOf(b)) };
+}
+
+export function stretchAfter(source: SourceText, start: number): Stretch {
+  const { text } = source;
+  const from = nextInk(text, start);
+  const reach = Math.min(text.length, from + STRETCH_LENGTH);
+  const blocks =
+    from < reach ? blocksIn(source, { start: from, end: reach }) : [];
+  const shown = blocks.filter(isShown);
+  const end = shown.at(MOST_BLOCKS)?.start ?? blocks.at(-1)?.end ?? reach;
+  return stretchOf(source, { start, end }, shown.slice(0, MOST_BLOCKS));
+}
+
+export function stretchBefore(source: SourceText, end: number): Stretch {
+  const to = endOfInk(source.text, end);
+  const reach = Math.max(0, to - STRETCH_LENGTH);
+  const blocks = reach < to ? blocksIn(source, { start: reach, end: to }) : [];
+  const shown = blocks.filter(isShown);
+  const start = shown.at(-MOST_BLOCKS - 1)?.end ?? blocks.at(0)?.start ?? reach;
+  return stretchOf(source, { start, end }, shown.slice(-MOST_BLOCKS));
+}
+
+/** Enough to fill a phone's screen around an offset, however far into the text it lies. */
+export function stretchesAround(source: SourceText, offset: number): Stretch[] {
+  const start = Math.min(offset, source.text.length - 1);
+  const [block] = blocksIn(source, { start, end: start + 1 });
+  const middle = stretchAfter(source, block.start);
+  const reach = STRETCH_LENGTH / 2;
   return [
-    ...pageMarkers(source.pageStarts, { start, end: isLast ? end + 1 : end }),
-    ...paragraphs(source, { start, end }),
-  ].sort((a, b) => a.start - b.start);
+    ...(middle.start > Math.max(0, offset - reach)
+      ? [stretchBefore(source, middle.start)]
+      : []),
+    middle,
+    ...(middle.end < Math.min(source.text.length, offset + reach)
+      ? [stretchAfter(source, middle.end)]
+      : []),
+  ];
 }
