@@ -1,96 +1,117 @@
 import fc from 'fast-check';
-import { countBlankPages } from '../../src/evidence/display/blankPages';
+import { blocksIn } from '../../src/document/blocks';
 import {
-  readerRow,
-  rowCount,
-  rowIndexAt,
+  stretchAfter,
+  stretchBefore,
+  stretchesAround,
 } from '../../src/evidence/display/readerRows';
-import { awkwardText, SEEDED, splitsPair } from '../support/awkwardText';
-import { pdfText, textFile } from '../support/sourceTexts';
+import { cellsOf, columnsOf } from '../../src/evidence/display/tables';
+import { awkwardText, SEEDED } from '../support/awkwardText';
+import {
+  markdownFile,
+  pdfText,
+  textFile,
+  wholeOf,
+} from '../support/sourceTexts';
 
-const rowsOf = source =>
-  Array.from({ length: rowCount(source.text) }, (_, i) => readerRow(source, i));
-const unspaced = text => text.replace(/\s/g, '');
+/** The rows met by opening at an offset and scrolling to both ends. */
+function rowsFrom(source, offset = 0) {
+  const stretches = stretchesAround(source, offset);
+  while (stretches[0].start > 0) {
+    stretches.unshift(stretchBefore(source, stretches[0].start));
+  }
+  while (stretches.at(-1).end < source.text.length) {
+    stretches.push(stretchAfter(source, stretches.at(-1).end));
+  }
+  return stretches.flatMap(stretch => stretch.rows);
+}
 
-test('rows show all of any text once, in order, with offsets that map one to one', () => {
-  const sources = fc.oneof(
-    awkwardText(3000).map(textFile),
-    fc
-      .tuple(fc.array(awkwardText(500)), fc.constantFrom('\n\n', ''))
-      .map(([pages, pageEnd]) => pdfText(pages, pageEnd)),
-  );
+const shown = row => row.text ?? [row.page, row.lastBlankPage];
+
+test('from any offset, scrolling meets every block and page once, in order', () => {
+  const sources = fc
+    .oneof(
+      awkwardText(2000).map(textFile),
+      awkwardText(2000).map(markdownFile),
+      fc
+        .tuple(
+          fc.array(fc.oneof(awkwardText(400), fc.constant(''))),
+          fc.constantFrom('\n\n', ''),
+        )
+        .map(([pages, pageEnd]) => pdfText(pages, pageEnd)),
+    )
+    .filter(({ text }) => text !== '');
   fc.assert(
-    fc.property(sources, source => {
-      const { text, pageStarts } = source;
-      const rows = rowsOf(source);
-      const parts = rows.flat();
-      const markers = parts.filter(part => part.kind === 'page');
-      const paragraphs = parts.filter(part => part.kind === 'paragraph');
-      expect(markers).toEqual(
-        pageStarts.map((start, i) => ({ kind: 'page', page: i + 1, start })),
+    fc.property(sources, fc.nat(), (source, seed) => {
+      const rows = rowsFrom(source, seed % (source.text.length + 1));
+      const pages = rows
+        .filter(row => row.kind === 'page')
+        .flatMap(({ page, lastBlankPage }) =>
+          source.pageStarts.slice(page - 1, lastBlankPage ?? page),
+        );
+      expect(pages).toEqual(source.pageStarts);
+      expect(rows.filter(row => row.text).map(shown)).toEqual(
+        blocksIn(source, wholeOf(source)).map(shown).filter(Boolean),
       );
-      expect(
-        unspaced(paragraphs.map(p => text.slice(p.start, p.end)).join('')),
-      ).toBe(unspaced(text));
-      const faulty = paragraphs.filter(
-        ({ start, end, display }) =>
-          display.length !== end - start ||
-          splitsPair(text, start) ||
-          pageStarts.some(page => start < page && page < end),
-      );
-      expect(faulty).toEqual([]);
-      rows.forEach((row, index) => {
-        const [first, last = first] = row.filter(part => part.display);
-        for (const offset of first ? [first.start, last.end - 1] : []) {
-          expect(rowIndexAt(source, offset)).toBe(index);
-        }
-      });
+      const starts = rows.map(row => row.start);
+      expect(starts).toEqual([...starts].sort((a, b) => a - b));
     }),
-    { ...SEEDED, numRuns: 60 },
+    { ...SEEDED, numRuns: 90 },
   );
-});
-
-test('no paragraph of ordinary length is split between rows', () => {
-  const paragraph = 'The lamp held through the night. '.repeat(25).trim();
-  const source = textFile(Array(30).fill(paragraph).join('\n\n'));
-  const shown = rowsOf(source).flatMap(row => row.map(part => part.display));
-  expect(shown).toEqual(Array(30).fill(paragraph));
 });
 
 test.each([
-  ['sentences', 'The lamp held all night. ', /^The .*\. ?$/],
-  ['words', 'onward ', /^(?:onward ?)+$/],
-  ['right-to-left words', 'שלום ', /^(?:שלום ?)+$/],
-  ['CJK sentences', '港口的灯光变暗了。', /^港.*。$/],
-  ['emoji', 'a🌊', /^(?:a|🌊)+$/],
-])('an endless paragraph is split between %s', (_, piece, whole) => {
-  const parts = rowsOf(textFile(piece.repeat(2000))).flat();
-  expect(parts.length).toBeGreaterThan(2);
-  parts.forEach(part => expect(part.display).toMatch(whole));
-});
-
-test('any place in one 20 MB line lies in a short row', () => {
-  const source = textFile('x'.repeat(20_000_000));
+  ['one line', 'x'],
+  ['short items', '- a\n'],
+])('any place in 20 MB of %s opens with little to draw', (_, piece) => {
+  const source = textFile(piece.repeat(20_000_000 / piece.length));
   for (const offset of [0, 13_579_246, 19_999_999]) {
-    const [part] = readerRow(source, rowIndexAt(source, offset));
-    expect(part.start <= offset && offset < part.end).toBe(true);
-    expect(part.display).toHaveLength(2000);
+    const rows = stretchesAround(source, offset).flatMap(part => part.rows);
+    expect(rows.some(row => row.start <= offset && offset < row.end)).toBe(true);
+    expect(rows.length).toBeLessThanOrEqual(60);
+    expect(rows.map(shown).join('').length).toBeLessThan(40_000);
   }
 });
 
-test('a text of line breaks alone has empty rows', () => {
-  const source = textFile('\n'.repeat(5000));
-  expect(rowsOf(source)).toEqual([[], [], []]);
-  expect(rowIndexAt(source, 5000)).toBe(2);
+test('one step passes any amount of white space', () => {
+  const source = textFile(`First.${'\n'.repeat(1_000_000)}Last.`);
+  const [opening] = stretchesAround(source, 0);
+  expect(stretchAfter(source, opening.end).rows.map(shown)).toEqual(['Last.']);
+  const [above] = stretchesAround(source, source.text.length - 1);
+  expect(above.rows.map(shown)).toEqual(['First.']);
 });
 
-test.each(['\n\n', ''])(
-  'blank pages ending in %j are marked and counted',
-  end => {
-    const source = pdfText(['', 'Two.', ' ', '', 'Five.', ''], end);
-    const shown = readerRow(source, 0).map(part => part.page ?? part.display);
-    expect(shown).toEqual([1, 2, 'Two.', 3, 4, 5, 'Five.', 6]);
-    expect(countBlankPages(source)).toBe(4);
-    expect(countBlankPages(textFile(' '))).toBe(0);
-  },
-);
+test.each(['\n\n', ''])('a run of blank pages ending in %j is one row', end => {
+  const source = pdfText(['', 'Two.', ' ', '', '', 'Six.', '', ''], end);
+  expect(rowsFrom(source).map(shown)).toEqual([
+    [1, 1],
+    [2, null],
+    'Two.',
+    [3, 5],
+    [6, null],
+    'Six.',
+    [7, 8],
+  ]);
+});
+
+test('the rows of a table share its columns, and keep their empty cells', () => {
+  const source = markdownFile(
+    '| Site | Note |\n|-|-|\n| | Flooded twice |\n| Embankment | |\n\nThen:\n\n| A | B |\n|-|-|\n',
+  );
+  const rows = rowsFrom(source).filter(row => row.kind === 'tableRow');
+  expect(cellsOf(rows[1]).map(cell => cell.text)).toEqual([
+    '',
+    'Flooded twice',
+  ]);
+  const first = [
+    { longestWord: 10, longestCell: 10 },
+    { longestWord: 7, longestCell: 13 },
+  ];
+  const second = Array(2).fill({ longestWord: 1, longestCell: 1 });
+  expect(rows.map(row => columnsOf(source, row))).toEqual([
+    first,
+    first,
+    first,
+    second,
+  ]);
+});
