@@ -66,7 +66,10 @@ export default {
       touch: px(TOUCH_TARGET),
     },
     extend: {
-      fontFamily: {...table(fonts, (name, face) => [name, [face]]), mono: ['monospace']},
+      fontFamily: {
+        ...table(fonts, (name, face) => [name, [face]]),
+        mono: ['monospace'],
+      },
       borderRadius: table(radii, (name, radius) => [name, px(radius)]),
       maxWidth: { column: px(COLUMN_WIDTH) },
     },

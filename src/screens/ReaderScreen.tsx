@@ -21,21 +21,23 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>) {
 
   return (
     <Screen>
-      {(!stored.data || position.data === undefined) && <Header title="Reader" />}
+      {(!stored.data || position.data === undefined) && (
+        <Header title="Reader" />
+      )}
       <Loaded query={stored} subject="the document">
         {source => (
           <Loaded query={position} subject="your place in the document">
-          {savedOffset => (
-            <Reader
-              key={`${source.id} ${source.textHash}`}
-              source={source}
-              savedOffset={savedOffset}
-              visit={visit}
-              onChangeVisit={next => navigation.setParams({ visit: next })}
-              onReturn={navigation.goBack}
-              onOpenPanel={openPanel}
-            />
-          )}
+            {savedOffset => (
+              <Reader
+                key={`${source.id} ${source.textHash}`}
+                source={source}
+                savedOffset={savedOffset}
+                visit={visit}
+                onChangeVisit={next => navigation.setParams({ visit: next })}
+                onReturn={navigation.goBack}
+                onOpenPanel={openPanel}
+              />
+            )}
           </Loaded>
         )}
       </Loaded>

@@ -130,7 +130,10 @@ test('the Reader sets the same appearance behind its sheet, and keeps the place 
   for (const setting of ['Dark', 'Light', 'Dark']) {
     const colors = palette[setting.toLowerCase()];
     await radio(page, setting).click();
-    await expect(highlight).toHaveCSS('background-color', rgb(colors.highlight));
+    await expect(highlight).toHaveCSS(
+      'background-color',
+      rgb(colors.highlight),
+    );
     await expect(radio(page, setting)).toHaveCSS(
       'background-color',
       rgb(colors.accentTint),

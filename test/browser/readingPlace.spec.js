@@ -18,7 +18,7 @@ test.beforeEach(({ page }) => openApp(page));
 /** Waits until no more rows are being added around the screen. */
 const drawnInFull = page =>
   byId(page, 'source-text').evaluate(async view => {
-    for (let height = 0; height !== view.scrollHeight; ) {
+    for (let height = 0; height !== view.scrollHeight;) {
       height = view.scrollHeight;
       await new Promise(requestAnimationFrame);
       await new Promise(resolve => setTimeout(resolve, 100));

@@ -67,7 +67,9 @@ test.each([
   const source = textFile(piece.repeat(20_000_000 / piece.length));
   for (const offset of [0, 13_579_246, 19_999_999]) {
     const rows = stretchesAround(source, offset).flatMap(part => part.rows);
-    expect(rows.some(row => row.start <= offset && offset < row.end)).toBe(true);
+    expect(rows.some(row => row.start <= offset && offset < row.end)).toBe(
+      true,
+    );
     expect(rows.length).toBeLessThanOrEqual(60);
     expect(rows.map(shown).join('').length).toBeLessThan(40_000);
   }

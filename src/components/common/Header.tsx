@@ -35,30 +35,30 @@ interface Props {
 export function Header({ title, subtitle, action, children }: Props) {
   return (
     <TopBar>
-        <View className="flex-row items-center gap-1 p-1">
-          <BackButton />
-          <View className="flex-1">
+      <View className="flex-row items-center gap-1 p-1">
+        <BackButton />
+        <View className="flex-1">
+          <Label
+            role="heading"
+            variant={subtitle ? 'strong' : 'lead'}
+            numberOfLines={2}
+            className="text-center"
+          >
+            {title}
+          </Label>
+          {subtitle && (
             <Label
-              role="heading"
-              variant={subtitle ? 'strong' : 'lead'}
-              numberOfLines={2}
+              variant="caption"
+              tone="inkSecondary"
               className="text-center"
             >
-              {title}
+              {subtitle}
             </Label>
-            {subtitle && (
-              <Label
-                variant="caption"
-                tone="inkSecondary"
-                className="text-center"
-              >
-                {subtitle}
-              </Label>
-            )}
-          </View>
-          <View className="min-w-touch">{action}</View>
+          )}
         </View>
-        {children}
+        <View className="min-w-touch">{action}</View>
+      </View>
+      {children}
     </TopBar>
   );
 }

@@ -23,13 +23,13 @@ function Tool({ label, icon, fraction, onPress }: ToolProps) {
       className="grow items-center justify-end gap-1 px-1 py-2"
     >
       <View className="min-h-6 justify-center">
-      {fraction === undefined ? (
-        <Icon name={icon} tone="accent" size={24} />
-      ) : (
-        <Label variant="control" tone="accent">
-          {Math.ceil(fraction * 100)}%
-        </Label>
-      )}
+        {fraction === undefined ? (
+          <Icon name={icon} tone="accent" size={24} />
+        ) : (
+          <Label variant="control" tone="accent">
+            {Math.ceil(fraction * 100)}%
+          </Label>
+        )}
       </View>
       <Label variant="detail" className="min-w-16 text-center">
         {label}
@@ -57,7 +57,7 @@ export function ReaderToolbar({ documentId, onOpenPanel, onClip }: Props) {
         <Tool
           label="Summarize"
           icon="sparkles-outline"
- fraction={summary?.fraction}
+          fraction={summary?.fraction}
           onPress={() => onOpenPanel('summary')}
         />
         <Tool

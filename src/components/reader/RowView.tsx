@@ -30,7 +30,8 @@ function pageName({ page, lastBlankPage }: PageRow): string {
 /** A block as far as the word at an offset. Of a table row's cells, only that word's keeps its text. */
 function upTo(block: Block, offset: number): Block {
   const { start } = readRangeOf(block, { start: offset, end: offset });
-  const end = start + (NEXT_WORD.exec(block.text.slice(start))?.[0].length ?? 0);
+  const end =
+    start + (NEXT_WORD.exec(block.text.slice(start))?.[0].length ?? 0);
   const { spans } = sliceReading(block, { start: 0, end });
   const edges = block.spans.filter(isCellEdge);
   const cell = spans.filter(isCellEdge).length;
@@ -60,7 +61,10 @@ export const RowView = memo(
 
     if (row.kind === 'page') {
       return (
-        <View ref={ref} className={`${COLUMN} flex-row items-center gap-3 py-2`}>
+        <View
+          ref={ref}
+          className={`${COLUMN} flex-row items-center gap-3 py-2`}
+        >
           <View className="h-px flex-1 bg-line" />
           <Label
             role="heading"

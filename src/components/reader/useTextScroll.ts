@@ -60,7 +60,8 @@ export function useTextScroll(
 
   const viewHeight = () => frame.current?.offsetHeight ?? 0;
   const contentHeight = () => boxes.bottomOf(rows.at(-1)) + END_SPACE;
-  const scrollTop = () => boxes.topOf(anchor.current.row) + anchor.current.depth;
+  const scrollTop = () =>
+    boxes.topOf(anchor.current.row) + anchor.current.depth;
 
   function anchorAt(y: number) {
     const row = boxes.rowAt(rows, y + viewHeight() * READING_LINE);

@@ -4,7 +4,6 @@ import {
   stretchAfter,
   stretchBefore,
   stretchesAround,
-  type Stretch,
 } from '../../evidence/display/readerRows';
 import type { SourceText } from '../../types/document';
 import type { RowBoxes } from './rowBoxes';
@@ -12,8 +11,6 @@ import type { RowBoxes } from './rowBoxes';
 /** On each side of what shows: enough that a fling does not outrun the drawing. */
 const SCREENS_DRAWN = 2.5;
 const SCREENS_KEPT = 3;
-
-const rowsOf = (stretches: Stretch[]) => stretches.flatMap(({ rows }) => rows);
 
 /**
  * The rows to draw: a few screens of them, which slide over the text. A list
@@ -29,38 +26,36 @@ export function useTextWindow(
   const [stretches, setStretches] = useState(() =>
     stretchesAround(source, openAt),
   );
-  const rows = useMemo(() => rowsOf(stretches), [stretches]);
+  const rows = useMemo(() => stretches.flatMap(stretch => stretch.rows), [stretches]);
   const { start } = stretches[0];
   const { end } = stretches[stretches.length - 1];
+  const hasStart = start === 0;
+  const hasEnd = end === source.text.length;
 
-  /** Adds or drops one stretch, to suit the part of the content that shows. */
+  /** Adds a stretch where one is most needed, and drops those far from what shows. */
   function slideTo(top: number, bottom: number) {
-    const above = (kept: Stretch[]) =>
-      (top - boxes.topOf(rowsOf(kept).at(0))) / screen;
-    const below = (kept: Stretch[]) =>
-      (boxes.bottomOf(rowsOf(kept).at(-1)) - bottom) / screen;
-    const lacksAbove = start > 0 ? SCREENS_DRAWN - above(stretches) : 0;
-    const lacksBelow =
-      end < source.text.length ? SCREENS_DRAWN - below(stretches) : 0;
+    const screensAbove = top / screen;
+    const screensBelow = (boxes.bottomOf(rows.at(-1)) - bottom) / screen;
+    const lackAbove = hasStart ? 0 : SCREENS_DRAWN - screensAbove;
+    const lackBelow = hasEnd ? 0 : SCREENS_DRAWN - screensBelow;
 
-    if (lacksBelow > 0 && lacksBelow >= lacksAbove) {
-      setStretches([...stretches, stretchAfter(source, end)]);
-    } else if (lacksAbove > 0) {
-      setStretches([stretchBefore(source, start), ...stretches]);
-    } else if (below(stretches.slice(0, -1)) > SCREENS_KEPT) {
-      setStretches(stretches.slice(0, -1));
-    } else if (
-      rowsOf(stretches.slice(1)).length > 0 &&
-      above(stretches.slice(1)) > SCREENS_KEPT
-    ) {
-      setStretches(stretches.slice(1));
+    const reach = SCREENS_KEPT * screen;
+    const farAbove = rows.findLast(row => boxes.bottomOf(row) < top - reach);
+    const farBelow = rows.find(row => boxes.topOf(row) > bottom + reach);
+    const kept = stretches.filter(
+      stretch =>
+        stretch.end >= (farAbove?.start ?? start) &&
+        stretch.start <= (farBelow?.start ?? end),
+    );
+
+    if (lackBelow > 0 && lackBelow >= lackAbove) {
+      setStretches([...kept, stretchAfter(source, end)]);
+    } else if (lackAbove > 0) {
+      setStretches([stretchBefore(source, start), ...kept]);
+    } else if (kept.length < stretches.length) {
+      setStretches(kept);
     }
   }
 
-  return {
-    rows,
-    hasStart: start === 0,
-    hasEnd: end === source.text.length,
-    slideTo,
-  };
+  return { rows, hasStart, hasEnd, slideTo };
 }

@@ -40,7 +40,11 @@ export function AppearancePicker({ compact }: Props) {
             ? 'border-2 border-accent bg-accent-tint'
             : unchosen;
           const tone = checked ? 'accent' : 'ink';
- const name = <Label variant="control" tone={tone}>{label}</Label>;
+          const name = (
+            <Label variant="control" tone={tone}>
+              {label}
+            </Label>
+          );
           return (
             <View key={appearance} className="min-w-[33%] grow p-1">
               <Touchable
@@ -58,11 +62,11 @@ export function AppearancePicker({ compact }: Props) {
                   </View>
                 ) : (
                   <View className="gap-2 p-1.5 pb-2">
-                <SchemeMiniature appearance={appearance} />
-                <View className="flex-row items-center justify-center gap-1">
-                  <RadioMark checked={checked} />
-                  {name}
-                </View>
+                    <SchemeMiniature appearance={appearance} />
+                    <View className="flex-row items-center justify-center gap-1">
+                      <RadioMark checked={checked} />
+                      {name}
+                    </View>
                   </View>
                 )}
               </Touchable>

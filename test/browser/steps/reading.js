@@ -65,13 +65,20 @@ const pierReport = async () => {
   return { name: 'Pier survey.pdf', content: await pdf.save() };
 };
 
-const PIER_CLAIM = 'They found no sign that the old timber pier is safe for the public.';
-const PIER_REPLY = reply(['no sign that the old timber pier is safe', PIER_CLAIM]);
+const PIER_CLAIM =
+  'They found no sign that the old timber pier is safe for the public.';
+const PIER_REPLY = reply([
+  'no sign that the old timber pier is safe',
+  PIER_CLAIM,
+]);
 
 /** From the Library. */
 async function openSearchHit(page, words) {
   await field(page, 'Search titles and text').fill(words);
-  await page.getByText(words, { exact: true }).filter({ visible: true }).click();
+  await page
+    .getByText(words, { exact: true })
+    .filter({ visible: true })
+    .click();
 }
 
 const highlight = page => byId(page, 'highlight');
