@@ -26,7 +26,10 @@ export function useTextWindow(
   const [stretches, setStretches] = useState(() =>
     stretchesAround(source, openAt),
   );
-  const rows = useMemo(() => stretches.flatMap(stretch => stretch.rows), [stretches]);
+  const rows = useMemo(
+    () => stretches.flatMap(stretch => stretch.rows),
+    [stretches],
+  );
   const { start } = stretches[0];
   const { end } = stretches[stretches.length - 1];
   const hasStart = start === 0;
@@ -40,7 +43,9 @@ export function useTextWindow(
     const lackBelow = hasEnd ? 0 : SCREENS_DRAWN - screensBelow;
 
     const reach = SCREENS_KEPT * screen;
-    const farAbove = rows.findLast(row => boxes.bottomOf(row) < top - reach);
+    const farAbove = rows
+      .filter(row => boxes.bottomOf(row) < top - reach)
+      .at(-1);
     const farBelow = rows.find(row => boxes.topOf(row) > bottom + reach);
     const kept = stretches.filter(
       stretch =>
