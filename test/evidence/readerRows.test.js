@@ -79,8 +79,10 @@ test('one step passes any amount of white space', () => {
   const source = textFile(`First.${'\n'.repeat(1_000_000)}Last.`);
   const [opening] = stretchesAround(source, 0);
   expect(stretchAfter(source, opening.end).rows.map(shown)).toEqual(['Last.']);
-  const [above] = stretchesAround(source, source.text.length - 1);
-  expect(above.rows.map(shown)).toEqual(['First.']);
+  const ending = stretchesAround(source, source.text.length - 1).at(-1);
+  expect(stretchBefore(source, ending.start).rows.map(shown)).toEqual([
+    'First.',
+  ]);
 });
 
 test.each(['\n\n', ''])('a run of blank pages ending in %j is one row', end => {

@@ -50,14 +50,14 @@ export function ReaderToolbar({ documentId, onOpenPanel, onClip }: Props) {
     <BottomBar>
       {summary && (
         <View className="absolute inset-x-0 -top-px">
-          <Meter thin label="Summary progress" fraction={summary.fraction} />
+          <Meter thin label="Summary progress" fraction={0} />
         </View>
       )}
       <View className="flex-row flex-wrap">
         <Tool
           label="Summarize"
           icon="sparkles-outline"
-          fraction={summary?.fraction}
+          fraction={summary ? 0 : undefined}
           onPress={() => onOpenPanel('summary')}
         />
         <Tool
