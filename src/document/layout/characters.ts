@@ -5,7 +5,8 @@ export const STRUCK = '\u0001';
 
 const UNMAPPED = '\uFFFD';
 const NO_CHARACTER = /(?![\t\n\r])[\p{Cc}\p{Cs}]/gu;
-const LIGATURES = /[\uFB00-\uFB06]/g;
+/** Ligatures, radicals that a font gives for their characters, and the punctuation of vertical writing. */
+const GLYPH_FORMS = /[\uFB00-\uFB06\u2F00-\u2FD5\uFE10-\uFE19\uFE30-\uFE48]/g;
 const UNSEEN = /[\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g;
 
 /**
@@ -18,7 +19,7 @@ export function cleanRun(text: string): string {
   return storable(text)
     .replace(UNSEEN, '')
     .replace(/\s/g, ' ')
-    .replace(LIGATURES, ligature => ligature.normalize('NFKC'));
+    .replace(GLYPH_FORMS, form => form.normalize('NFKC'));
 }
 
 const ILLEGIBLE = /[\uE000-\uF8FF\uFFFD\uDB80-\uDBFF]/g;
@@ -44,7 +45,31 @@ export function faceOf(font: string): Face {
     isBold: BOLD.test(font),
     isItalic: ITALIC.test(font),
     isMonospace: MONOSPACE.test(font),
+    name: font,
   };
+}
+
+const SYMBOL_FONT = /dings|dingbat|WP-?(Math|Iconic|Typo)/i;
+const PRIVATE_USE = 0xf000;
+const SYMBOL_BULLET = '\uF0B7';
+/** By font, the codes of boxes and ticks, which mean more than a bullet does. */
+const TICKS: [font: RegExp, codes: string, signs: string][] = [
+  [/wingdings[ -]?2/i, '£RSTPO', '☐☑☒☒✓✗'],
+  [/wingdings(?![ -]?3)/i, '¨oqþýxüû', '☐☐☐☑☒☒✓✗'],
+];
+
+/** A glyph of a symbol font comes as whatever letter has its code, or as private use. */
+export function signOf({ text, face }: Word, startsLine: boolean): string {
+  if (text === SYMBOL_BULLET) {
+    return '•';
+  }
+  const code = text.charCodeAt(0) % PRIVATE_USE;
+  if (text.length > 1 || code > 0xff || !SYMBOL_FONT.test(face.name)) {
+    return text;
+  }
+  const [, codes, signs] = TICKS.find(([font]) => font.test(face.name)) ?? [];
+  const tick = codes && signs?.[codes.indexOf(String.fromCharCode(code))];
+  return tick ?? (startsLine ? '•' : text);
 }
 
 const NARROW = " ijlftrI.,:;'’!|()[]/-";

@@ -1,11 +1,12 @@
 import type { SourceText } from '../../types/document';
 import type { PdfPage } from '../../types/pdf';
-import { edgeRowsOf, markRunning, type EdgeRow } from './furniture';
+import { createTypeCount } from './bodyType';
+import { edgesOfPage, type EdgeRow, type Edges } from './edgeRows';
 import { takeLineNumbers } from './lineNumbers';
 import { blocksOfPage } from './pageBlocks';
+import { markRunning } from './runningRows';
 import { pageOf } from './sheets';
 import { createStoredText } from './storedText';
-import { createTypeCount } from './bodyType';
 import type { Page, Word } from './types';
 
 /** Pages to each side that are compared for headers: two of the same hand, odd or even. */
@@ -14,7 +15,7 @@ const REACH = 4;
 interface Held {
   /** Null once the page is written. */
   page: Page | string | null;
-  edgeRows: EdgeRow[];
+  edges: Edges;
 }
 
 /** Turns a PDF's pages, given in order, into its stored text. It holds only a few at a time. */
@@ -25,17 +26,17 @@ export function createLayout() {
   let next = 0;
   let lineNumbers: Word[] = [];
 
-  function layOut(page: Page, edgeRows: EdgeRow[]) {
+  function layOut(page: Page, edges: Edges) {
     const body = types.bodyOf(page);
     const neighbours = held
-      .map((other, at) => ({ rows: other.edgeRows, offset: at - next }))
+      .map((other, at) => ({ ...other.edges, offset: at - next }))
       .filter(({ offset }) => offset !== 0);
-    markRunning(edgeRows, neighbours, body.size);
+    markRunning(edges, neighbours, body.size);
     const runningAt = (edge: EdgeRow['edge']) =>
-      edgeRows
+      edges.rows
         .filter(row => row.isRunning && row.edge === edge)
         .map(row => row.phrases);
-    const top = runningAt('top');
+    const top = [...runningAt('top'), ...runningAt('side')];
     const bottom = runningAt('bottom').reverse();
     const running = new Set([...top, ...bottom].flat());
     const sheets = page.sheets.map(sheet => ({
@@ -55,11 +56,11 @@ export function createLayout() {
   }
 
   function writeNext() {
-    const { page, edgeRows } = held[next];
+    const { page, edges } = held[next];
     if (typeof page === 'string') {
       stored.addText(page);
     } else if (page) {
-      stored.addBlocks(layOut(page, edgeRows));
+      stored.addBlocks(layOut(page, edges));
     }
     held[next].page = null;
     if (next < REACH) {
@@ -72,11 +73,14 @@ export function createLayout() {
   return {
     addPage(given: PdfPage) {
       if (typeof given === 'string') {
-        held.push({ page: given, edgeRows: [] });
+        held.push({
+          page: given,
+          edges: edgesOfPage({ sheets: [], isPictured: false }),
+        });
       } else {
         const page = pageOf(given);
         types.add(page);
-        held.push({ page, edgeRows: edgeRowsOf(page) });
+        held.push({ page, edges: edgesOfPage(page) });
       }
       if (held.length - next > REACH) {
         writeNext();

@@ -94,9 +94,10 @@ export function boxOf(items: Placed[]): Box {
 
 /** True also of a raised or lowered word and its line. */
 export function isLevel(a: Placed, b: Placed): boolean {
-  const reach = isSameSize(a.size, b.size)
-    ? 0.4 * a.size
-    : Math.min(0.6 * Math.max(a.size, b.size), a.size, b.size);
+  const small = Math.min(a.size, b.size);
+  const large = Math.max(a.size, b.size);
+  const isScript = small < 0.93 * large && small > 0.45 * large;
+  const reach = isScript ? 0.6 * large : 0.4 * small;
   return isNear(a.baseline, b.baseline, reach);
 }
 

@@ -3,6 +3,7 @@ import { groupBy, most } from './geometry';
 import {
   endsSentence,
   isCapitals,
+  isCaption,
   isContentsEntry,
   startsSmall,
   startsWithBullet,
@@ -11,7 +12,6 @@ import {
 import type { Line } from './types';
 
 const SECTION_NUMBER = /^(?:\d{1,2}|[A-Z](?=\.))((?:\.\d{1,2})*)\.? /;
-const CAPTION = /^(?:fig|tab|abb|exhibit|chart|listing)\S* [\dA-Z][\d.-]*/i;
 const A_WORD = /\p{L}{3}|[\u2E80-\uD7AF]/u;
 const DEEPEST = 6;
 
@@ -42,7 +42,7 @@ export function isHeading(lines: Line[], bodySize: number): boolean {
     (isLarge || !startsSmall(text)) &&
     !startsWithBullet(text) &&
     !isContentsEntry(text) &&
-    !CAPTION.test(text)
+    !isCaption(text)
   );
 }
 

@@ -10,6 +10,12 @@ const WIDEST_SPACING = 0.9;
 const gapsOf = (letters: Word[]) =>
   letters.slice(1).map((letter, at) => letter.left - letters[at].right);
 
+/** With a space typed after every letter. */
+const isTyped = (glyphs: Word[]) =>
+  share(glyphs, glyph => glyph.isSpaced) >= 0.6;
+
+const isShortWord = ({ text }: Word) => LETTER.test(text.slice(1));
+
 /** As against "a b c d", a formula or a row of grades. */
 function spellsWords(glyphs: Word[]): boolean {
   const letters = glyphs.filter(glyph => LETTER.test(glyph.text));
@@ -18,7 +24,7 @@ function spellsWords(glyphs: Word[]): boolean {
     letters.length >= 0.55 * glyphs.length &&
     lengthOf(glyphs) <= 1.3 * glyphs.length &&
     letters.some(letter => VOWEL.test(letter.text)) &&
-    (share(glyphs, glyph => glyph.isSpaced) < 0.6 ||
+    (!isTyped(glyphs) ||
       (lengthOf(letters) <= letters.length + 1 &&
         new Set(letters.map(letter => letter.text)).size > 2 &&
         letters.some(({ text }, at) => at > 0 && text < letters[at - 1].text)))
@@ -36,7 +42,11 @@ function closeUp(glyphs: Word[]): Word[] {
   }
   const words = cutWhere(
     glyphs,
-    (a, b) => b.left - a.right > spacing + 0.15 * size,
+    (a, b, _, at) =>
+      b.left - a.right > spacing + 0.15 * size ||
+      (b.isSpaced && !isTyped(glyphs)) ||
+      (at === 1 && isShortWord(a)) ||
+      (at === glyphs.length - 1 && isShortWord(b)),
   );
   return words.map((letters, index) => ({
     ...letters[0],

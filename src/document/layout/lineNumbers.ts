@@ -1,7 +1,9 @@
 import {
   byBaseline,
   cutWhere,
+  isLevel,
   isNear,
+  isSameSize,
   least,
   most,
   rowsOf,
@@ -9,12 +11,16 @@ import {
   sharedWidth,
 } from './geometry';
 import { lineOf } from './lines';
-import { proseShare } from './prose';
+import { proseShare, runOns } from './prose';
 import type { Extent, Line, Word } from './types';
 
 const NUMBER = /^\d{1,5}$/;
 /** As on pleading paper, whose numbers need not stand beside text. */
 const A_PAGE_OF_NUMBERS = 20;
+
+const STEPS = [1, 5, 10];
+/** The share of lines that a sentence must run into. */
+const RUNNING = 0.3;
 
 type Side = 'left' | 'right';
 
@@ -45,43 +51,61 @@ function countsLines(
     right: most(column, word => word.right),
   };
   const goesOn = earlier.some(
-    word => sharedWidth(word, band) > 0 && word.size === first.size,
+    word =>
+      sharedWidth(word, band) > 0 &&
+      isSameSize(word.size, first.size) &&
+      STEPS.some(by =>
+        [by, Number(word.text) + by].includes(Number(first.text)),
+      ),
   );
-  const step = [1, 5, 10].find(by => share(steps, s => s === by) > 0.8);
-  if (!(steps.length === 0 ? goesOn : step)) {
+  const step =
+    steps.length === 0
+      ? STEPS.find(by => Number(first.text) % by === 0 && (by > 1 || goesOn))
+      : STEPS.find(by => share(steps, taken => taken === by) > 0.8);
+  if (!step) {
     return false;
   }
-  const level = phrases.filter(
-    ({ baseline, size }) =>
-      baseline > first.baseline - size / 2 &&
-      baseline < last.baseline + size / 2,
+  const reach = steps.length === 0 ? 5 : 0.5;
+  const text = without(
+    phrases.filter(
+      ({ baseline, size }) =>
+        baseline > first.baseline - reach * size &&
+        baseline < last.baseline + reach * size,
+    ),
+    column,
   );
-  const inBand = level.filter(phrase => sharedWidth(phrase, band) > 0);
-  if (inBand.length > column.length) {
-    return false;
-  }
   const isInside = (phrase: Line) =>
-    side === 'left' ? phrase.left > band.left : phrase.right < band.right;
-  const text = without(level, column);
-  const rows = rowsOf(text.filter(isInside));
-  const isOutermost = text.every(isInside);
+    side === 'left' ? phrase.right > band.right : phrase.left < band.left;
+  const outside = rowsOf(text.filter(phrase => !isInside(phrase)));
   if (
-    !isOutermost &&
-    proseShare(rowsOf(text.filter(p => !isInside(p)))) < 0.5
+    share(text, phrase => sharedWidth(phrase, band) > 0) > 0.1 ||
+    (outside.length > 0.1 * column.length && proseShare(outside) < RUNNING)
   ) {
     return false;
   }
-  if (goesOn || step !== 1) {
-    return goesOn || rows.length >= 3 * steps.length;
+  const rows = rowsOf(text.filter(isInside));
+  if (goesOn) {
+    return true;
+  }
+  if (step > 1) {
+    return steps.length === 0
+      ? rows.length >= 5 &&
+          proseShare(rows) >= RUNNING &&
+          phrases.some(({ words }) => words.length === 1 && words[0] === first)
+      : isNear(rows.length - 1, step * steps.length, 0.3 * rows.length);
   }
   const pitch = (last.baseline - first.baseline) / steps.length;
   const fillsPage =
     column.length >= A_PAGE_OF_NUMBERS &&
-    rows.length !== column.length &&
+    share(rows, row => row.length > 2) < 0.3 &&
+    (rows.length !== column.length || proseShare(rows) > 0.1) &&
     column.every((word, at) =>
       isNear(word.baseline, first.baseline + at * pitch, 0.3 * pitch),
     );
-  return fillsPage || proseShare(rows) >= 0.4;
+  const runThrough = runOns(rows).filter(
+    (runsOn, at) => runsOn && column.some(word => isLevel(word, rows[at][0])),
+  );
+  return fillsPage || runThrough.length >= Math.max(2, RUNNING * steps.length);
 }
 
 function without(phrases: Line[], numbers: Word[]): Line[] {

@@ -1,5 +1,5 @@
 import { CJK, DIGITS, SPACED_LETTERS } from '../typography';
-import { STRUCK } from './characters';
+import { signOf, STRUCK } from './characters';
 import { asRead, RIGHT_TO_LEFT } from './direction';
 import { groupBy, isNear, least, lengthOf, most } from './geometry';
 import type { Face, Line, Word } from './types';
@@ -87,6 +87,7 @@ function sharedFace(words: Word[]): Face {
     lengthOf(legible.filter(word => word.face[trait])) >
     0.9 * lengthOf(legible);
   return {
+    name: face.name,
     isBold: isMostly('isBold'),
     isItalic: isMostly('isItalic'),
     isMonospace: isMostly('isMonospace'),
@@ -115,7 +116,7 @@ export function lineOf(words: Word[]): Line {
     } else {
       printed += isStruck ? STRUCK + space : space + STRUCK;
     }
-    printed += shifted(word.text, rise);
+    printed += shifted(signOf(word, index === 0 && words.length > 1), rise);
     isStruck = word.isStruck;
   });
   printed += isStruck ? STRUCK : '';

@@ -9,7 +9,7 @@ const RAISED_NUMBERS = new RegExp(
   'g',
 );
 const RAISED_LABEL = new RegExp(`^(?:[${RAISED_DIGITS}]+|[*∗†‡§¶]+|[ᵃᵇᶜᵈᵉ])`);
-const PLAIN_LABEL = /^[[(]?(\d{1,3})[.)\]]? /;
+const PLAIN_LABEL = /^[[(]?(\d{1,3})(?:[.)\]]? |(?=[A-Z][a-z ]))/;
 
 const UNIT =
   /(?:^|[^A-Za-zÀ-ÿ'’])(?:[A-Za-zα-ωΑ-Ω]|[kcdmnµμ]m|[mµμ]s|ft|yd|mi|kg|Hz|sec|mol|sin|cos|tan|log|mc|[abd][xyzt]|(?:inch|mile|met(?:re|er))e?s?|\d ?in)$/;

@@ -6,6 +6,7 @@ import {
   least,
   lengthOf,
   rowsOf,
+  share,
   sharedWidth,
 } from './geometry';
 import { isHeading } from './headings';
@@ -13,11 +14,13 @@ import { joinPhrases, lineOf } from './lines';
 import { footnotesAmong } from './notes';
 import { continuesInNextColumn, paragraphsOf } from './paragraphs';
 import { inReadingOrder, type Item } from './readingOrder';
+import { startsWithBullet, wordCount } from './textClues';
 import { turnBox } from './turning';
-import type { Line, Page, PageBlock, Sheet, Table, Word } from './types';
+import type { Line, Page, PageBlock, Row, Sheet, Table, Word } from './types';
 
 /** A longer cell is running text beside a side heading, whose sentences should be cited singly. */
 const LONGEST_CELL = 600;
+const CODE_SIGN = /[=#{}_|]|;$|\/[/*]/;
 const KANA = /^[\u3040-\u30FF ]+$/;
 
 function blockOf(role: PageBlock['role'], lines: Line[]): PageBlock {
@@ -25,13 +28,15 @@ function blockOf(role: PageBlock['role'], lines: Line[]): PageBlock {
   return { ...boxOf(lines), role, lines, marked };
 }
 
-function codeBlock(lines: Line[]): PageBlock {
-  const margin = least(lines, line => line.left);
-  const indented = lines.map(({ left, size, marked }) => {
-    const indent = Math.round((left - margin) / (0.6 * size));
-    return ' '.repeat(Math.min(indent, 80)) + marked;
-  });
-  return { ...blockOf('code', lines), marked: indented.join('\n') };
+/** Code keeps its indents and its alignment. */
+function codeBlock(rows: Row[]): PageBlock {
+  const margin = least(rows, row => row[0].left);
+  const typed = (text: string, { left, size, marked }: Line, at: number) => {
+    const column = Math.min(Math.round((left - margin) / (0.6 * size)), 120);
+    return (at > 0 ? `${text} ` : text).padEnd(column) + marked;
+  };
+  const marked = rows.map(row => row.reduce(typed, '')).join('\n');
+  return { ...blockOf('code', rows.flat()), marked };
 }
 
 function tableBlock(rows: Table['cells']): PageBlock {
@@ -47,12 +52,21 @@ function tableBlock(rows: Table['cells']): PageBlock {
   };
 }
 
+const isTypedProse = (lines: Line[]) =>
+  lines.length > 1 &&
+  lines
+    .slice(0, -1)
+    .every(({ text }) => wordCount(text) > 6 && !CODE_SIGN.test(text));
+
 function textBlocks(lines: Line[], body: BodyType): PageBlock[] {
   const isCode = (some: Line[]) =>
-    !body.isMonospace && some.every(line => line.face.isMonospace);
+    !body.isMonospace &&
+    some.every(line => line.face.isMonospace) &&
+    !startsWithBullet(some[0].text) &&
+    !isTypedProse(some);
   return paragraphsOf(lines, isCode).map(paragraph => {
     if (isCode(paragraph) && paragraph[0].size < 1.14 * body.size) {
-      return codeBlock(paragraph);
+      return codeBlock(paragraph.map(line => [line]));
     }
     const role = isHeading(paragraph, body.size) ? 'heading' : 'paragraph';
     return blockOf(role, paragraph);
@@ -60,6 +74,16 @@ function textBlocks(lines: Line[], body: BodyType): PageBlock[] {
 }
 
 function tableBlocks({ cells }: Table, body: BodyType): PageBlock[] {
+  const isCode = (row: Line[][]) =>
+    row.flat().some(({ text }) => CODE_SIGN.test(text));
+  const lines = cells.flat(2);
+  if (
+    !body.isMonospace &&
+    lines.every(line => line.face.isMonospace) &&
+    share(cells, isCode) >= 0.5
+  ) {
+    return [codeBlock(rowsOf(lines))];
+  }
   const isLong = (row: Line[][]) =>
     row.some(cell => lengthOf(cell) > LONGEST_CELL);
   return cutWhere(cells, (a, b) => isLong(a) || isLong(b)).flatMap(rows =>
@@ -73,7 +97,7 @@ const isTable = (item: Item) => 'cells' in item;
 const isLine = (item: Item) => 'words' in item;
 
 function blocksOfSheet({ phrases, rules }: Sheet, body: BodyType): PageBlock[] {
-  const items = inReadingOrder(phrases, rules.across);
+  const items = inReadingOrder(phrases, rules);
   return cutWhere(items, (a, b) => isTable(a) || isTable(b)).flatMap(group =>
     isTable(group[0])
       ? tableBlocks(group[0], body)
@@ -85,14 +109,14 @@ function withColumnsJoined(blocks: PageBlock[]): PageBlock[] {
   return cutWhere(
     blocks,
     (a, b) =>
-      a.role !== 'paragraph' ||
-      b.role !== 'paragraph' ||
+      a.role !== b.role ||
+      (a.role !== 'paragraph' && a.role !== 'footnote') ||
       !continuesInNextColumn(a.lines, b.lines),
   ).map(parts =>
     parts.length === 1
       ? parts[0]
       : blockOf(
-          'paragraph',
+          parts[0].role,
           parts.flatMap(part => part.lines),
         ),
   );
@@ -158,7 +182,7 @@ export function blocksOfPage(
         : block,
     );
     for (const note of footnotesAmong(read, sheet, body.size)) {
-      note.role = 'footnote';
+      Object.assign(note, blockOf('footnote', note.lines));
     }
     return [...read, ...asideRows(rowsOf(unread))];
   });
@@ -170,7 +194,7 @@ export function blocksOfPage(
     ...withColumnsJoined(
       blocks.filter(({ role }) => role !== 'aside' && role !== 'footnote'),
     ),
-    ...withRole('footnote'),
+    ...withColumnsJoined(withRole('footnote')),
     ...withRole('aside'),
     ...(numbers.length > 0 ? [blockOf('aside', numbers)] : []),
     ...asideRows(furniture.bottom),

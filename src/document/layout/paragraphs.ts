@@ -58,34 +58,61 @@ function leadingOf(lines: Line[]): (size: number) => number {
   };
 }
 
+/** Whether the first word of `b` would have fitted on `a`, going by the lines around. */
+function stopsShort(a: Line, b: Line, around: Line[]): boolean {
+  const measure = most(
+    around.filter(line => isNear(line.left, a.left, 4 * a.size)),
+    line => line.right,
+  );
+  return (
+    measure - a.right > widthOf(b.words[0]) + 1.5 * a.size ||
+    widthOf(a) < 8 * a.size
+  );
+}
+
 /** Cuts lines where space or a change of type parts them. */
 function stacksOf(lines: Line[]): Line[][] {
   const leading = leadingOf(lines);
-  return cutWhere(lines, (a, b, stack) => {
+  return cutWhere(lines, (a, b, stack, at) => {
     if (!isBelow(a, b)) {
       return true;
     }
-    const pitch = pitchOf(a, b);
-    if (runsOn(a, b) && isNear(a.size, b.size, 0.15 * a.size)) {
-      return (
-        pitch > Math.max(1.5 * leading(b.size), wordCount(a.text) > 5 ? 2.5 : 0)
-      );
+    const isRunOn = runsOn(a, b);
+    const widest = isRunOn
+      ? Math.max(1.5 * leading(b.size), wordCount(a.text) > 5 ? 2.5 : 0)
+      : 1.2 * leading(b.size) + 0.03;
+    if (pitchOf(a, b) > widest) {
+      return true;
     }
-    const isFull = widthOf(a) > 0.9 * widthOf(b) && !endsClause(a.text);
+    const last = a.words[a.words.length - 1];
+    const [next] = b.words;
     const changes = (trait: 'isBold' | 'isMonospace') =>
-      a.face[trait]
-        ? !b.face[trait] &&
-          stack.every(line => line.face[trait]) &&
-          !b.words[0].face[trait]
-        : b.face[trait] && !isFull;
+      a.face[trait] !== b.face[trait] && last.face[trait] !== next.face[trait];
+    if (!isSameSize(a.size, b.size) && !isSameSize(last.size, next.size)) {
+      const isSlight = isNear(a.size, b.size, 0.2 * a.size);
+      if (!isSlight || !(isRunOn || changes('isMonospace'))) {
+        return true;
+      }
+    }
+    if (
+      changes('isBold') &&
+      !isRunOn &&
+      stack.every(line => line.face.isBold)
+    ) {
+      return true;
+    }
     return (
-      pitch > 1.2 * leading(b.size) + 0.03 ||
-      (!isSameSize(a.size, b.size) &&
-        !(isFull && a.face.isMonospace !== b.face.isMonospace)) ||
-      changes('isBold') ||
-      changes('isMonospace')
+      (changes('isMonospace') || (changes('isBold') && !isRunOn)) &&
+      (endsClause(a.text) ||
+        stopsShort(a, b, lines.slice(Math.max(0, at - 8), at + 8)))
     );
   });
+}
+
+/** Whether a tab, and no mere space, follows a line's first word. */
+function isTabbed({ words: [first, second, third], size }: Line): boolean {
+  const space = third ? third.left - second.right : 0.3 * size;
+  return Boolean(second) && second.left - first.right > space + 0.35 * size;
 }
 
 function cutStack(stack: Line[]): Line[][] {
@@ -115,6 +142,7 @@ function cutStack(stack: Line[]): Line[][] {
       if (
         isClosed ||
         isNextItem ||
+        isTabbed(b) ||
         hasRoom(nearby) ||
         /[;,] (and|or)$/.test(a.text)
       ) {
@@ -160,6 +188,7 @@ export function continuesInNextColumn(before: Line[], after: Line[]): boolean {
     !endsSentence(a.text) &&
     !isContentsEntry(a.text) &&
     !startsWithBullet(b.text) &&
+    !NOTE_FIRST.test(b.text) &&
     !startsWithMarker(b.text)
   );
 }

@@ -1,8 +1,11 @@
 import {
+  byBaseline,
   byLeft,
   cutWhere,
   isLevel,
   isNear,
+  isSameSize,
+  least,
   middleOf,
   sharedWidth,
   widthOf,
@@ -14,7 +17,6 @@ import {
   hasLetters,
   isCapitals,
   isFigure,
-  startsCapital,
   startsSmall,
   startsWithBullet,
 } from './textClues';
@@ -23,34 +25,50 @@ import type { Box, Line, Word } from './types';
 /** In ems: more than a word space, also in a typewriter's font. */
 const WIDE_GAP = 0.68;
 /** The figures of a tight table can stand this close. */
-const NARROW_GAP = 0.44;
-/** Bounds the work on a page such as a map. */
+const NARROW_GAP = 0.37;
+/** These bound the work on a page such as a map. */
+const MOST_INITIALS = 50;
 const MOST_OPEN_PHRASES = 400;
 
-/** Sets a large initial on the first of the lines that it stands beside. */
-function withDropCapRaised(word: Word, index: number, words: Word[]): Word {
-  const next = words[index + 1];
-  const isDropCap =
-    next &&
-    word.size > 1.8 * next.size &&
-    word.text.length <= 2 &&
-    startsCapital(word.text.slice(-1)) &&
-    isNear(next.left, word.right, next.size) &&
-    word.baseline - next.baseline > 0.7 * next.size &&
-    word.baseline - next.baseline < word.size;
-  return isDropCap
-    ? {
-        ...word,
-        right: next.left - (next.isSpaced ? 0.3 * next.size : 0),
-        baseline: next.baseline,
-        size: next.size,
-      }
-    : word;
+/** Sets each large initial before the first of the lines that it stands beside. */
+function withDropCapsRaised(words: Word[]): Word[] {
+  const smallest = least(words, word => word.size);
+  const initials = words
+    .filter(
+      ({ text, size }) =>
+        text.length <= 2 && size > 2 * smallest && isCapitals(text),
+    )
+    .slice(0, MOST_INITIALS);
+  const raised = new Map<Word, Word[]>();
+  for (const initial of initials) {
+    const [first] = words
+      .filter(
+        ({ left, baseline, size }) =>
+          initial.size > 2 * size &&
+          isNear(left, initial.right, size) &&
+          initial.baseline - baseline > 0.7 * size &&
+          initial.baseline - baseline < 0.75 * initial.size,
+      )
+      .sort(byBaseline);
+    if (first) {
+      const { left, baseline, size, order } = first;
+      const isWord = first.isSpaced && order === initial.order + 1;
+      const right = left - (isWord ? 0.3 * size : 0);
+      raised.set(initial, []);
+      raised.set(first, [{ ...initial, right, baseline, size, order }, first]);
+    }
+  }
+  return raised.size > 0
+    ? words.flatMap(word => raised.get(word) ?? word)
+    : words;
 }
 
 /** Whether a word goes on from the last on the same line, be it the lower half of a fraction. */
 function follows(last: Word, word: Word, line: Word[]): boolean {
-  const em = Math.max(last.size, word.size, line[0].size);
+  const em = Math.min(
+    Math.max(last.size, word.size, line[0].size),
+    2.5 * word.size,
+  );
   const gap = word.left - last.right;
   if (gap > -0.35 * em && isLevel(last, word)) {
     return true;
@@ -93,16 +111,20 @@ function isStretchedSpace(line: Word[], at: number): boolean {
       : NaN;
   const gap = gapBefore(at);
   const isAfterStop = /[a-z\d][.,:;]$/.test(line[at - 1].text);
+  const others = [at - 2, at - 1, at + 1, at + 2];
+  if (isAfterStop && gap < 2.5) {
+    const isLoose = (other: number) => isNear(gapBefore(other), 0.55, 0.19);
+    if (others.filter(isLoose).length >= 2) {
+      return true;
+    }
+  }
+  const alike = others.filter(other =>
+    isNear(gapBefore(other), gap, line[at].isSpaced ? 0.15 : 0.03),
+  );
   return (
-    gap < 2.5 &&
-    [at - 1, at + 1].some(
-      other =>
-        (isAfterStop &&
-          gapBefore(other) > 0.36 &&
-          gapBefore(other) < WIDE_GAP) ||
-        (isNear(gapBefore(other), gap, 0.03) &&
-          (startsSmall(line[at].text) || startsSmall(line[other].text))),
-    )
+    gap < 1.15 &&
+    alike.length >= 2 &&
+    [at, ...alike].some(index => startsSmall(line[index].text))
   );
 }
 
@@ -115,8 +137,7 @@ function isWideGap(line: Word[], at: number): boolean {
   }
   const isTyped = a.face.isMonospace || b.face.isMonospace;
   const mayBeCells =
-    !isTyped &&
-    (isFigure(b.text) || (isCapitals(a.text) && isCapitals(b.text)));
+    !isTyped && isFigure(b.text) && (gap > 0.45 || isFigure(a.text));
   const isAfterBullet =
     gap < 3 &&
     a.text.length === 1 &&
@@ -145,7 +166,8 @@ function interleave(words: Word[], added: Word[]): Word[] | null {
     const collides =
       last &&
       added.includes(word) !== added.includes(last) &&
-      isNear(last.baseline, word.baseline, 0.17 * word.size) &&
+      (isSameSize(last.size, word.size) ||
+        isNear(last.baseline, word.baseline, 0.17 * word.size)) &&
       sharedWidth(last, word) > 0.5 * Math.min(widthOf(last), widthOf(word));
     if (collides && word.text.includes(last.text)) {
       merged[merged.length - 1] = {
@@ -165,7 +187,11 @@ function interleave(words: Word[], added: Word[]): Word[] | null {
 function absorb(phrase: Word[], part: Word[], rules: Box[]): boolean {
   const last = phrase[phrase.length - 1];
   const [first] = part;
-  if (!isLevel(last, first) && !isLevel(phrase[0], first)) {
+  const isOnLine =
+    isSameSize(phrase[0].size, first.size) && !isSameSize(last.size, first.size)
+      ? isLevel(phrase[0], first)
+      : isLevel(last, first);
+  if (!isOnLine) {
     return false;
   }
   const gap = (first.left - last.right) / Math.min(last.size, first.size);
@@ -175,7 +201,8 @@ function absorb(phrase: Word[], part: Word[], rules: Box[]): boolean {
     return merged !== null;
   }
   const isNext =
-    gap < (last.face.isMonospace ? WIDE_GAP : NARROW_GAP) &&
+    gap < (last.face.isMonospace ? WIDE_GAP : 0.5) &&
+    !isWideGap([last, first], 1) &&
     !isRuledApart(last, first, rules);
   if (isNext) {
     part.forEach(word => phrase.push(word));
@@ -204,7 +231,7 @@ function joinParts(parts: Word[][], rules: Box[]): Word[][] {
 /** Groups words into phrases, which wide gaps and upright rules keep apart. */
 export function phrasesOf(words: Word[], rules: Box[]): Line[] {
   const parts = cutWhere(
-    words.map(withDropCapRaised),
+    withDropCapsRaised(words),
     (last, word, line) => !follows(last, word, line),
   ).flatMap(line => {
     const [{ baseline, size }] = line;

@@ -10,11 +10,12 @@ import {
   sharedWidth,
   widthOf,
 } from './geometry';
+import { takeGrids } from './grids';
 import { guttersOf } from './gutters';
 import { joinPhrases } from './lines';
 import { proseShare } from './prose';
 import { isMarker } from './textClues';
-import type { Box, Line, Row, Table } from './types';
+import type { Box, Line, Row, Rules, Table } from './types';
 import { zoneAt, type Zone } from './zones';
 
 export type Item = Line | Table;
@@ -81,9 +82,11 @@ function inOrder(unordered: Region[]): Item[] {
   return ordered.flatMap(region => region.items);
 }
 
+const asRegion = (table: Table): Region => ({ ...table, items: [table] });
+
 function regionsIn(zone: Zone, rules: Box[], depth: number): Region[] {
   if ('table' in zone) {
-    return [{ ...zone.table, items: [zone.table] }];
+    return [asRegion(zone.table)];
   }
   const phrases = zone.sides.flat();
   const sides = isRightToLeft(phrases.map(phrase => phrase.text).join(''))
@@ -124,6 +127,10 @@ function regionsOf(phrases: Line[], rules: Box[], depth: number): Region[] {
 }
 
 /** A page's lines and tables, as a person would read them. */
-export function inReadingOrder(phrases: Line[], rules: Box[]): Item[] {
-  return inOrder(regionsOf(phrases, rules, 0));
+export function inReadingOrder(phrases: Line[], rules: Rules): Item[] {
+  const { tables, rest } = takeGrids(phrases, rules);
+  return inOrder([
+    ...tables.map(asRegion),
+    ...regionsOf(rest, rules.across, 0),
+  ]);
 }

@@ -2,6 +2,7 @@ import type { PdfRun, PrintedPage } from '../../types/pdf';
 import { withAccentsJoined } from './accents';
 import { withFields } from './fields';
 import { lengthOf, widthOf } from './geometry';
+import { joinRules } from './grids';
 import { phrasesOf } from './phrases';
 import { withStrikes } from './strikes';
 import { runsByAngle, uprightBox } from './turning';
@@ -39,7 +40,7 @@ function sheetOf(page: PrintedPage, angle: number): Sheet {
     angle,
     paper: uprightBox({ x: 0, y: 0, width, height }, angle),
     phrases: phrasesOf(withFields(joinPieces(pieces), fields, angle), down),
-    rules: { across, down },
+    rules: joinRules({ across, down }),
   };
 }
 

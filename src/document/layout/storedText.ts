@@ -7,8 +7,6 @@ import type { PageBlock } from './types';
 
 /** Ends each block and each page, so that a blank page has an offset of its own. */
 const BLANK_LINE = '\n\n';
-/** Word processors take their bullets from symbol fonts, which map them to private use. */
-const SYMBOL_BULLET = /(^|\t)[\uF06C\uF06E\uF076\uF0A7\uF0B7\uF0D8] /g;
 
 function marksOf(
   block: PageBlock,
@@ -63,9 +61,7 @@ export function createStoredText() {
         write('');
       }
       for (const block of blocks) {
-        const text = block.marked
-          .replaceAll(STRUCK, '')
-          .replace(SYMBOL_BULLET, '$1• ');
+        const text = block.marked.replaceAll(STRUCK, '');
         for (const { role, start, end } of marksOf(block, text, labels)) {
           const mark = { role, start: length + start, end: length + end };
           marks.push(mark);

@@ -4,15 +4,17 @@ import {
   boxOf,
   byLeft,
   cutWhere,
+  isNear,
   least,
   most,
+  share,
   sharedWidth,
   sizeOf,
   widthOf,
 } from './geometry';
-import { joinPhrases } from './lines';
+import { joinPhrases, lineOf } from './lines';
 import { isFigure, startsSmall, wordCount } from './textClues';
-import type { Box, Extent, Line, Row, Table } from './types';
+import type { Box, Extent, Line, Row, Table, Word } from './types';
 
 /** One printed line of a table, with its text under each column. */
 interface Band {
@@ -100,7 +102,12 @@ function wraps(bands: Band[], band: Band, columns: Extent[]): boolean {
 }
 
 /** Groups printed lines into the table's rows. */
-function tableRows(bands: Band[], columns: Extent[], rules: Box[]): Band[][] {
+function tableRows(
+  bands: Band[],
+  columns: Extent[],
+  rules: Box[],
+  isGrid: boolean,
+): Band[][] {
   const pitchOver = (at: number) =>
     (baselineOf(bands[at].row) - baselineOf(bands[at - 1].row)) /
     sizeOf(bands[at].row);
@@ -134,38 +141,72 @@ function tableRows(bands: Band[], columns: Extent[], rules: Box[]): Band[][] {
           (at > 0 && isComplete(bands[at + 1]))
         ),
     );
-  const isGrid =
-    marksEveryRow && edges.filter(edge => edge.isRuled).length >= 2;
+  const ruledEdges = edges.filter(edge => edge.isRuled).length;
+  const figureEdges = edges.filter(
+    (edge, at) =>
+      !edge.isRuled && isFigureUnderFigure(bands[at], bands[at + 1]),
+  ).length;
+  if (
+    ruledEdges >= 2 &&
+    (marksEveryRow || (isGrid && 2 * figureEdges < ruledEdges))
+  ) {
+    return cutWhere(bands, (_, band, [first]) =>
+      isRuledBetween(first.row, band.row, rules),
+    );
+  }
 
-  return cutWhere(bands, (above, band, row, at) => {
+  return cutWhere(bands, (_, band, row, at) => {
     const edge = edges[at - 1];
-    if (isMarked(edge)) {
-      return edge.isRuled || !isGrid || band.cells[0] !== undefined;
-    }
-    if (isFigureUnderFigure(above, band)) {
+    if (
+      isMarked(edge) ||
+      row.slice(-3).some(above => isFigureUnderFigure(above, band))
+    ) {
       return true;
     }
+    const rowEnd = most(row[0].row, phrase => phrase.order);
     const isDrawnWithin =
-      least(band.row, phrase => phrase.order) <
-        most(row[0].row, phrase => phrase.order) &&
-      most(row[0].row, phrase => phrase.order) <
-        least(bands[bands.length - 1].row, phrase => phrase.order);
+      least(band.row, phrase => phrase.order) < rowEnd &&
+      rowEnd < least(bands[bands.length - 1].row, phrase => phrase.order);
     return !(
       edge.pitch < 0.95 ||
-      (marksEveryRow && (isGrid || band.cells.includes(undefined))) ||
+      (marksEveryRow && band.cells.includes(undefined)) ||
       isDrawnWithin ||
       wraps(row, band, columns)
     );
   });
 }
 
-export function tableOf(rows: Row[], rules: Box[]): Table {
+/** In a tight table, the widest cells stand no further apart than words do. */
+function cutAtColumns(phrase: Line, columns: Extent[]): Line[] {
+  const spanned = columns.filter(column => isIn(column)(phrase));
+  if (spanned.length < 2) {
+    return [phrase];
+  }
+  const startsCell = (a: Word, b: Word) => (column: Extent) =>
+    a.right < column.left &&
+    sharedWidth(b, column) > 0 &&
+    (isNear(b.left, column.left, 0.1 * b.size) ||
+      b.left - a.right > 0.35 * b.size);
+  return cutWhere(phrase.words, (a, b) => spanned.some(startsCell(a, b))).map(
+    lineOf,
+  );
+}
+
+export function isFilled({ cells }: Table): boolean {
+  const hasTwo = (row: Line[][]) =>
+    row.filter(cell => cell.length > 0).length > 1;
+  return cells.length > 1 && share(cells, hasTwo) >= 0.5;
+}
+
+/** `grid` gives the columns where rules do. */
+export function tableOf(rows: Row[], rules: Box[], grid?: Extent[]): Table {
   const phrases = rows.flat();
-  const columns = columnsOf(rows);
+  const columns = grid ?? columnsOf(rows);
   if (isRightToLeft(phrases.map(phrase => phrase.text).join(''))) {
     columns.reverse();
   }
-  const bands = rows.map(row => {
+  const bands = rows.map(printed => {
+    const row = printed.flatMap(phrase => cutAtColumns(phrase, columns));
     const homes = row.map(phrase =>
       columns.findIndex(column => isIn(column)(phrase)),
     );
@@ -178,7 +219,7 @@ export function tableOf(rows: Row[], rules: Box[]): Table {
   return {
     ...boxOf(phrases),
     order: least(phrases, phrase => phrase.order),
-    cells: tableRows(bands, columns, rules).map(row =>
+    cells: tableRows(bands, columns, rules, Boolean(grid)).map(row =>
       columns.map((_, column) => linesUnder(row, column)),
     ),
   };

@@ -5,9 +5,9 @@ const COUNTER = '(?:\\d{1,3}|[A-Za-z]|[ivx]{2,5}|[IVX]{2,5})';
 const NUMBERING = `\\(${COUNTER}\\)|${COUNTER}[.)]|\\[\\w{1,8}\\]|(?:\\d{1,2}|[A-Z])(?:\\.\\d{1,2})+\\.?`;
 
 const BULLET_FIRST = new RegExp(`^[${BULLETS}](?![${BULLETS}])`);
-const MARKER_FIRST = new RegExp(`^(?:${NUMBERING}|[-–—*o]) `);
+const MARKER_FIRST = new RegExp(`^(?:${NUMBERING}|[-–—*+o]) `);
 const MARKER_ALONE = new RegExp(
-  `^(?:${NUMBERING}|[-–—*o§†‡\\uFFFD${BULLETS}]|[\\d⁰¹²³⁴-⁹]{1,3})$`,
+  `^(?:${NUMBERING}|[^\\dA-Z]|[\\d⁰¹²³⁴-⁹]{1,3})$`,
 );
 const LETTER = new RegExp(`[${SPACED_LETTERS}${CJK}\\u0E00-\\u0EFF]`);
 const UNSPACED = new RegExp(`[${CJK}\\u0E00-\\u0EFF]`, 'g');
@@ -15,6 +15,7 @@ const AFTER_STOP = '["\'”’»)\\]」』⁰¹²³⁴-⁹*†]*$';
 const SENTENCE_END = new RegExp(`[.!?。！？؟।]${AFTER_STOP}`);
 const CLAUSE_END = new RegExp(`[.!?。！？؟।:;：]${AFTER_STOP}`);
 const FIGURE = /^[-+−–(<>~≈$€£¥\s]*\d[\d.,:/\s%)±*-]*$/;
+const CAPTION = /^(?:fig|tab|abb|exhibit|chart|listing)\S* [A-Z]?[.-]?\d/i;
 const LEADER = /(?:[.·…] ?){4} ?[\w-]{1,6}$/;
 /** Patterns for a line's end see only this much of it, which is far quicker. */
 const TAIL = -16;
@@ -24,6 +25,7 @@ export const startsWithBullet = (text: string) => BULLET_FIRST.test(text);
 export const startsWithMarker = (text: string) => MARKER_FIRST.test(text);
 export const isMarker = (text: string) => MARKER_ALONE.test(text);
 export const hasLetters = (text: string) => LETTER.test(text);
+export const isCaption = (text: string) => CAPTION.test(text);
 export const isFigure = (text: string) => FIGURE.test(text);
 export const endsSentence = (text: string) =>
   SENTENCE_END.test(text.slice(TAIL));

@@ -5,7 +5,7 @@ import type { Box } from './types';
 
 /** In degrees. The lines of a scan are never quite straight. */
 const SKEW = 6;
-const CJK_GLYPH = new RegExp(`^[${CJK}\\uFF10-\\uFF5A]$`);
+const CJK_GLYPH = new RegExp(`^[${CJK}\\u2E80-\\u2FDF\\uFF10-\\uFF5A]$`);
 
 /** Gives the functions that turn the page until text at this angle is upright. */
 export function turner(angle: number) {

@@ -15,6 +15,7 @@ export interface Face {
   isBold: boolean;
   isItalic: boolean;
   isMonospace: boolean;
+  name: string;
 }
 
 export interface Placed extends Extent {

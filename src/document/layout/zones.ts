@@ -1,27 +1,29 @@
 import { isRightToLeft } from './direction';
 import {
   baselineOf,
-  least,
-  lengthOf,
-  middleOf,
-  most,
-  sharedWidth,
   boxOf,
   byOrder,
   cutWhere,
+  isNear,
   isSameSize,
+  least,
+  lengthOf,
   median,
+  middleOf,
+  most,
   pitchesOf,
   rowsOf,
   share,
+  sharedWidth,
   sizeOf,
 } from './geometry';
 import { crosses, sidesOf, type Gutter } from './gutters';
 import { proseShare } from './prose';
-import { isRuledBetween, tableOf } from './tables';
+import { isFilled, isRuledBetween, tableOf } from './tables';
 import {
   endsClause,
   hasLetters,
+  isCaption,
   isFigure,
   isMarker,
   startsSmall,
@@ -128,6 +130,22 @@ function cutsSentences({ cells }: Table): boolean {
   return share(cells.slice(1), isCut) > 0.3;
 }
 
+/** The loose words of justified lines do not. */
+function linesUp({ cells }: Table): boolean {
+  const isAligned = (a: Line, b: Line) =>
+    a !== b &&
+    (isNear(a.left, b.left, 0.15 * a.size) ||
+      isNear(a.right, b.right, 0.15 * a.size) ||
+      isNear(middleOf(a), middleOf(b), 0.2 * a.size) ||
+      (isFigure(a.text) && isFigure(b.text)));
+  const aligned = cells[0].flatMap((_, column) =>
+    cells
+      .flatMap(row => row[column])
+      .map((line, __, lines) => lines.some(other => isAligned(line, other))),
+  );
+  return share(aligned, Boolean) >= 0.6;
+}
+
 function asTable(rows: Row[], gutter: Gutter, rules: Box[]) {
   const paired = firstTable(rows, gutter);
   if (!paired) {
@@ -155,6 +173,7 @@ function asTable(rows: Row[], gutter: Gutter, rules: Box[]) {
       return (
         !crosses(row, gutter) &&
         !spansCells &&
+        !isCaption(row[0].text) &&
         isSameSize(sizeOf(row), em) &&
         (isWrapped || (isCells && pitch < 1.2 * widestPitch))
       );
@@ -162,11 +181,7 @@ function asTable(rows: Row[], gutter: Gutter, rules: Box[]) {
   const start = reach(rows, first, -1, belongs(rows[first], false));
   const end = reach(rows, last, 1, belongs(rows[last], true)) + 1;
   const table = tableOf(rows.slice(start, end), rules);
-  const filled = share(
-    table.cells,
-    row => row.filter(cell => cell.length > 0).length > 1,
-  );
-  return table.cells.length > 1 && filled >= 0.5 && !cutsSentences(table)
+  return isFilled(table) && linesUp(table) && !cutsSentences(table)
     ? { start, end, table }
     : null;
 }
@@ -238,7 +253,7 @@ export function zoneAt(rows: Row[], gutter: Gutter, rules: Box[]): Zone | null {
   const sides = sidesOf(core, gutter);
   const isRuled = isRuledAcross(core, gutter, rules);
   if (
-    (!isRuled && isList(rows, gutter)) ||
+    (!(isRuled && pairs.length > 3) && isList(rows, gutter)) ||
     sides.some(side => side.length === 0)
   ) {
     return null;
