@@ -2,19 +2,20 @@ import './global.css';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { TapShield } from './src/components/common/TapShield';
+import { TapShield } from './src/components/common/overlays';
 import { Toasts } from './src/components/common/Toasts';
 import { AppearanceProvider } from './src/context/AppearanceContext';
 import { ServicesProvider } from './src/context/ServicesContext';
-import { useSettings } from './src/hooks/useSettings';
+import { useSettings, useStoredSettings } from './src/hooks/useSettings';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import type { Device } from './src/types/device';
 
 function ThemedApp() {
   const settings = useSettings();
+  const isSaved = useStoredSettings().data !== undefined;
   return (
     settings && (
-      <AppearanceProvider appearance={settings.appearance}>
+      <AppearanceProvider appearance={settings.appearance} isSaved={isSaved}>
         <AppNavigator />
         <Toasts />
         <TapShield />

@@ -8,9 +8,12 @@ export const MAX_PDF_CHARACTERS = 20_000_000;
 export const MIN_PASSAGE_LENGTH = 3;
 export const MAX_TOPIC_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 2000;
+export const MAX_TITLE_LENGTH = 255;
 export const MAX_QUESTION_LENGTH = 500;
 
 export const MAX_OCCURRENCES = 32;
+/** Of a changed clip's places, how many the Reader steps through. */
+export const MAX_PLACES_VISITED = 1000;
 export const MAX_CLIPS = 256;
 export const MAX_CLIP_BYTES = 1_048_576;
 

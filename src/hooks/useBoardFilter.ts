@@ -1,5 +1,9 @@
 import { useState } from 'react';
-import { topicsOf, visibleClips } from '../evidence/clips/boardFilter';
+import {
+  isSameTopic,
+  topicsOf,
+  visibleClips,
+} from '../evidence/clips/boardFilter';
 import type { Clip } from '../types/clip';
 
 export type FilteredBoard = ReturnType<typeof useBoardFilter>;
@@ -8,8 +12,14 @@ export function useBoardFilter(clips: Clip[] = []) {
   const [query, setQuery] = useState('');
   const [chosenTopic, setTopic] = useState<string | null>(null);
   const topics = topicsOf(clips);
-  // A topic is gone once its last clip is edited or deleted.
-  const topic = topics.find(name => name === chosenTopic) ?? null;
+  const topic =
+    topics.find(name => isSameTopic(name, chosenTopic ?? '')) ?? null;
+
+  // A topic is gone with its last clip, and using it again must not bring the filter back.
+  if (topic === null && chosenTopic !== null) {
+    setTopic(null);
+  }
+
   return {
     query,
     setQuery,

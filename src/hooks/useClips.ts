@@ -38,6 +38,14 @@ export function useDeleteClip(id: string) {
   });
 }
 
+export function useStartBoardAfresh() {
+  const { board } = useServices();
+  return useStoredChange({
+    mutationFn: () => board.startAfresh(),
+    onError: toastError,
+  }).mutate;
+}
+
 export function useShareEvidenceSheet() {
   const { board } = useServices();
   return useStoredChange({

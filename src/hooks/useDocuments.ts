@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { DOCUMENT_GONE } from '../constants/messages/general';
 import { useServices } from '../context/ServicesContext';
 import { ExplainedError } from '../types/errors';
@@ -11,7 +11,7 @@ export function useDocuments() {
   return useQuery({ queryKey: storedKey('documents'), queryFn: library.list });
 }
 
-/** Apart from the other stored data, since only an import changes a text. */
+/** Apart from the other stored data, since only an import or a new title changes it. */
 export const textKey = (id: string) => ['text', id];
 
 export function useDocument(id: string) {
@@ -35,6 +35,15 @@ export function useAddSample() {
   return useStoredChange({
     mutationFn: () => library.addSample(),
     onError: toastError,
+  });
+}
+
+export function useRenameDocument(id: string) {
+  const { library } = useServices();
+  const client = useQueryClient();
+  return useStoredChange({
+    mutationFn: (title: string) => library.rename(id, title),
+    onSuccess: () => client.invalidateQueries({ queryKey: textKey(id) }),
   });
 }
 

@@ -1,49 +1,59 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
 import { useServices } from '../context/ServicesContext';
 import type {
   ConflictChoice,
   ImportConflict,
+  ImportFailure,
   ImportProgress,
+  ImportReport,
 } from '../types/importing';
-import { useStoredChange } from './storedData';
-import { toastDone, toastError } from './toasts';
+import { storedKey } from './storedData';
+import { toastError } from './toasts';
 import { textKey } from './useDocuments';
 import { useCancelRuns } from './useGeneration';
-import { useProgress } from './useProgress';
 
 export interface OpenConflict extends ImportConflict {
   choose(choice: ConflictChoice): void;
 }
 
-export type Importing = ReturnType<typeof useImport>;
-
-const mutationKey = ['import'];
-const progressKey = ['progress', 'import'];
-
-export const useImportProgress = () => useProgress<ImportProgress>(progressKey);
-
-export function useCancelImport() {
-  const mutations = useQueryClient().getMutationCache();
-  return () =>
-    mutations
-      .find<unknown, Error, AbortController>({ mutationKey, status: 'pending' })
-      ?.state.variables?.abort();
+export interface ImportUnderWay extends ImportProgress {
+  isHandedOver: boolean;
+  cancel(): void;
 }
 
-/** One clean import opens its document. Anything else stays in the Library, where errors show. */
-export function useImport(openDocument: (id: string) => void) {
+export type EndedImport = ImportReport & Pick<ImportUnderWay, 'isHandedOver'>;
+
+const progressKey = ['progress', 'import'];
+
+/** It is kept in the query cache, so that only what shows it is redrawn at each step. */
+export const useImportProgress = () =>
+  useQuery<ImportUnderWay | null>({ queryKey: progressKey, queryFn: skipToken })
+    .data;
+
+/** The state of all imports. It is held above the screens, as a file can arrive on any of them. */
+export function useImportsState() {
   const { library } = useServices();
   const client = useQueryClient();
   const cancelRuns = useCancelRuns();
-  const setProgress = (progress: ImportProgress | null) =>
-    client.setQueryData(progressKey, progress);
+  const [underWay] = useState(() => new Set<AbortController>());
+  const [picking, setPicking] = useState(false);
   const [conflict, setConflict] = useState<OpenConflict | null>(null);
+  const [failures, setFailures] = useState<ImportFailure[]>([]);
+  const [ended, setEnded] = useState<EndedImport | null>(null);
 
-  async function resolveConflict(found: ImportConflict) {
-    const choice = await new Promise<ConflictChoice>(choose =>
-      setConflict({ ...found, choose }),
-    );
+  async function ask(found: ImportConflict, signal: AbortSignal) {
+    const choice = await new Promise<ConflictChoice>(choose => {
+      signal.throwIfAborted();
+      signal.addEventListener('abort', () => choose('skip'));
+      setConflict({ ...found, choose });
+    });
     setConflict(null);
     if (found.kind === 'sameTitle' && choice === 'existing') {
       cancelRuns(request => request.documentId === found.existing.id);
@@ -51,33 +61,91 @@ export function useImport(openDocument: (id: string) => void) {
     return choice;
   }
 
-  const { mutate, data, isPending, reset } = useStoredChange({
-    mutationKey,
-    mutationFn: ({ signal }: AbortController) =>
-      library
-        .importPicked({ signal, onProgress: setProgress, resolveConflict })
-        .finally(() => setProgress(null)),
-    onSuccess: ({ documentIds, failures }, { signal }) => {
-      // A document can be opened while its replacement is being read.
-      documentIds.forEach(id => client.resetQueries({ queryKey: textKey(id) }));
-      if (signal.aborted) {
-        return;
+  async function run(isHandedOver: boolean): Promise<void> {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const cancel = () => controller.abort();
+    const importFiles = isHandedOver
+      ? library.importHandedOver
+      : library.importPicked;
+    underWay.add(controller);
+    try {
+      const report = await importFiles({
+        signal,
+        resolveConflict: found => ask(found, signal),
+        onProgress: progress =>
+          client.setQueryData(progressKey, {
+            ...progress,
+            isHandedOver,
+            cancel,
+          }),
+      });
+      if (report.documentIds.length > 0) {
+        [storedKey(), ...report.documentIds.map(textKey)].forEach(queryKey =>
+          client.invalidateQueries({ queryKey }),
+        );
       }
-      if (documentIds.length > 1) {
-        toastDone(`${documentIds.length} documents are in your library`);
-      } else if (documentIds.length === 1 && failures.length === 0) {
-        openDocument(documentIds[0]);
+      if (underWay.has(controller) && report.failures.length > 0) {
+        setFailures(earlier => [...earlier, ...report.failures]);
       }
-    },
-    onError: toastError,
-  });
+      if (
+        !signal.aborted &&
+        report.documentIds.length + report.failures.length > 0
+      ) {
+        setEnded({ ...report, isHandedOver });
+      }
+    } catch (error) {
+      toastError(error);
+    } finally {
+      underWay.delete(controller);
+      // The next import may have begun already.
+      client.setQueryData<ImportUnderWay | null>(progressKey, shown =>
+        shown?.cancel === cancel ? null : shown,
+      );
+    }
+  }
+
+  const takeHandedOver = useEffectEvent(() => run(true));
+
+  useEffect(() => {
+    const stopListening = library.onHandOver(() => takeHandedOver());
+    takeHandedOver();
+    return stopListening;
+  }, [library]);
+
+  const dismissFailures = () => setFailures([]);
 
   return {
-    start: () => mutate(new AbortController()),
-    cancel: useCancelImport(),
-    busy: isPending,
+    picking,
     conflict,
-    failures: data?.failures ?? [],
-    dismissFailures: reset,
+    failures,
+    dismissFailures,
+    /** Until the user has been told of it. */
+    ended,
+    clearEnded: () => setEnded(null),
+    pick() {
+      setPicking(true);
+      dismissFailures();
+      run(false).then(() => setPicking(false));
+    },
+    /** Stops every import and forgets its errors. */
+    reset() {
+      underWay.forEach(controller => controller.abort());
+      underWay.clear();
+      setEnded(null);
+      dismissFailures();
+    },
   };
+}
+
+export const ImportsContext = createContext<ReturnType<
+  typeof useImportsState
+> | null>(null);
+
+export function useImports() {
+  const imports = useContext(ImportsContext);
+  if (!imports) {
+    throw new Error('useImports needs an ImportHost above it.');
+  }
+  return imports;
 }

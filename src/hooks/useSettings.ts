@@ -1,14 +1,20 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
+import { DEFAULT_SETTINGS } from '../services/storage/settingsStore';
 import type { Settings } from '../types/settings';
 import { toastError } from './toasts';
 
 const settingsKey = ['settings'];
 
-/** Undefined only until the first read ends, which is before any screen shows. */
-export function useSettings(): Settings | undefined {
+export function useStoredSettings() {
   const { settings } = useServices();
-  return useQuery({ queryKey: settingsKey, queryFn: settings.read }).data;
+  return useQuery({ queryKey: settingsKey, queryFn: settings.read });
+}
+
+/** Undefined only until the first read ends, which is before any screen shows. If it fails, the defaults stand in. */
+export function useSettings(): Settings | undefined {
+  const { data, isFetched } = useStoredSettings();
+  return data ?? (isFetched ? DEFAULT_SETTINGS : undefined);
 }
 
 /** Applies a change at once, and takes it back if it cannot be stored. */
@@ -22,9 +28,8 @@ export function useChangeSettings() {
         settingsKey,
         old => old && { ...old, ...change },
       ),
-    onError: error => {
-      toastError(error);
-      return client.invalidateQueries({ queryKey: settingsKey });
-    },
+    onError: toastError,
+    onSettled: (_result, error, _change, shown) =>
+      (error || !shown) && client.invalidateQueries({ queryKey: settingsKey }),
   }).mutate;
 }

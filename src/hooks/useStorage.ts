@@ -2,10 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useServices } from '../context/ServicesContext';
+import { rootNavigation } from './rootNavigation';
 import { storedKey } from './storedData';
 import { toastDone } from './toasts';
 import { useCancelRuns } from './useGeneration';
-import { useCancelImport } from './useImport';
+import { useImports } from './useImport';
 
 export function useStorageProblems(): string[] {
   const { problems } = useServices();
@@ -26,14 +27,20 @@ export function useDeleteAllData() {
   const { deleteAllData } = useServices();
   const client = useQueryClient();
   const cancelRuns = useCancelRuns();
-  const cancelImport = useCancelImport();
+  const imports = useImports();
   return useMutation({
     onMutate: () => {
-      cancelImport();
+      imports.reset();
       cancelRuns(() => true);
     },
     mutationFn: () => deleteAllData(),
-    onSuccess: () => toastDone('All data deleted'),
-    onSettled: () => client.invalidateQueries(),
+    onSettled: async (_result, error) => {
+      await client.invalidateQueries();
+      if (!error) {
+        // A new Library screen, with nothing typed in it.
+        rootNavigation.reset({ routes: [{ name: 'Library' }] });
+        toastDone('All data deleted');
+      }
+    },
   });
 }

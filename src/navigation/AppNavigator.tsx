@@ -4,9 +4,11 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ScreenBoundary } from '../components/common/ScreenBoundary';
+import { ImportHost } from '../components/library/ImportHost';
 import { palette } from '../constants/palette';
 import { useScheme } from '../context/AppearanceContext';
 import { rootNavigation } from '../hooks/rootNavigation';
@@ -43,6 +45,14 @@ const THEMES = {
   dark: navigationTheme('dark'),
 };
 
+const withImports = ({
+  state,
+  children,
+}: {
+  state: { index: number };
+  children: ReactNode;
+}) => <ImportHost inLibrary={state.index === 0}>{children}</ImportHost>;
+
 export function AppNavigator() {
   const still = useReducedMotion();
   return (
@@ -54,6 +64,7 @@ export function AppNavigator() {
       <Stack.Navigator
         // In a browser a detached list loses its place.
         detachInactiveScreens={Platform.OS !== 'web'}
+        layout={withImports}
         screenLayout={ScreenBoundary}
         screenOptions={{
           headerShown: false,

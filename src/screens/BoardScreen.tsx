@@ -1,4 +1,5 @@
 import { ClipList } from '../components/board/ClipList';
+import { DamagedBoard } from '../components/board/DamagedBoard';
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { Header } from '../components/common/Header';
@@ -9,6 +10,7 @@ import { StorageProblems } from '../components/common/StorageProblems';
 import { BOARD_EMPTY } from '../constants/messages/clips';
 import { useBoardFilter } from '../hooks/useBoardFilter';
 import { useClips, useShareEvidenceSheet } from '../hooks/useClips';
+import { isDamage } from '../services/storage/problems';
 import type { ScreenProps } from '../types/navigation';
 
 export function BoardScreen({ navigation }: ScreenProps<'Board'>) {
@@ -29,31 +31,35 @@ export function BoardScreen({ navigation }: ScreenProps<'Board'>) {
           />
         }
       />
-      <Loaded query={stored} subject="the Evidence Board">
-        {clips =>
-          clips.length > 0 ? (
-            <ClipList
-              board={board}
-              onOpen={clipId => navigation.navigate('ClipDetail', { clipId })}
-            />
-          ) : (
-            <ScrollColumn>
-              <StorageProblems />
-              <EmptyState
-                icon="bookmark"
-                title="Keep exact quotes"
-                message={BOARD_EMPTY}
-              >
-                <Button
-                  label="Go to Library"
-                  variant="tinted"
-                  onPress={navigation.goBack}
-                />
-              </EmptyState>
-            </ScrollColumn>
-          )
-        }
-      </Loaded>
+      {isDamage(stored.error) ? (
+        <DamagedBoard error={stored.error} />
+      ) : (
+        <Loaded query={stored} subject="the Evidence Board">
+          {clips =>
+            clips.length > 0 ? (
+              <ClipList
+                board={board}
+                onOpen={clipId => navigation.navigate('ClipDetail', { clipId })}
+              />
+            ) : (
+              <ScrollColumn>
+                <StorageProblems />
+                <EmptyState
+                  icon="bookmark"
+                  title="Keep exact quotes"
+                  message={BOARD_EMPTY}
+                >
+                  <Button
+                    label="Go to Library"
+                    variant="tinted"
+                    onPress={navigation.goBack}
+                  />
+                </EmptyState>
+              </ScrollColumn>
+            )
+          }
+        </Loaded>
+      )}
     </Screen>
   );
 }

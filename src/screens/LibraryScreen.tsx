@@ -1,4 +1,5 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { Loaded } from '../components/common/Loaded';
 import { Screen } from '../components/common/Screen';
 import { DocumentList } from '../components/library/DocumentList';
@@ -12,17 +13,21 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const [query, setQuery] = useState('');
   const settledQuery = useDeferredValue(query);
 
-  const openDocument = useCallback(
+  const openDocument = useLatestCallback(
     (documentId: string, hit?: TextRange) => {
-      // A long import may end after the user has moved on to another screen.
+      // The sample may be ready only after the user has moved on to another screen.
       if (navigation.isFocused()) {
         navigation.navigate('Reader', {
           documentId,
-          visit: hit && { ranges: [hit], index: 0, from: 'search' },
+          visit: hit && {
+            ranges: [hit],
+            index: 0,
+            from: 'search',
+            query: settledQuery.trim(),
+          },
         });
       }
     },
-    [navigation],
   );
 
   return (

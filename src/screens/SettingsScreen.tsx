@@ -13,9 +13,8 @@ import { SettingRow } from '../components/settings/SettingRow';
 import { APP_VERSION } from '../constants/version';
 import { toastDone } from '../hooks/toasts';
 import { useChangeSettings, useSettings } from '../hooks/useSettings';
-import type { ScreenProps } from '../types/navigation';
 
-export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+export function SettingsScreen() {
   const sampleHidden = useSettings()?.sampleHidden;
   const changeSettings = useChangeSettings();
   const [deleting, setDeleting] = useState(false);
@@ -64,15 +63,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           Citelamp {APP_VERSION}
         </Label>
       </ScrollColumn>
-      {deleting && (
-        <DeleteAllSheet
-          onClose={() => setDeleting(false)}
-          onDeleted={() => {
-            setDeleting(false);
-            navigation.goBack();
-          }}
-        />
-      )}
+      {deleting && <DeleteAllSheet onClose={() => setDeleting(false)} />}
     </Screen>
   );
 }

@@ -36,7 +36,10 @@ export interface SourceText {
 
 export interface DocumentInfo {
   id: string;
+  /** No two documents share one. */
   title: string;
+  /** "Notes", where the app has made that "Notes (2)". */
+  unnumberedTitle?: string;
   kind: DocumentKind;
   isSample: boolean;
   importedAt: string;
@@ -51,4 +54,6 @@ export interface SourceDocument extends DocumentInfo, SourceText {}
 export interface LibraryEntry extends DocumentInfo {
   /** The lead sentence of the newest summary of the current text. */
   lead: string | null;
+  /** Null for text files. */
+  pageCount: number | null;
 }

@@ -7,6 +7,7 @@ export interface ImportConflict {
   /** `sameText` offers to open the existing document, `sameTitle` to replace it. */
   kind: 'sameText' | 'sameTitle';
   fileName: string;
+  byteSize: number;
   existing: DocumentInfo;
 }
 

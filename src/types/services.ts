@@ -1,4 +1,5 @@
 import type { Clip, ClipDraft, ClipNotes, Verification } from './clip';
+import type { Inbox } from './device';
 import type { LibraryEntry, Snippet, SourceDocument } from './document';
 import type { ImportOptions, ImportReport } from './importing';
 import type { AiRun } from './run';
@@ -14,8 +15,13 @@ export interface Library {
   read(id: string): Promise<SourceDocument | null>;
   /** Removes its runs too, and verifies its clips. */
   remove(id: string): Promise<void>;
+  /** Its clips follow. A title that another document has gets a number. */
+  rename(id: string, title: string): Promise<void>;
   /** Opens the system picker and imports what the user picks. */
   importPicked(options: ImportOptions): Promise<ImportReport>;
+  /** Imports what other apps have handed over, unless an import under way takes it along. */
+  importHandedOver(options: ImportOptions): Promise<ImportReport>;
+  onHandOver: Inbox['onArrival'];
   /** Adds the bundled sample unless it is there, and resolves to its id. */
   addSample(): Promise<string>;
   /** `onPartial` gets the hits so far while a large library is read. */
@@ -45,6 +51,8 @@ export interface Board {
   verify(id: string): Promise<Verification>;
   /** Verifies these clips, then shares them as a Markdown file. */
   shareSheet(ids: string[]): Promise<void>;
+  /** For a board that is damaged past saving: sets its files aside and begins an empty one. */
+  startAfresh(): Promise<void>;
 }
 
 export interface SettingsStore {

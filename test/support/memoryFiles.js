@@ -1,6 +1,6 @@
 const FOLDER = null;
 
-const parentOf = path => path.slice(0, path.lastIndexOf('/'));
+export const parentOf = path => path.slice(0, path.lastIndexOf('/'));
 const firstHalf = items => items.slice(0, Math.floor(items.length / 2));
 
 /**
@@ -24,6 +24,12 @@ export function createMemoryFiles(platform) {
     }
   }
 
+  function requirePresent(path) {
+    if (!disk.has(path)) {
+      throw new Error(`ENOENT: nothing at ${path}`);
+    }
+  }
+
   function put(path, bytes) {
     requireFolder(parentOf(path));
     disk.set(path, Buffer.from(bytes));
@@ -34,10 +40,12 @@ export function createMemoryFiles(platform) {
 
   /** Children come before their folder, as in a recursive delete. */
   const treeAt = path =>
-    [...disk.keys()]
-      .filter(each => each === path || each.startsWith(`${path}/`))
-      .sort()
-      .reverse();
+    disk.get(path) !== FOLDER
+      ? [path]
+      : [...disk.keys()]
+          .filter(each => each === path || each.startsWith(`${path}/`))
+          .sort()
+          .reverse();
 
   function makeDir(path) {
     if (!disk.has(path)) {
@@ -52,16 +60,19 @@ export function createMemoryFiles(platform) {
     exists: async path => disk.has(path),
     async list(dir) {
       requireFolder(dir);
-      return treeAt(dir)
-        .filter(path => path !== dir && parentOf(path) === dir)
-        .map(path => path.slice(dir.length + 1));
+      const prefix = `${dir}/`;
+      return [...disk.keys()]
+        .filter(
+          path => path.startsWith(prefix) && !path.includes('/', prefix.length),
+        )
+        .map(path => path.slice(prefix.length));
     },
     size: async path => bytesAt(path).length,
     read: async (path, position, length) =>
       new Uint8Array(bytesAt(path).subarray(position, position + length)),
     write: async (path, bytes) => put(path, bytes),
     append: async (path, bytes) => append(path, bytes),
-    flush: async () => {},
+    flush: async path => requirePresent(path),
     async move(from, to) {
       if (platform === 'ios' && disk.has(to)) {
         throw new Error(`EEXIST: ${to}`);
@@ -70,9 +81,7 @@ export function createMemoryFiles(platform) {
       disk.delete(from);
     },
     async remove(path) {
-      if (!disk.has(path)) {
-        throw new Error(`ENOENT: nothing at ${path}`);
-      }
+      requirePresent(path);
       treeAt(path).forEach(each => disk.delete(each));
     },
     makeDir: async path => makeDir(path),

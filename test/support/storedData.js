@@ -1,4 +1,6 @@
 import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { join, resolve } from 'node:path';
 import { createDataServices } from '../../src/services/createDataServices';
 import { ExplainedError } from '../../src/types/errors';
 import { createMemoryDevice } from './memoryDevice';
@@ -116,5 +118,74 @@ export async function visibleState({
   };
 }
 
+/** Search makes its own files in the background, so they are left out. */
 export const filesOn = ({ disk }) =>
-  [...disk.keys()].filter(path => disk.get(path) !== null).sort();
+  [...disk.keys()]
+    .filter(path => disk.get(path) !== null && !path.endsWith('/search.bin'))
+    .sort();
+
+export const filesHolding = ({ disk }, words) =>
+  [...disk.keys()].filter(path => disk.get(path)?.includes(words));
+
+/** Ids and times repeat on each copy, so that a change always gives the same new state. */
+export function copyOf(original, platform = original.platform) {
+  let lastId = 0;
+  const device = createMemoryDevice({
+    platform,
+    newId: () => `new-${++lastId}`,
+    now: () => new Date('2040-01-01'),
+  });
+  original.disk.forEach((bytes, path) => device.disk.set(path, bytes));
+  original.storedValues.forEach((value, key) =>
+    device.storedValues.set(key, value),
+  );
+  return device;
+}
+
+/** A device that holds a folder of test/fixtures. Those stand for users' phones: never edit one. */
+export function deviceWithFixture(name) {
+  const root = resolve(__dirname, '../fixtures', name);
+  const device = createMemoryDevice();
+  function copyIn(path) {
+    const source = join(root, path);
+    if (statSync(source).isDirectory()) {
+      device.disk.set(path, null);
+      readdirSync(source).forEach(child => copyIn(`${path}/${child}`));
+    } else {
+      device.disk.set(path, readFileSync(source));
+    }
+  }
+  copyIn('/data');
+  device.storedValues.set(
+    'settings',
+    readFileSync(join(root, 'settings.json'), 'utf8'),
+  );
+  return device;
+}
+
+export const TIDES = 'Tides rise twice a day. Tides fall twice a day.';
+
+/** A text and a PDF, with runs, clips, a reading place and a setting. */
+export async function smallLibrary() {
+  let seconds = 0;
+  const app = launch(
+    createMemoryDevice({
+      now: () => new Date(Date.UTC(2027, 0, 1, 0, 0, ++seconds)),
+    }),
+  );
+  const tides = await app.importOne({ name: 'Tides.txt', content: TIDES });
+  const atlas = await app.importOne({
+    name: 'Atlas.pdf',
+    pages: ['North winds rise', 'South'],
+  });
+  await app.runs.save(summaryOf(tides, TIDES, { id: 'a', lead: 'Older.' }));
+  await app.runs.save(summaryOf(tides, TIDES, { id: 'b', lead: 'Newer.' }));
+  const clip = (await app.clip(tides, 'Tides rise', { note: 'At the ford.' }))
+    .id;
+  const otherClip = (await app.clip(atlas, 'South')).id;
+  await app.board.verify(clip);
+  await app.library.savePosition(tides, 24);
+  await app.settings.update({ appearance: 'dark' });
+  await app.search('rise');
+  return { device: app.device, ids: { tides, atlas, clip, otherClip } };
+}

@@ -1,5 +1,5 @@
 import { CLIP_STATUS_LABELS } from '../../constants/messages/clips';
-import { reflowQuote } from '../../evidence/display/reflow';
+import { quoteAsRead } from '../../evidence/clips/createClip';
 import type { Clip } from '../../types/clip';
 import { Card } from '../common/Card';
 import { spoken } from '../common/format';
@@ -11,8 +11,8 @@ import { Quote } from './Quote';
 import { StatusBadge } from './StatusBadge';
 
 export function ClipCard({ clip, onPress }: { clip: Clip; onPress(): void }) {
-  const { quote, documentTitle, topic, status, page } = clip;
-  const words = reflowQuote(quote);
+  const { documentTitle, topic, status, page } = clip;
+  const words = quoteAsRead(clip);
   const source =
     page === null ? documentTitle : `${documentTitle} · p. ${page}`;
   return (

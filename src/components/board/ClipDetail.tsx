@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { reflowQuote } from '../../evidence/display/reflow';
+import { quoteAsRead } from '../../evidence/clips/createClip';
 import { useDeleteClip, useVerifyClip } from '../../hooks/useClips';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useVisit } from '../../hooks/useVisit';
-import type { Clip } from '../../types/clip';
+import type { Clip, Verification } from '../../types/clip';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { ConfirmDialog } from '../common/Dialog';
@@ -23,16 +23,33 @@ export function ClipDetail({ clip }: { clip: Clip }) {
   const deleteClip = useDeleteClip(clip.id);
   const visit = useVisit(clip.documentId);
   const [deleting, setDeleting] = useState(false);
-  const verdict = verify.data;
+  // A file from another app can change the source while this screen is open.
+  const verdict = verify.data?.status === clip.status ? verify.data : undefined;
   const freshHash =
     verdict?.status === 'unavailable' ? undefined : verdict?.currentHash;
+
+  function show(found?: Verification) {
+    const { start, end, quote } = clip;
+    const places = found?.status === 'changed' ? found.ranges : [];
+    visit({
+      ranges: places.length > 0 ? places : [{ start, end, excerpt: quote }],
+      index: 0,
+      noun: 'Place',
+      from: 'clip',
+    });
+  }
+
+  const openInSource = () =>
+    clip.status === 'changed'
+      ? verify.mutate(undefined, { onSuccess: show })
+      : show();
 
   return (
     <ScrollColumn>
       <Card className="items-start gap-3 p-4">
         <StatusBadge status={clip.status} />
         <Quote selectable variant="reading">
-          {reflowQuote(clip.quote)}
+          {quoteAsRead(clip)}
         </Quote>
       </Card>
       <WrapRow className="gap-y-2">
@@ -48,18 +65,12 @@ export function ClipDetail({ clip }: { clip: Clip }) {
           label="Open in source"
           icon="book-outline"
           variant="tinted"
-          disabled={!entry}
-          onPress={() =>
-            visit({
-              ranges: [{ ...clip, excerpt: clip.quote }],
-              index: 0,
-              from: 'clip',
-            })
-          }
+          disabled={!entry || verify.isPending}
+          onPress={openInSource}
         />
       </WrapRow>
       {verdict && <Verdict verification={verdict} />}
-      <ErrorNotice error={verify.error} />
+      <ErrorNotice error={verify.error} onRetry={verify.mutate} />
       <ClipFacts
         clip={clip}
         currentHash={verdict ? freshHash : entry?.textHash}

@@ -1,4 +1,7 @@
-import { placesMessage } from '../../constants/messages/clips';
+import {
+  placesMessage,
+  sameWordsMessage,
+} from '../../constants/messages/clips';
 import type { Verification } from '../../types/clip';
 import { Notice } from '../common/Notice';
 import { STATUS_ICONS } from './StatusBadge';
@@ -11,11 +14,14 @@ function wordsFor(verification: Verification): string[] {
       return [
         'The text has changed since this clip was saved.',
         placesMessage(verification.places),
+        ...(verification.places === 0 && verification.ranges.length > 0
+          ? [sameWordsMessage(verification.ranges.length)]
+          : []),
       ];
     case 'unavailable':
       return [
         'The source document is no longer on this device.',
-        'The clip is kept.',
+        'The clip is kept, and finds its source again if you import the same file.',
       ];
   }
 }

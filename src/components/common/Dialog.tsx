@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { Label } from './Label';
@@ -7,12 +8,19 @@ import { WrapRow } from './WrapRow';
 
 interface Props {
   title: string;
-  message: string;
+  message?: string;
   actions: ButtonProps[];
   onDismiss(): void;
+  children?: ReactNode;
 }
 
-export function Dialog({ title, message, actions, onDismiss }: Props) {
+export function Dialog({
+  title,
+  message,
+  actions,
+  onDismiss,
+  children,
+}: Props) {
   return (
     <Overlay title={title} onDismiss={onDismiss}>
       <View className="my-auto max-h-[90%] w-[90%] max-w-[400px] self-center rounded-card border border-raised bg-raised dark:border-line">
@@ -20,7 +28,8 @@ export function Dialog({ title, message, actions, onDismiss }: Props) {
           <Label role="heading" variant="sheet">
             {title}
           </Label>
-          <Label tone="inkSecondary">{message}</Label>
+          {message && <Label tone="inkSecondary">{message}</Label>}
+          {children}
         </ScrollView>
         <WrapRow className="gap-y-2 px-5 pb-5">
           {actions.map(action => (

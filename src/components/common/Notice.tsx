@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { messageOf } from '../../constants/messages/general';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import { TINTS, type Tint } from './tints';
@@ -38,10 +39,17 @@ export function Notice({ tint, icon, title, details = [], children }: Props) {
   );
 }
 
-export function ErrorNotice({ error }: { error: Error | null }) {
+interface ErrorProps {
+  error: Error | null;
+  onRetry?(): void;
+}
+
+export function ErrorNotice({ error, onRetry }: ErrorProps) {
   return (
     error && (
-      <Notice tint="danger" icon="alert-circle" title={messageOf(error)} />
+      <Notice tint="danger" icon="alert-circle" title={messageOf(error)}>
+        {onRetry && <Button label="Try again" onPress={onRetry} />}
+      </Notice>
     )
   );
 }

@@ -3,7 +3,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FadeIn } from './FadeIn';
-import { ignoreSecondTap, InOverlay, TapShield } from './TapShield';
+import { InOverlay, overlayOpened, TapShield } from './overlays';
 
 interface Props {
   title: string;
@@ -25,10 +25,7 @@ export function Overlay({
 }: Props) {
   const { top } = useSafeAreaInsets();
 
-  useLayoutEffect(() => {
-    ignoreSecondTap();
-    return ignoreSecondTap;
-  }, []);
+  useLayoutEffect(overlayOpened, []);
 
   return (
     <Modal

@@ -46,7 +46,12 @@ export function Sheet({
       >
         <View className="mt-2 h-1 w-10 self-center rounded-full bg-line" />
         <View className="flex-row items-center pl-4 pr-1">
-          <Label role="heading" variant="sheet" className="flex-1">
+          <Label
+            role="heading"
+            variant="sheet"
+            numberOfLines={3}
+            className="flex-1"
+          >
             {title}
           </Label>
           <IconButton label="Close" icon="close" onPress={onDismiss} />

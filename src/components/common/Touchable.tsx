@@ -1,6 +1,6 @@
 import { useContext } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
-import { ignoreSecondTap, InOverlay } from './TapShield';
+import { ignoreSecondTap, InOverlay } from './overlays';
 
 interface Props extends PressableProps {
   /** The accessible name. */

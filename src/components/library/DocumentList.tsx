@@ -2,19 +2,19 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { counted } from '../../constants/messages/numbers';
-import { useAddSample, useDeleteDocument } from '../../hooks/useDocuments';
-import { useImport } from '../../hooks/useImport';
+import { useAddSample } from '../../hooks/useDocuments';
+import { useImports } from '../../hooks/useImport';
 import { useLibrarySearch } from '../../hooks/useLibrarySearch';
 import { useChangeSettings, useSettings } from '../../hooks/useSettings';
 import type { LibraryEntry, TextRange } from '../../types/document';
 import { Button } from '../common/Button';
 import { CardList } from '../common/CardList';
-import { ConfirmDialog } from '../common/Dialog';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorNotice } from '../common/Notice';
 import { SectionTitle } from '../common/SectionTitle';
 import { Spinner } from '../common/Spinner';
 import { StorageProblems } from '../common/StorageProblems';
+import { DocumentActions, type RowAction } from './DocumentActions';
 import { DocumentRow } from './DocumentRow';
 import { ImportStatus } from './ImportStatus';
 import { LibraryFootnote } from './LibraryFootnote';
@@ -34,17 +34,16 @@ export function DocumentList({
   onClearSearch,
   onOpen,
 }: Props) {
-  const { matches, query, searching, error } = useLibrarySearch(
+  const { matches, query, searching, error, retry } = useLibrarySearch(
     entries,
     typedQuery,
   );
-  const importing = useImport(onOpen);
+  const { pick, picking } = useImports();
   const addSample = useAddSample();
-  const deleteDocument = useDeleteDocument();
   const changeSettings = useChangeSettings();
   const sampleHidden = useSettings()?.sampleHidden;
   const { bottom, right } = useSafeAreaInsets();
-  const [toDelete, setToDelete] = useState<LibraryEntry | null>(null);
+  const [action, setAction] = useState<RowAction | null>(null);
 
   const browsing = query === '';
   const empty = browsing && entries.length === 0;
@@ -53,15 +52,15 @@ export function DocumentList({
   const importButton = {
     label: 'Import',
     icon: 'add',
-    disabled: importing.busy,
-    onPress: importing.start,
+    disabled: picking,
+    onPress: pick,
   } as const;
 
   const header = (
     <>
-      <ImportStatus {...importing} />
+      <ImportStatus />
       <StorageProblems />
-      <ErrorNotice error={error} />
+      <ErrorNotice error={error} onRetry={retry} />
       {browsing && <ModelNotice />}
       {browsing && !sampleHidden && (
         <SampleCard
@@ -90,7 +89,7 @@ export function DocumentList({
         </EmptyState>
       )}
       {searching && <Spinner label="Searching the text" />}
-      {!browsing && !searching && matches.length === 0 && (
+      {!browsing && !searching && !error && matches.length === 0 && (
         <EmptyState
           icon="search"
           title="No matches"
@@ -114,10 +113,10 @@ export function DocumentList({
         keyOf={match => match.entry.id}
         header={header}
         footer={footer}
-        topWhenChanged={`${importing.busy} ${query}`}
+        topWhenChanged={`${picking} ${query}`}
       >
         {match => (
-          <DocumentRow {...match} onOpen={onOpen} onDelete={setToDelete} />
+          <DocumentRow {...match} onOpen={onOpen} onAction={setAction} />
         )}
       </CardList>
       {!empty && (
@@ -128,14 +127,7 @@ export function DocumentList({
           <Button {...importButton} variant="floating" />
         </View>
       )}
-      {toDelete && (
-        <ConfirmDialog
-          title="Delete this document?"
-          message={`“${toDelete.title}” and its saved results will be removed from this device. Its clips stay on the Evidence Board.`}
-          onConfirm={() => deleteDocument(toDelete.id)}
-          onDismiss={() => setToDelete(null)}
-        />
-      )}
+      {action && <DocumentActions {...action} onChange={setAction} />}
     </>
   );
 }

@@ -35,10 +35,10 @@ function Usage({
 }
 
 export function BoardUsage() {
-  const { data: clips, error } = useClips();
+  const { data: clips, error, refetch } = useClips();
   const bytes = useMemo(() => (clips?.length ? clipBytes(clips) : 0), [clips]);
   if (!clips) {
-    return <ErrorNotice error={error} />;
+    return <ErrorNotice error={error} onRetry={refetch} />;
   }
   const size =
     bytes < KIB

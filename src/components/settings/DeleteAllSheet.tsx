@@ -13,12 +13,7 @@ const confirmationProblem = (typed: string) =>
     ? undefined
     : `Type ${CONFIRMATION} in capital letters.`;
 
-interface Props {
-  onClose(): void;
-  onDeleted(): void;
-}
-
-export function DeleteAllSheet({ onClose, onDeleted }: Props) {
+export function DeleteAllSheet({ onClose }: { onClose(): void }) {
   const form = useForm({ defaultValues: { typed: '' }, mode: 'onChange' });
   const deleteAll = useDeleteAllData();
   return (
@@ -30,7 +25,7 @@ export function DeleteAllSheet({ onClose, onDeleted }: Props) {
           label="Delete everything"
           variant="danger"
           disabled={form.watch('typed') !== CONFIRMATION || deleteAll.isPending}
-          onPress={() => deleteAll.mutate(undefined, { onSuccess: onDeleted })}
+          onPress={() => deleteAll.mutate(undefined, { onSuccess: onClose })}
         />
       }
     >

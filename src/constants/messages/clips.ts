@@ -40,5 +40,8 @@ export function placesMessage(places: number): string {
     : `Quote found at ${counted(places, 'place')}`;
 }
 
+export const sameWordsMessage = (places: number) =>
+  `The same words stand at ${counted(places, 'place')}, with other line breaks or typography.`;
+
 export const SHEET_TITLE = 'Evidence sheet';
 export const NO_TOPIC = 'No topic';

@@ -51,4 +51,9 @@ export const REFUSALS = {
   },
 } satisfies Record<string, { cause: RefusalCause; message: string }>;
 
+export const notImported = (fileName: string) =>
+  `“${fileName}” was not imported`;
+
 export const PICKER_FAILED = 'The file picker could not be opened. Try again.';
+export const HAND_OVER_FAILED =
+  'The file did not arrive from the other app. Send it again.';

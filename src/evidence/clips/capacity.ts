@@ -9,16 +9,16 @@ const LONGEST_VERIFICATION: Pick<Clip, 'status' | 'lastVerifiedAt'> = {
 };
 
 /** The content of the stored clips file. */
-export function serializeClips(clips: Clip[]): string {
+export function serializeClips(clips: object[]): string {
   return JSON.stringify({ version: FORMAT_VERSION, clips });
 }
 
-export function clipBytes(clips: Clip[]): number {
+export function clipBytes(clips: object[]): number {
   return utf8fromString(serializeClips(clips)).length;
 }
 
 /** Leaves room for every clip's verification, so that Verify never fails on a full board. */
-export function fitsOnBoard(clips: Clip[]): boolean {
+export function fitsOnBoard(clips: object[]): boolean {
   const atLongest = clips.map(clip => ({ ...clip, ...LONGEST_VERIFICATION }));
   return clips.length <= MAX_CLIPS && clipBytes(atLongest) <= MAX_CLIP_BYTES;
 }

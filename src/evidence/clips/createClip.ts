@@ -1,4 +1,5 @@
 import { NO_EXACT_MATCH, TEXT_REPLACED } from '../../constants/messages/clips';
+import { snippetAt } from '../../document/snippets';
 import type { Clip, ClipDraft, ClipNotes } from '../../types/clip';
 import type { SourceDocument } from '../../types/document';
 import { ExplainedError } from '../../types/errors';
@@ -16,6 +17,12 @@ function checkedNotes({ topic, note }: ClipNotes): ClipNotes {
   refuse(topicProblem(topic) ?? noteProblem(note));
   return { topic: topic.trim(), note };
 }
+
+/** A quote of hidden marks alone reads as nothing, and is shown as it is stored. */
+export const wordsToKeep = (quote: string, words: string) =>
+  words === quote || words.trim() === '' ? undefined : words;
+
+export const quoteAsRead = ({ words, quote }: Clip) => words ?? quote;
 
 /** Throws an `ExplainedError` when a field breaks its rule, the text has changed or the occurrence does not exist. */
 export function createClip(
@@ -40,6 +47,7 @@ export function createClip(
     documentId: source.id,
     documentTitle: source.title,
     quote,
+    words: wordsToKeep(quote, snippetAt(source, chosen).words),
     occurrenceIndex,
     start: chosen.start,
     end: chosen.end,

@@ -1,42 +1,49 @@
-import type { Clip, Verification } from '../../types/clip';
-import { countOccurrences } from './occurrences';
+import { MAX_PLACES_VISITED } from '../../constants/limits';
+import type { Clip, Whereabouts } from '../../types/clip';
+import type { SourceDocument, SourceText } from '../../types/document';
+import { documentWordings } from './documentWording';
+import { countOccurrences, exactRanges } from './occurrences';
 
-/** The clip's document as it is now, or null when it is gone. */
-type Current = { text: string; hash: string } | null;
-
-/** Takes no longer on a large document, unlike `verifyClip`. */
-export function clipStatus(
-  { quote, start, end, sourceHash }: Clip,
-  current: Current,
-): Verification['status'] {
-  if (!current) {
-    return 'unavailable';
-  }
-  return current.hash === sourceHash && current.text.slice(start, end) === quote
-    ? 'verified'
-    : 'changed';
-}
-
-/** In a changed document it also searches for the quote. */
-export function verifyClip(clip: Clip, current: Current): Verification {
-  if (!current) {
-    return { status: 'unavailable' };
-  }
-  const { text, hash: currentHash } = current;
-  return clipStatus(clip, current) === 'verified'
-    ? { status: 'verified', currentHash }
-    : {
-        status: 'changed',
-        currentHash,
-        places: countOccurrences(text, clip.quote),
-      };
-}
+/** A document's text as it is now, hashed afresh. */
+export type CurrentText = Pick<
+  SourceDocument,
+  'id' | 'title' | 'text' | 'textHash'
+>;
 
 /** The range and hash stay as clipped: a changed clip is never moved by itself. */
 export function withVerification(
   clip: Clip,
-  { status }: Pick<Verification, 'status'>,
+  current: CurrentText | null,
   now: Date,
 ): Clip {
-  return { ...clip, status, lastVerifiedAt: now.toISOString() };
+  const lastVerifiedAt = now.toISOString();
+  if (!current) {
+    return { ...clip, status: 'unavailable', lastVerifiedAt };
+  }
+  const isInPlace =
+    current.textHash === clip.sourceHash &&
+    current.text.slice(clip.start, clip.end) === clip.quote;
+  return {
+    ...clip,
+    documentId: current.id,
+    documentTitle: current.title,
+    status: isInPlace ? 'verified' : 'changed',
+    lastVerifiedAt,
+  };
+}
+
+export async function findQuote(
+  { quote }: Clip,
+  source: SourceText,
+  pause?: () => Promise<void>,
+): Promise<Whereabouts> {
+  const limit = MAX_PLACES_VISITED;
+  const places = countOccurrences(source.text, quote);
+  return {
+    places,
+    ranges:
+      places > 0
+        ? exactRanges(source.text, quote, limit)
+        : await documentWordings(source, quote, { pause, limit }),
+  };
 }

@@ -4,7 +4,8 @@ import {
   SHEET_TITLE,
 } from '../../constants/messages/clips';
 import type { Clip } from '../../types/clip';
-import { topicsOf } from '../clips/boardFilter';
+import { groupedByTopic } from '../clips/boardFilter';
+import { quoteAsRead } from '../clips/createClip';
 import { escapedLines, heading, inline, joinBlocks } from './escape';
 
 const HASH_DIGITS = 12;
@@ -29,7 +30,7 @@ function sourceLine(clip: Clip): string {
 function entry(clip: Clip): string[] {
   const note = clip.note.trim();
   return [
-    escapedLines(clip.quote)
+    escapedLines(quoteAsRead(clip))
       .map(line => (line === '' ? '>' : `> ${line}`))
       .join('\n'),
     sourceLine(clip),
@@ -40,10 +41,10 @@ function entry(clip: Clip): string[] {
 }
 
 export function evidenceSheet(clips: Clip[], now: Date): string {
-  const groups = [...topicsOf(clips), ''].flatMap(topic => {
-    const entries = clips.filter(clip => clip.topic === topic).flatMap(entry);
-    return entries.length ? [heading(2, topic || NO_TOPIC), ...entries] : [];
-  });
+  const groups = groupedByTopic(clips).flatMap(([topic, group]) => [
+    heading(2, topic || NO_TOPIC),
+    ...group.flatMap(entry),
+  ]);
   return joinBlocks([
     heading(1, SHEET_TITLE),
     `Exported ${localDate(now)}`,

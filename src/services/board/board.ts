@@ -1,19 +1,27 @@
-import { BOARD_FULL } from '../../constants/messages/clips';
 import { DOCUMENT_GONE } from '../../constants/messages/general';
 import { CLIP_GONE } from '../../constants/messages/storage';
-import { fitsOnBoard } from '../../evidence/clips/capacity';
+import { unpaged } from '../../document/pages';
 import { createClip, withNotes } from '../../evidence/clips/createClip';
 import {
-  verifyClip,
+  findQuote,
   withVerification,
+  type CurrentText,
 } from '../../evidence/clips/verification';
-import type { Clip, ClipDraft, ClipNotes } from '../../types/clip';
+import type {
+  Clip,
+  ClipDraft,
+  ClipNotes,
+  Verification,
+} from '../../types/clip';
 import { ExplainedError } from '../../types/errors';
 import type { Board } from '../../types/services';
+import { deleteStored } from '../library/deletions';
+import { createPause } from '../pacing';
 import type { StorageParts } from '../storage/parts';
+import { nullIfUnusable } from '../storage/problems';
 import { withUpdates } from './clipFile';
 import { shareSheet } from './shareSheet';
-import { currentTextOf } from './verifyClips';
+import { findSource } from './verifyClips';
 
 export function createBoard(parts: StorageParts): Board {
   const { device, store, catalog, texts, clipFile } = parts;
@@ -26,13 +34,6 @@ export function createBoard(parts: StorageParts): Board {
     return clip;
   }
 
-  async function saveIfFits(clips: Clip[]): Promise<void> {
-    if (!fitsOnBoard(clips)) {
-      throw new ExplainedError(BOARD_FULL);
-    }
-    await store.commit(await clipFile.changeTo(clips));
-  }
-
   async function add(draft: ClipDraft): Promise<Clip> {
     const entry = await catalog.find(draft.documentId);
     if (!entry) {
@@ -42,35 +43,53 @@ export function createBoard(parts: StorageParts): Board {
       id: device.newId(),
       now: device.now(),
     });
-    await saveIfFits([clip, ...(await clipFile.read())]);
+    const clips = [clip, ...(await clipFile.read())];
+    await store.commit(await clipFile.changeIfFits(clips));
     return clip;
   }
 
   async function edit(id: string, notes: ClipNotes): Promise<void> {
     const edited = withNotes(await find(id), notes, device.now());
-    await saveIfFits(withUpdates(await clipFile.read(), [edited]));
+    const clips = withUpdates(await clipFile.read(), [edited]);
+    await store.commit(await clipFile.changeIfFits(clips, { purges: true }));
   }
 
-  async function remove(id: string): Promise<void> {
-    const kept = (await clipFile.read()).filter(clip => clip.id !== id);
-    await store.commit(await clipFile.changeTo(kept));
+  async function saveVerification(id: string) {
+    const stored = await find(id);
+    const current = await findSource(parts, stored, await catalog.entries());
+    const clip = withVerification(stored, current, device.now());
+    await store.commit(await clipFile.verifying([clip]));
+    return { clip, current };
   }
 
-  async function verify(id: string) {
-    const clip = await find(id);
-    const current = await currentTextOf(parts, clip.documentId);
-    const verification = verifyClip(clip, current);
-    const verified = withVerification(clip, verification, device.now());
-    await store.commit(await clipFile.updating([verified]));
-    return verification;
+  /** A text that no longer matches its own hash is searched as it is. */
+  async function readForSearch({ id, text }: CurrentText) {
+    const entry = await catalog.find(id);
+    const source = entry && (await texts.read(entry).catch(nullIfUnusable));
+    return source ?? unpaged('text', text);
+  }
+
+  async function verify(id: string): Promise<Verification> {
+    const { clip, current } = await store.turn(() => saveVerification(id));
+    if (!current) {
+      return { status: 'unavailable' };
+    }
+    const currentHash = current.textHash;
+    if (clip.status === 'verified') {
+      return { status: 'verified', currentHash };
+    }
+    const source = await store.turn(() => readForSearch(current));
+    const found = await findQuote(clip, source, createPause());
+    return { status: 'changed', currentHash, ...found };
   }
 
   return {
     list: () => store.turn(clipFile.read),
     add: draft => store.turn(() => add(draft)),
     edit: (id, notes) => store.turn(() => edit(id, notes)),
-    remove: id => store.turn(() => remove(id)),
-    verify: id => store.turn(() => verify(id)),
+    remove: id => store.turn(() => deleteStored(parts, 'clip', id)),
+    verify,
     shareSheet: ids => shareSheet(parts, ids),
+    startAfresh: () => store.turn(clipFile.startAfresh),
   };
 }

@@ -1,84 +1,56 @@
-import { INDEX_REBUILT, SUBJECTS } from '../../constants/messages/storage';
-import type { LibraryEntry } from '../../types/document';
-import { ExplainedError } from '../../types/errors';
-import { recordWrite, type Change } from '../storage/change';
-import { tryAgainLater } from '../storage/explained';
-import { documentFile, DOCUMENTS_DIR, INDEX_FILE } from '../storage/paths';
-import { documentRecord, indexRecord } from '../storage/records';
-import type { Store } from '../storage/store';
-import { newestFirst } from './newestFirst';
-import { readRuns, withLead } from './runFiles';
+import type { DocumentInfo, LibraryEntry } from '../../types/document';
+import { recordWrite, type Change, type Purging } from '../storage/change';
+import { INDEX_FILE } from '../storage/paths';
 
 export type Catalog = ReturnType<typeof createCatalog>;
 
-async function entriesFromFolders(store: Store): Promise<LibraryEntry[]> {
-  const entries: LibraryEntry[] = [];
-  for (const id of await store.folder.list(DOCUMENTS_DIR)) {
-    const reading = await store.readRecord(
-      { path: documentFile(id), subject: SUBJECTS.unknownDocument },
-      documentRecord,
-    );
-    if (reading.fault === 'newer') {
-      throw new ExplainedError(reading.message);
-    }
-    if (reading.fault === null) {
-      const { info } = reading.value;
-      entries.push(withLead(info, await readRuns(store, info)));
-    }
-  }
-  return newestFirst(entries, entry => entry.importedAt);
+/** Equal times are ordered by id, so that the order is the same at every launch. */
+export function newestFirst<T extends { id: string }>(
+  items: T[],
+  isoTimeOf: (item: T) => string,
+): T[] {
+  const key = (item: T) => isoTimeOf(item) + item.id;
+  return [...items].sort((a, b) => (key(a) < key(b) ? 1 : -1));
+}
+
+/** Without what only the index holds. */
+export function infoOf(entry: DocumentInfo): DocumentInfo {
+  const info: DocumentInfo & Partial<LibraryEntry> = { ...entry };
+  delete info.lead;
+  delete info.pageCount;
+  return info;
 }
 
 /**
  * The library's list. It is one file, so that launch reads nothing else, and
  * repeats only what the documents' folders hold, so that it can be rebuilt.
  */
-export function createCatalog(store: Store) {
-  let loaded: LibraryEntry[] | undefined;
+export function createCatalog() {
+  let held: LibraryEntry[] = [];
 
-  async function changeTo(documents: LibraryEntry[]): Promise<Change> {
+  const hold = (documents: LibraryEntry[]) => (held = documents);
+
+  async function changeTo(
+    documents: LibraryEntry[],
+    purging?: Purging,
+  ): Promise<Change> {
+    const options = { ...purging, isRedundant: true };
     return {
-      writes: [await recordWrite(INDEX_FILE, { documents })],
-      onCommit: () => (loaded = documents),
+      writes: [await recordWrite(INDEX_FILE, { documents }, options)],
+      onCommit: () => hold(documents),
     };
   }
 
-  async function load(): Promise<LibraryEntry[]> {
-    const index = await store.readRecord(
-      { path: INDEX_FILE, subject: SUBJECTS.library },
-      indexRecord,
-    );
-    if (index.fault === null) {
-      return index.value.documents;
-    }
-    if (index.fault === 'newer') {
-      throw new ExplainedError(index.message);
-    }
-    const rebuilt = await entriesFromFolders(store);
-    if (index.fault === 'damaged' || rebuilt.length > 0) {
-      store.problems.report(INDEX_FILE, INDEX_REBUILT);
-      await store.commit(await changeTo(rebuilt)).catch(tryAgainLater);
-    }
-    return rebuilt;
-  }
-
-  const entries = async () => (loaded ??= await load());
-
-  const without = async (id: string) =>
-    (await entries()).filter(entry => entry.id !== id);
-
   return {
-    entries,
-    find: async (id: string) =>
-      (await entries()).find(entry => entry.id === id),
-    /** Puts the entry first, in place of any with its id. */
-    adding: async (entry: LibraryEntry) =>
-      changeTo([entry, ...(await without(entry.id))]),
-    updating: async (entry: LibraryEntry) =>
+    hold,
+    changeTo,
+    entries: async () => held,
+    find: async (id: string) => held.find(entry => entry.id === id),
+    allBut: (id: string) => held.filter(entry => entry.id !== id),
+    updating: (entry: LibraryEntry, purging?: Purging) =>
       changeTo(
-        (await entries()).map(old => (old.id === entry.id ? entry : old)),
+        held.map(old => (old.id === entry.id ? entry : old)),
+        purging,
       ),
-    removing: async (id: string) => changeTo(await without(id)),
-    forget: () => (loaded = undefined),
   };
 }

@@ -3,6 +3,7 @@ import type { Hasher } from '../../types/device';
 import type { DocumentInfo } from '../../types/document';
 import { tryAgainLater } from '../storage/explained';
 import { searchFile } from '../storage/paths';
+import { byteLengthOf } from '../storage/slices';
 import type { Store } from '../storage/store';
 import type { Catalog } from './catalog';
 
@@ -11,6 +12,16 @@ export type DerivedFiles = ReturnType<typeof createDerivedFiles>;
 type TextVersion = Pick<DocumentInfo, 'id' | 'textHash'>;
 
 const SEAL_LENGTH = 64;
+
+function joined(slices: Uint8Array[]): Uint8Array {
+  const whole = new Uint8Array(byteLengthOf(slices));
+  let at = 0;
+  for (const slice of slices) {
+    whole.set(slice, at);
+    at += slice.length;
+  }
+  return whole;
+}
 
 /**
  * What search derives from each text. It can be made again, so it needs no journal:
@@ -29,11 +40,7 @@ export function createDerivedFiles(
   return {
     /** Null unless it holds just what was saved for this text. Needs no turn. */
     async read(version: TextVersion): Promise<Uint8Array | null> {
-      const path = searchFile(version.id);
-      if (!(await folder.exists(path))) {
-        return null;
-      }
-      const sealed = await folder.readBytes(path);
+      const sealed = joined((await folder.read(searchFile(version.id))) ?? []);
       const bytes = sealed.slice(SEAL_LENGTH);
       const seal = await sealOf(version, bytes);
       return seal.every((byte, at) => byte === sealed[at]) ? bytes : null;

@@ -1,9 +1,9 @@
 import type { Library } from '../../types/services';
-import { importPicked } from '../import/importPicked';
+import { createImporter } from '../import/importer';
 import type { StorageParts } from '../storage/parts';
-import { removeDocument } from './documents';
+import { deleteStored } from './deletions';
+import { addSample, renameDocument } from './documents';
 import { createPositions } from './positions';
-import { addSample } from './sample';
 import { createTextSearch } from './searchText';
 
 export function createLibrary(parts: StorageParts): Library {
@@ -14,12 +14,19 @@ export function createLibrary(parts: StorageParts): Library {
     return entry ? texts.read(entry) : null;
   }
 
+  async function remove(id: string) {
+    if (await catalog.find(id)) {
+      await deleteStored(parts, 'document', id);
+    }
+  }
+
   return {
     ...createPositions(parts),
+    ...createImporter(parts),
     list: () => store.turn(catalog.entries),
     read: async id => texts.cached(id) ?? store.turn(() => read(id)),
-    remove: id => store.turn(() => removeDocument(parts, id)),
-    importPicked: options => importPicked(parts, options),
+    remove: id => store.turn(() => remove(id)),
+    rename: (id, title) => store.turn(() => renameDocument(parts, id, title)),
     addSample: () => store.turn(() => addSample(parts)),
     searchText: createTextSearch(parts),
   };

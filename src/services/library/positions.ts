@@ -2,7 +2,7 @@ import { POSITION_NOT_SAVED } from '../../constants/messages/storage';
 import type { Library } from '../../types/services';
 import { explained } from '../storage/explained';
 import type { StorageParts } from '../storage/parts';
-import { positionDir } from '../storage/paths';
+import { documentDir, positionDir } from '../storage/paths';
 
 /**
  * The offset is the name of an empty file. Saving is then a single rename,
@@ -24,10 +24,12 @@ export function createPositions({
     }
     if (saved === undefined) {
       await folder.makeDir(dir);
-      await folder.createEmpty(`${dir}/${name}`);
+      await folder.createMark(`${dir}/${name}`);
+      await folder.flush(documentDir(id));
     } else if (saved !== name) {
       await folder.move(`${dir}/${saved}`, `${dir}/${name}`);
     }
+    await folder.flush(dir);
   }
 
   return {

@@ -1,13 +1,13 @@
 import { LRUCache } from 'lru-cache';
-import { damagedMessage, SUBJECTS } from '../../constants/messages/storage';
+import { detailsRestored, SUBJECTS } from '../../constants/messages/storage';
+import type { CurrentText } from '../../evidence/clips/verification';
 import type { Hasher } from '../../types/device';
 import type {
   DocumentInfo,
   SourceDocument,
   SourceText,
 } from '../../types/document';
-import { ExplainedError } from '../../types/errors';
-import { recordWrite, type Change } from '../storage/change';
+import { recordWrite, type Change, type FileWrite } from '../storage/change';
 import {
   documentDir,
   documentFile,
@@ -15,24 +15,25 @@ import {
   searchFile,
   textFile,
 } from '../storage/paths';
+import { nullIfUnusable, UnusableFile } from '../storage/problems';
 import { documentRecord } from '../storage/records';
-import type { OnProgress } from '../storage/slices';
 import type { Store } from '../storage/store';
+import { infoOf } from './catalog';
 import { createSearchCache } from './searchCache';
+import type { Titled } from './titles';
 
 /** Room for the largest document. */
 const CACHED_CHARACTERS = 21_000_000;
 
 export type Texts = ReturnType<typeof createTexts>;
 
+type Details = Pick<SourceText, 'pageStarts' | 'printMarks'> & {
+  info: DocumentInfo;
+};
+
 export interface EncodedText extends SourceText {
   /** The text in UTF-8. */
   slices: Uint8Array[];
-}
-
-export interface CurrentText {
-  text: string;
-  hash: string;
 }
 
 /** Each document's text and page offsets, with the recently used ones in memory. */
@@ -48,40 +49,55 @@ export function createTexts(store: Store, hasher: Hasher) {
     searchCache.drop(id);
   }
 
-  /** What the text file holds now, or null if it cannot be read. */
-  async function readAfresh(info: DocumentInfo): Promise<CurrentText | null> {
-    const path = textFile(info.id);
-    const subject = SUBJECTS.document(info.title);
-    const reading = await store.readText({ path, subject, required: true });
-    const current =
-      reading.fault === null
-        ? {
-            text: reading.value.text,
-            hash: await hasher.sha256(reading.value.slices),
-          }
-        : null;
-    if (current?.hash !== info.textHash) {
-      store.problems.report(path, damagedMessage(subject));
-      drop(info.id);
+  /** What the text file holds now, or null if it is gone or is not text. */
+  async function readAfresh({
+    id,
+    title,
+    textHash,
+  }: DocumentInfo): Promise<CurrentText | null> {
+    const { value } = await store.readText(textFile(id));
+    const current = value && {
+      id,
+      title,
+      text: value.text,
+      textHash: await hasher.sha256(value.slices),
+    };
+    if (current?.textHash !== textHash) {
+      const subject = SUBJECTS.document(title);
+      store.problems.reportUnusable(textFile(id), 'damaged', subject);
+      drop(id);
     }
     return current;
   }
 
+  /** The index has enough to open the text, though without its pages. */
+  async function readDetails(entry: DocumentInfo): Promise<Details> {
+    const path = documentFile(entry.id);
+    const { fault, value } = await store.readRecord(path, documentRecord);
+    if (fault === null) {
+      return value;
+    }
+    if (fault === 'newer') {
+      throw store.problems.reportUnusable(
+        path,
+        fault,
+        SUBJECTS.document(entry.title),
+      );
+    }
+    const restored = { info: infoOf(entry), pageStarts: [], printMarks: null };
+    store.problems.report(path, detailsRestored(entry.title));
+    await store.defer([{ writes: [await recordWrite(path, restored)] }]);
+    await store.tryToCatchUp();
+    return restored;
+  }
+
   async function load(entry: DocumentInfo): Promise<SourceDocument> {
-    const subject = SUBJECTS.document(entry.title);
-    const record = await store.readRecord(
-      { path: documentFile(entry.id), subject, required: true },
-      documentRecord,
-    );
-    if (record.fault !== null) {
-      throw new ExplainedError(record.message);
+    const current = await readAfresh(entry);
+    if (current?.textHash !== entry.textHash) {
+      throw new UnusableFile('damaged', SUBJECTS.document(entry.title));
     }
-    const { info, pageStarts, printMarks } = record.value;
-    const current = await readAfresh(info);
-    if (current?.hash !== info.textHash) {
-      throw new ExplainedError(damagedMessage(subject));
-    }
-    return { ...info, pageStarts, printMarks, text: current.text };
+    const { pageStarts, printMarks } = await readDetails(entry);
+    return { ...infoOf(entry), pageStarts, printMarks, text: current.text };
   }
 
   return {
@@ -95,28 +111,41 @@ export function createTexts(store: Store, hasher: Hasher) {
       return source;
     },
 
-    /** Leaves the cache alone, so that a search does not push out the open document. */
+    /** Leaves the cache alone, so that a search does not push out the open document. Null if it is damaged. */
     readInPassing: async (entry: DocumentInfo) =>
-      cache.peek(entry.id) ?? load(entry),
+      cache.peek(entry.id) ?? load(entry).catch(nullIfUnusable),
 
+    /** `purges` is for a text that replaces a different one. */
     async saving(
       info: DocumentInfo,
       { text, pageStarts, printMarks, slices }: EncodedText,
-      onProgress?: OnProgress,
+      { purges, onProgress }: Pick<FileWrite, 'purges' | 'onProgress'>,
     ): Promise<Change> {
       const { id } = info;
+      const details: Details = { info, pageStarts, printMarks };
       const writes = [
-        { path: textFile(id), slices, onProgress },
-        await recordWrite(documentFile(id), { info, pageStarts, printMarks }),
+        { path: textFile(id), slices, purges, onProgress },
+        await recordWrite(documentFile(id), details, { purges }),
       ];
       return {
         writes,
-        removals: [positionDir(id), searchFile(id)],
+        removals: [searchFile(id), ...(purges ? [positionDir(id)] : [])],
         onCommit() {
           drop(id);
           cache.set(id, { ...info, pageStarts, printMarks, text });
           writes.forEach(({ path }) => store.problems.forget(path));
         },
+      };
+    },
+
+    async retitling(entry: DocumentInfo, titled: Titled): Promise<Change> {
+      const info = { ...infoOf(entry), ...titled };
+      const details = { ...(await readDetails(entry)), info };
+      return {
+        writes: [
+          await recordWrite(documentFile(info.id), details, { purges: true }),
+        ],
+        onCommit: () => cache.delete(info.id),
       };
     },
 

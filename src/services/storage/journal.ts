@@ -1,37 +1,61 @@
 import { z } from 'zod';
-import { newerMessage, SUBJECTS } from '../../constants/messages/storage';
-import { ExplainedError } from '../../types/errors';
+import { SUBJECTS } from '../../constants/messages/storage';
+import type { FileWrite } from './change';
 import type { Folder } from './folder';
 import { NewerFormatError, parseRecord, serializeRecord } from './format';
-import { PENDING_DIR } from './paths';
-import { encodeUtf8, type OnProgress } from './slices';
+import {
+  foldersAbove,
+  isWithin,
+  LIBRARY_DIR,
+  nameOf,
+  parentOf,
+  PENDING_DIR,
+} from './paths';
+import { UnusableFile } from './problems';
+import { decodeUtf8, encodeUtf8 } from './slices';
 
 const DRAFT_FILE = `${PENDING_DIR}/journal.tmp`;
 const JOURNAL_FILE = `${PENDING_DIR}/journal.json`;
 
-export interface FileWrite {
-  path: string;
-  slices: Uint8Array[];
-  /** Where the file that it replaces goes. Otherwise that file is removed. */
-  keepOldAs?: string;
-  onProgress?: OnProgress;
-}
-
 const journalRecord = z.object({
   moves: z.array(
-    z.object({ from: z.string(), to: z.string(), oldTo: z.string() }),
+    z.object({
+      from: z.string(),
+      to: z.string(),
+      /** Where the file that it replaces goes. Otherwise that file is removed. */
+      oldTo: z.string().optional(),
+    }),
   ),
   removals: z.array(z.string()),
 });
 
 type Journal = z.infer<typeof journalRecord>;
+type Move = Journal['moves'][number];
 
-const NOTHING_TO_DO: Journal = { moves: [], removals: [] };
+/** A new file is named after its destination, so that it can do without the journal. */
+const moveTo = (to: string): Move => ({
+  from: `${PENDING_DIR}/${to.replaceAll('/', '~')}`,
+  to,
+});
+
+async function makeDestinations(folder: Folder, moves: Move[]): Promise<void> {
+  for (const parent of new Set(moves.map(({ to }) => parentOf(to)))) {
+    await folder.makeDir(parent);
+  }
+}
+
+async function flushNames(folder: Folder, paths: string[]): Promise<void> {
+  for (const dir of new Set(paths.flatMap(foldersAbove))) {
+    await folder.flush(dir);
+  }
+}
 
 /** The journal goes first, as it must never outlive some of the files that it names. */
 export async function discardPending(folder: Folder): Promise<void> {
-  await folder.remove(JOURNAL_FILE);
-  await folder.remove(PENDING_DIR);
+  if (await folder.exists(PENDING_DIR)) {
+    await folder.remove(JOURNAL_FILE);
+    await folder.remove(PENDING_DIR);
+  }
 }
 
 /**
@@ -40,53 +64,50 @@ export async function discardPending(folder: Folder): Promise<void> {
  */
 export async function commitJournal(
   folder: Folder,
-  writes: FileWrite[],
+  writes: (FileWrite & Pick<Move, 'oldTo'>)[],
   removals: string[],
 ): Promise<void> {
   await discardPending(folder);
   await folder.makeDir(PENDING_DIR);
-  const moves: Journal['moves'] = [];
-  for (const { path, slices, keepOldAs, onProgress } of writes) {
-    const from = `${PENDING_DIR}/${moves.length}.tmp`;
-    await folder.write(from, slices, onProgress);
-    moves.push({ from, to: path, oldTo: keepOldAs ?? `${from}.old` });
+  const moves: Move[] = [];
+  for (const { path, slices, oldTo, onProgress } of writes) {
+    const move = { ...moveTo(path), oldTo };
+    await folder.write(move.from, slices, onProgress);
+    await folder.flush(move.from);
+    moves.push(move);
   }
   const journal = serializeRecord({ moves, removals });
   await folder.write(DRAFT_FILE, await encodeUtf8(journal));
-  const parents = moves.map(({ to }) => to.slice(0, to.lastIndexOf('/')));
-  for (const parent of new Set(parents)) {
-    await folder.makeDir(parent);
-  }
+  await folder.flush(DRAFT_FILE);
+  await makeDestinations(folder, moves);
   await folder.move(DRAFT_FILE, JOURNAL_FILE);
 }
 
-function parseJournal(json: string): Journal {
-  try {
-    return parseRecord(json, journalRecord);
-  } catch (error) {
-    if (error instanceof NewerFormatError) {
-      throw new ExplainedError(newerMessage(SUBJECTS.library));
-    }
-    // Power was lost before its bytes reached the disk, so it never took effect.
-    return NOTHING_TO_DO;
-  }
+/** While the draft is there, Android was copying it in place of a rename, and never committed. */
+function inPlaceOfDamagedJournal(names: string[]): Journal | null {
+  const destinations = names
+    .map(name => name.replaceAll('~', '/'))
+    .filter(path => isWithin(path, LIBRARY_DIR));
+  return names.includes(nameOf(DRAFT_FILE))
+    ? null
+    : { moves: destinations.map(moveTo), removals: [] };
 }
 
 /** The journal of a change that is committed but not finished. */
-export async function readJournal(folder: Folder): Promise<Journal> {
-  return (await folder.exists(JOURNAL_FILE))
-    ? parseJournal((await folder.read(JOURNAL_FILE)).text)
-    : NOTHING_TO_DO;
-}
-
-/** Moves each file to the next path, the last first: iOS refuses to move onto a file that exists. */
-async function shiftAlong(
-  folder: Folder,
-  [from, ...onward]: string[],
-): Promise<void> {
-  if (onward.length > 0 && (await folder.exists(from))) {
-    await shiftAlong(folder, onward);
-    await folder.move(from, onward[0]);
+export async function readJournal(folder: Folder): Promise<Journal | null> {
+  const names = await folder.list(PENDING_DIR);
+  const slices =
+    names.includes(nameOf(JOURNAL_FILE)) && (await folder.read(JOURNAL_FILE));
+  if (!slices) {
+    return null;
+  }
+  try {
+    return parseRecord(await decodeUtf8(slices), journalRecord);
+  } catch (error) {
+    if (error instanceof NewerFormatError) {
+      throw new UnusableFile('newer', SUBJECTS.library);
+    }
+    return inPlaceOfDamagedJournal(names);
   }
 }
 
@@ -95,16 +116,33 @@ export async function moveIntoPlace(
   folder: Folder,
   { moves }: Journal,
 ): Promise<void> {
-  for (const { from, to, oldTo } of moves) {
-    await shiftAlong(folder, [from, to, oldTo, `${from}.older`]);
+  // iOS refuses to move onto a file that exists.
+  async function replace(from: string, to: string): Promise<void> {
+    await folder.remove(to);
+    await folder.move(from, to);
+  }
+
+  await flushNames(folder, [JOURNAL_FILE]);
+  // A power cut may have undone the folders that were made before the commit.
+  await makeDestinations(folder, moves);
+  const names = await folder.list(PENDING_DIR);
+  const left = moves.filter(({ from }) => names.includes(nameOf(from)));
+  for (const { from, to, oldTo } of left) {
+    if (oldTo && (await folder.exists(to))) {
+      await replace(to, oldTo);
+    }
+    await replace(from, to);
   }
 }
 
 export async function finishJournal(
   folder: Folder,
-  { removals }: Journal,
+  { moves, removals }: Journal,
 ): Promise<void> {
-  for (const path of [...removals, JOURNAL_FILE]) {
-    await folder.remove(path);
-  }
+  await flushNames(
+    folder,
+    moves.map(({ to }) => to),
+  );
+  await folder.removeForGood(removals);
+  await folder.remove(JOURNAL_FILE);
 }

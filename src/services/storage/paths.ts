@@ -1,4 +1,5 @@
 /** Relative to the data folder, whose own path changes when iOS updates the app. */
+export const ROOT_DIR = '';
 export const LIBRARY_DIR = 'library';
 export const INDEX_FILE = `${LIBRARY_DIR}/index.json`;
 export const CLIPS_FILE = `${LIBRARY_DIR}/clips.json`;
@@ -14,9 +15,22 @@ export const runsDir = (id: string) => `${documentDir(id)}/runs`;
 export const runFile = (documentId: string, runId: string) =>
   `${runsDir(documentId)}/${runId}.json`;
 
+/** How the names of a file's damaged copies begin. */
+export const setAsidePrefix = (path: string) => `${path}.damaged-`;
+
 export const PENDING_DIR = 'pending';
 export const ERASE_MARK = 'erasing';
 
 /** In the key-value store. */
 export const SETTINGS_KEY = 'settings';
 export const DAMAGED_SETTINGS_KEY = 'settings.damaged';
+
+export const parentOf = (path: string) =>
+  path.slice(0, Math.max(0, path.lastIndexOf('/')));
+export const nameOf = (path: string) => path.slice(path.lastIndexOf('/') + 1);
+
+export const foldersAbove = (path: string): string[] =>
+  path === ROOT_DIR ? [] : [parentOf(path), ...foldersAbove(parentOf(path))];
+
+export const isWithin = (path: string, fileOrFolder: string) =>
+  path === fileOrFolder || path.startsWith(`${fileOrFolder}/`);

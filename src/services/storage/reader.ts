@@ -1,48 +1,43 @@
 import type { z } from 'zod';
-import { damagedMessage } from '../../constants/messages/storage';
 import type { Folder } from './folder';
 import { parseRecord } from './format';
-import { faultFrom, type Problems, type Reading } from './problems';
+import { DOCUMENTS_DIR, runsDir } from './paths';
+import { faultFrom, type Fault } from './problems';
+import { decodeUtf8 } from './slices';
 
-interface StoredFile {
-  path: string;
-  /** What the file is to the user. */
-  subject: string;
-  /** Whether its absence is damage. */
-  required?: boolean;
-}
+type Stored<T> =
+  | { fault: null; value: T }
+  | { fault: Fault; value: null; remains: Uint8Array[] };
 
-/** Reads stored files, and reports those that cannot be used. */
-export function createReader(folder: Folder, problems: Problems) {
-  /** A read is tried twice, so that one passing error does not count as damage. */
-  async function attempt<T>(
-    { path, subject }: StoredFile,
-    load: () => Promise<T>,
-  ): Promise<Reading<T>> {
+const ID = /^[\w-]+$/;
+
+/** Says what stored files hold. Each call rejects with a `FailedRead` if that is not known. */
+export function createReader({ read, list }: Pick<Folder, 'read' | 'list'>) {
+  async function readAs<T>(
+    path: string,
+    parse: (text: string, slices: Uint8Array[]) => T,
+  ): Promise<Stored<T>> {
+    const slices = await read(path);
+    if (!slices) {
+      return { fault: 'missing', value: null, remains: [] };
+    }
     try {
-      return { fault: null, value: await load().catch(load) };
+      return { fault: null, value: parse(await decodeUtf8(slices), slices) };
     } catch (error) {
-      return (await folder.exists(path))
-        ? faultFrom(error, subject)
-        : { fault: 'missing', message: damagedMessage(subject) };
+      return { fault: faultFrom(error), value: null, remains: slices };
     }
-  }
-
-  async function read<T>(file: StoredFile, load: () => Promise<T>) {
-    const reading = await attempt(file, load);
-    if (reading.fault === null) {
-      problems.forget(file.path);
-    } else if (reading.fault !== 'missing' || file.required) {
-      problems.report(file.path, reading.message);
-    }
-    return reading;
   }
 
   return {
-    readText: (file: StoredFile) => read(file, () => folder.read(file.path)),
-    readRecord: <T>(file: StoredFile, schema: z.ZodType<T>) =>
-      read(file, async () =>
-        parseRecord((await folder.read(file.path)).text, schema),
-      ),
+    readText: (path: string) =>
+      readAs(path, (text, slices) => ({ text, slices })),
+    readRecord: <T>(path: string, schema: z.ZodType<T>) =>
+      readAs(path, json => parseRecord(json, schema)),
+    documentIds: async () =>
+      (await list(DOCUMENTS_DIR)).filter(name => ID.test(name)),
+    runPaths: async (documentId: string) =>
+      (await list(runsDir(documentId)))
+        .filter(name => name.endsWith('.json'))
+        .map(name => `${runsDir(documentId)}/${name}`),
   };
 }

@@ -1,18 +1,23 @@
 import { z } from 'zod';
+import { FORMAT_VERSION } from '../../constants/version';
 import type { Clip } from '../../types/clip';
 import type { DocumentInfo, LibraryEntry } from '../../types/document';
 import type { PrintMark } from '../../types/printMarks';
-import type { AiRun, RunKind } from '../../types/run';
+import type { AiRun, Ending, RunKind, Wording } from '../../types/run';
 import type { Settings } from '../../types/settings';
 
-type Unchecked = Partial<Record<keyof LibraryEntry, unknown>> | null;
+type Unchecked<T> = Partial<Record<keyof T, unknown>> | null;
 
-/** Launch checks every entry of the index, where a schema would cost more than reading it. */
+/** For lists of thousands, where a schema would cost more than reading them. */
+const longList = <T>(isItem: (value: unknown) => boolean) =>
+  z.custom<T[]>(value => Array.isArray(value) && value.every(isItem));
+
 function isDocumentInfo(value: unknown): boolean {
-  const info = value as Unchecked;
+  const info = value as Unchecked<DocumentInfo>;
   return (
     typeof info?.id === 'string' &&
     typeof info.title === 'string' &&
+    typeof (info.unnumberedTitle ?? '') === 'string' &&
     (info.kind === 'pdf' || info.kind === 'text' || info.kind === 'markdown') &&
     typeof info.isSample === 'boolean' &&
     typeof info.importedAt === 'string' &&
@@ -23,8 +28,21 @@ function isDocumentInfo(value: unknown): boolean {
 }
 
 function isLibraryEntry(value: unknown): boolean {
-  const lead = (value as Unchecked)?.lead;
-  return (lead === null || typeof lead === 'string') && isDocumentInfo(value);
+  const { lead, pageCount } = (value as Unchecked<LibraryEntry>) ?? {};
+  return (
+    (lead === null || typeof lead === 'string') &&
+    (pageCount === null || typeof pageCount === 'number') &&
+    isDocumentInfo(value)
+  );
+}
+
+function isPrintMark(value: unknown): boolean {
+  const mark = value as Unchecked<PrintMark>;
+  return (
+    typeof mark?.role === 'string' &&
+    Number.isInteger(mark.start) &&
+    Number.isInteger(mark.end)
+  );
 }
 
 /** Fails to compile when a type gains a value, which would otherwise read back as damage. */
@@ -42,19 +60,21 @@ const pagedRange = z.object({
 const claim = z.object({
   text: z.string(),
   citations: z.array(
-    pagedRange
-      .extend({
-        before: z.string(),
-        excerpt: z.string(),
-        after: z.string(),
-        words: z.string().optional(),
-      })
-      .transform(cited => ({ ...cited, words: cited.words ?? cited.excerpt })),
+    pagedRange.extend({
+      before: z.string(),
+      words: z.string(),
+      after: z.string(),
+      excerpt: z.string(),
+    }),
   ),
   supported: z.boolean(),
-  wording: z.enum(['model', 'document', 'unchecked']).default('unchecked'),
-  term: z.string().nullable().default(null),
-  leftOut: z.boolean().default(false),
+  wording: oneOf<Wording>({
+    model: 'model',
+    document: 'document',
+    unchecked: 'unchecked',
+  }),
+  term: z.string().nullable(),
+  leftOut: z.boolean(),
 });
 
 const run: z.ZodType<AiRun> = z.object({
@@ -78,16 +98,20 @@ const run: z.ZodType<AiRun> = z.object({
   contextChunkIndexes: z.array(offset),
   contextRanges: z.array(pagedRange),
   chunkCount: offset,
-  ending: z
-    .enum(['complete', 'stopped', 'capped', 'cutOff'])
-    .default('complete'),
+  ending: oneOf<Ending>({
+    complete: 'complete',
+    stopped: 'stopped',
+    capped: 'capped',
+    cutOff: 'cutOff',
+  }),
 });
 
-const clip: z.ZodType<Clip> = pagedRange.extend({
+export const clipFields: z.ZodType<Clip> = pagedRange.extend({
   id: z.string(),
   documentId: z.string(),
   documentTitle: z.string(),
   quote: z.string(),
+  words: z.string().optional(),
   occurrenceIndex: z.int().positive(),
   sourceHash: z.string(),
   topic: z.string(),
@@ -98,24 +122,27 @@ const clip: z.ZodType<Clip> = pagedRange.extend({
   lastVerifiedAt: time.nullable(),
 });
 
-export const indexRecord = z.object({
-  documents: z.custom<LibraryEntry[]>(
-    value => Array.isArray(value) && value.every(isLibraryEntry),
-  ),
+/** An older file that the migrations could not read counts as damaged. */
+const current = z.object({ version: z.literal(FORMAT_VERSION) });
+
+export const documentInfo = z.custom<DocumentInfo>(isDocumentInfo);
+
+export const indexRecord = current.extend({
+  documents: longList<LibraryEntry>(isLibraryEntry),
 });
 
-export const documentRecord = z.object({
-  info: z.custom<DocumentInfo>(isDocumentInfo),
-  pageStarts: z.array(offset),
-  printMarks: z.custom<PrintMark[]>(Array.isArray).nullable().default(null),
+export const documentRecord = current.extend({
+  info: documentInfo,
+  pageStarts: longList<number>(Number.isInteger),
+  printMarks: longList<PrintMark>(isPrintMark).nullable(),
 });
 
-export const runRecord = z.object({ run });
+export const runRecord = current.extend({ run });
 
-export const clipsRecord = z.object({ clips: z.array(clip) });
+export const clipsRecord = current.extend({ clips: z.array(clipFields) });
 
 export const settingsRecord: z.ZodType<Settings> = z.object({
   appearance: z.enum(['light', 'dark', 'system']),
   sampleHidden: z.boolean(),
-  showAllEvidence: z.boolean().default(false),
+  showAllEvidence: z.boolean(),
 });

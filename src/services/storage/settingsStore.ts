@@ -1,24 +1,25 @@
 import { Mutex } from 'async-mutex';
 import { SAVE_FAILED, SUBJECTS } from '../../constants/messages/storage';
 import type { KeyValueStore } from '../../types/device';
-import { ExplainedError } from '../../types/errors';
 import type { SettingsStore } from '../../types/services';
 import type { Settings } from '../../types/settings';
+import { migrateSettings } from '../migrations/migrations';
 import { explained, tryAgainLater } from './explained';
-import { parseRecord, serializeRecord } from './format';
+import { throwFailedRead } from './folder';
+import { anyRecord, parseRecord, serializeRecord } from './format';
 import { DAMAGED_SETTINGS_KEY, SETTINGS_KEY } from './paths';
 import { faultFrom } from './problems';
 import { settingsRecord } from './records';
 import type { Store } from './store';
 
-const DEFAULTS: Settings = {
+export const DEFAULT_SETTINGS: Settings = {
   appearance: 'system',
   sampleHidden: false,
   showAllEvidence: false,
 };
 
-const parse = (json: string | null) =>
-  json === null ? DEFAULTS : parseRecord(json, settingsRecord);
+const parse = (json: string) =>
+  settingsRecord.parse(migrateSettings(parseRecord(json, anyRecord)));
 
 export function createSettingsStore(
   keyValues: KeyValueStore,
@@ -33,41 +34,38 @@ export function createSettingsStore(
     );
   }
 
-  /** Never rejects, because no screen shows until it has answered. */
-  async function read(): Promise<Settings> {
-    try {
-      const settings = parse(await keyValues.getItem(SETTINGS_KEY));
-      problems.forget(SETTINGS_KEY);
-      return settings;
-    } catch (error) {
-      const { message } = faultFrom(error, SUBJECTS.settings);
-      problems.report(SETTINGS_KEY, message);
-      return DEFAULTS;
+  async function load() {
+    const json = await keyValues.getItem(SETTINGS_KEY).catch(throwFailedRead);
+    if (json === null) {
+      return { settings: DEFAULT_SETTINGS };
     }
-  }
-
-  async function readToChange(): Promise<Settings> {
-    const json = await keyValues.getItem(SETTINGS_KEY);
     try {
-      return parse(json);
-    } catch (error) {
-      const { fault, message } = faultFrom(error, SUBJECTS.settings);
-      if (fault === 'newer') {
-        throw new ExplainedError(message);
-      }
-      await keyValues.setItem(DAMAGED_SETTINGS_KEY, json ?? '');
-      return DEFAULTS;
+      return { settings: parse(json) };
+    } catch (cause) {
+      const error = problems.reportUnusable(
+        SETTINGS_KEY,
+        faultFrom(cause),
+        SUBJECTS.settings,
+      );
+      return { settings: DEFAULT_SETTINGS, unusable: { error, json } };
     }
   }
 
   async function update(change: Partial<Settings>): Promise<void> {
-    const settings = { ...(await readToChange()), ...change };
-    await keyValues.setItem(SETTINGS_KEY, serializeRecord(settings));
+    const { settings, unusable } = await load();
+    if (unusable?.error.fault === 'newer') {
+      throw unusable.error;
+    }
+    if (unusable) {
+      await keyValues.setItem(DAMAGED_SETTINGS_KEY, unusable.json);
+    }
+    const json = serializeRecord({ ...settings, ...change });
+    await keyValues.setItem(SETTINGS_KEY, json);
     problems.forget(SETTINGS_KEY);
   }
 
   return {
-    read: () => turn(read),
+    read: async () => (await turn(load)).settings,
     update: change => explained(SAVE_FAILED, () => turn(() => update(change))),
   };
 }

@@ -10,6 +10,9 @@ export const SLICE_LENGTH = 512 * 1024;
 /** Gets the share done, from 0 to 1. It stops the work by throwing. */
 export type OnProgress = (fraction: number) => void;
 
+export const byteLengthOf = (slices: Uint8Array[]) =>
+  slices.reduce((sum, slice) => sum + slice.length, 0);
+
 export async function readSlices(
   files: Files,
   path: string,
@@ -56,16 +59,13 @@ export async function encodeUtf8(text: string): Promise<Uint8Array[]> {
 }
 
 /** Reads back exactly what `encodeUtf8` was given, and rejects any other bytes. */
-export async function readUtf8(
-  files: Files,
-  path: string,
-): Promise<{ text: string; slices: Uint8Array[] }> {
+export async function decodeUtf8(slices: Uint8Array[]): Promise<string> {
+  const pause = createPause();
   const decoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
-  const slices: Uint8Array[] = [];
   const pieces: string[] = [];
-  await readSlices(files, path, (bytes, fraction) => {
-    slices.push(bytes);
-    pieces.push(decoder.decode(bytes, { stream: fraction < 1 }));
-  });
-  return { text: pieces.join(''), slices };
+  for (const [index, bytes] of slices.entries()) {
+    pieces.push(decoder.decode(bytes, { stream: index < slices.length - 1 }));
+    await pause();
+  }
+  return pieces.join('');
 }

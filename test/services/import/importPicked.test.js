@@ -73,14 +73,16 @@ describe('a refused file gets a message that names the cause, and saves nothing'
   ])('of %i bytes that the picker cannot copy', async (size, message) => {
     const app = launch();
     const copy = () => Promise.reject(new Error('No data'));
-    app.device.picker.pick = async () => [{ name: 'a.txt', size, copy }];
+    app.device.picker.pick = async () => [
+      { name: 'a.txt', size, copy, discard: async () => {} },
+    ];
 
     await expect(app.importOne(note('a.txt'))).rejects.toThrow(message);
   });
 
   test.each([
     ['10,000 pages', MAX_PDF_PAGES + 1, 1, 0],
-    ['20 million characters', 500, MAX_PDF_CHARACTERS / 2, 2],
+    ['20 million characters', 500, MAX_PDF_CHARACTERS / 2, 3],
   ])(
     'a PDF of more than %s, read no further',
     async (limit, pageCount, pageLength, pagesRead) => {
@@ -126,7 +128,7 @@ test('closing the picker imports nothing', async () => {
 
 describe('a conflict', () => {
   const SAME_TEXT = note('Other.md', 'First\r\n');
-  const SAME_TITLE = note('Cafe\u0301.md', 'Second');
+  const SAME_TITLE = note('Cafe\u0301.txt', 'Second');
 
   test.each([
     ['sameText', 'existing', SAME_TEXT, ['First\n'], 'the old id'],

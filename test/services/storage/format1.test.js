@@ -1,28 +1,31 @@
-import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createNodeFiles } from '../../../dev/node/nodeFiles';
 import { createMemoryDevice } from '../../support/memoryDevice';
-import { launch, visibleState } from '../../support/storedData';
+import { fillDisk, FULL_DISKS } from '../../support/memoryDisks';
+import {
+  deviceWithFixture,
+  filesHolding,
+  filesOn,
+  launch,
+  LIBRARY,
+  visibleState,
+} from '../../support/storedData';
+import SHOWN_IN_FORMAT_1 from '../../fixtures/format-1-read-more/shown.json';
 
-// These files stand for what is on users' phones. Never edit or regenerate them.
-const FIXTURE = join(__dirname, '../../fixtures/format-1');
+const INDEX = `${LIBRARY}/index.json`;
+const CLIPS = `${LIBRARY}/clips.json`;
 
-let root;
+const readJson = ({ disk }, path) => JSON.parse(disk.get(path));
+const writeJson = ({ disk }, path, value) =>
+  disk.set(path, Buffer.from(JSON.stringify(value)));
+
 let app;
 
 beforeEach(() => {
-  root = mkdtempSync(join(tmpdir(), 'citelamp-'));
-  cpSync(FIXTURE, root, { recursive: true });
-  const device = createMemoryDevice({ files: createNodeFiles(root) });
-  device.storedValues.set(
-    'settings',
-    readFileSync(join(root, 'settings.json'), 'utf8'),
-  );
-  app = launch(device);
+  app = launch(deviceWithFixture('format-1'));
 });
-
-afterEach(() => rmSync(root, { recursive: true }));
 
 const NOTES = {
   entry: { title: 'Café notes', kind: 'markdown', byteSize: 91, lead: null },
@@ -38,7 +41,7 @@ const SUMMARY = {
   items: [
     { citations: [{ start: 23, end: 57, page: 1, before: 'Volunteers ' }] },
     { citations: [{ start: 135, end: 181, page: 3, after: ' in autumn.' }] },
-    { text: 'Frogs are back.', supported: false, doubt: 'noQuote' },
+    { text: 'Frogs are back.', supported: false },
   ],
 };
 
@@ -46,14 +49,15 @@ const SURVEY = {
   entry: {
     title: 'Pond survey',
     kind: 'pdf',
+    pageCount: 3,
     importedAt: '2027-01-04T09:00:01.000Z',
     lead: 'The north pond held 42 newts.',
   },
-  source: { pageStarts: [0, 122, 124] },
+  source: { pageStarts: [0, 122, 124], printMarks: null },
   position: 124,
   runs: [
     { kind: 'glossary', status: 'failed', error: 'Interrupted' },
-    { continuesRunId: expect.any(String), status: 'failed' },
+    { continuesRunId: expect.any(String), status: 'failed', items: [] },
     { kind: 'answer', question: 'What happened to the south pond?' },
     SUMMARY,
   ],
@@ -72,7 +76,11 @@ test('a library written in format 1 opens whole', async () => {
       { quote: 'open at eight', status: 'changed' },
       { topic: 'Habitat', page: 3, status: 'verified' },
     ],
-    settings: { appearance: 'dark', sampleHidden: true },
+    settings: {
+      appearance: 'dark',
+      sampleHidden: true,
+      showAllEvidence: false,
+    },
     problems: [],
   });
 });
@@ -88,4 +96,226 @@ test('its clips still verify against its texts', async () => {
     { status: 'changed', places: 0 },
     { status: 'verified' },
   ]);
+});
+
+test('a change that format 1 had committed and not finished is finished first', async () => {
+  const { device } = app;
+  const { clips } = readJson(device, CLIPS);
+  await device.files.makeDir('/data/pending');
+  writeJson(device, '/data/pending/0.tmp', {
+    version: 1,
+    clips: [{ ...clips[0], note: 'Last words' }],
+  });
+  writeJson(device, '/data/pending/journal.json', {
+    version: 1,
+    moves: [
+      {
+        from: 'pending/0.tmp',
+        to: 'library/clips.json',
+        oldTo: 'library/clips.spare.json',
+      },
+    ],
+    removals: [],
+  });
+
+  expect(await app.board.list()).toMatchObject([{ note: 'Last words' }]);
+});
+
+test('any one damaged file is kept, and costs the migration no other', async () => {
+  const whole = await visibleState(app);
+  for (const path of filesOn(app.device).filter(
+    each => !each.includes('/position/') && !each.includes('spare'),
+  )) {
+    const { device, library, runs, board, problems } = launch(
+      deviceWithFixture('format-1'),
+    );
+    device.disk.set(path, Buffer.from('{"cut'));
+
+    expect((await library.list()).map(({ title }) => title)).toEqual([
+      'Café notes',
+      'Pond survey',
+    ]);
+    for (const { source, runs: all } of whole.documents) {
+      const text = await library.read(source.id).then(
+        read => read.text,
+        () => null,
+      );
+      expect(text).toBe(
+        path.endsWith(`${source.id}/text.txt`) ? null : source.text,
+      );
+      expect(await runs.list(source.id)).toEqual(
+        all.filter(run => !path.includes(run.id)),
+      );
+    }
+    // The spare of format 1 was one save behind.
+    expect(await board.list()).toHaveLength(path === CLIPS ? 3 : 4);
+    expect(await problems()).toHaveLength(1);
+    expect(filesHolding(device, '{"cut')).toHaveLength(1);
+    expect(filesHolding(device, '"version":1')).toEqual([]);
+  }
+});
+
+test.each(Object.keys(FULL_DISKS))(
+  'it opens and deletes on a disk where %s, and is written once there is room',
+  async kind => {
+    const whole = await visibleState(app);
+    const device = deviceWithFixture('format-1');
+    const makeRoom = fillDisk(device, kind);
+    const full = launch(device);
+
+    expect(await visibleState(full)).toEqual(whole);
+    expect(filesHolding(device, '"version":2')).toEqual([]);
+
+    await full.library.remove(whole.documents[0].entry.id);
+    expect(filesHolding(device, 'sells best')).toEqual([]);
+    expect((await visibleState(launch(device))).documents).toEqual(
+      whole.documents.slice(1),
+    );
+
+    makeRoom();
+    expect((await visibleState(launch(device))).documents).toEqual(
+      whole.documents.slice(1),
+    );
+    expect(filesHolding(device, '"version":1')).toEqual([]);
+  },
+);
+
+test('a board that was full to the byte stays within its limit', async () => {
+  const [clip] = readJson(app.device, CLIPS).clips;
+  const clips = Array.from({ length: 200 }, (_, n) => ({
+    ...clip,
+    id: `clip-${n}`,
+    quote: 'so\non '.repeat(680),
+  }));
+  writeJson(app.device, CLIPS, { version: 1, clips });
+
+  expect(await app.board.list()).toMatchObject(clips);
+  expect(app.device.disk.get(CLIPS).length).toBeLessThanOrEqual(1_048_576);
+});
+
+test('a library of 1,000 documents goes on from where a kill stopped it', async () => {
+  const root = mkdtempSync(join(tmpdir(), 'citelamp-'));
+  const [, survey] = readJson(app.device, INDEX).documents;
+  const files = filesOn(app.device).filter(
+    path => path.includes(survey.id) && /(document|4).json$/.test(path),
+  );
+  const documents = Array.from({ length: 1000 }, (_, n) => ({
+    ...survey,
+    id: `copy-${n}`,
+  }));
+  for (const { id } of documents) {
+    mkdirSync(`${root}${LIBRARY}/documents/${id}/runs`, { recursive: true });
+    for (const path of files) {
+      writeFileSync(
+        root + path.replace(survey.id, id),
+        String(app.device.disk.get(path)).replace(survey.id, id),
+      );
+    }
+  }
+  writeFileSync(root + INDEX, JSON.stringify({ version: 1, documents }));
+
+  const onDisk = { ...createNodeFiles(root), flush: async () => {} };
+  let writes = 0;
+  const launchCounting = onKill =>
+    launch(
+      createMemoryDevice({
+        files: {
+          ...onDisk,
+          write: (...args) =>
+            ++writes === 1050 ? new Promise(onKill) : onDisk.write(...args),
+        },
+      }),
+    );
+  await new Promise(onKill => launchCounting(onKill).library.list());
+  const again = launchCounting();
+  const entries = await again.library.list();
+  const runs = await again.runs.list('copy-999');
+  rmSync(root, { recursive: true });
+
+  expect(new Set(entries.map(({ title }) => title)).size).toBe(1000);
+  expect(entries.every(({ pageCount }) => pageCount === 3)).toBe(true);
+  expect(runs).toMatchObject([SUMMARY]);
+  expect(writes).toBeLessThan(2150);
+});
+
+describe('a library with Read more runs, marks and a shared title', () => {
+  let old;
+  let state;
+
+  beforeEach(async () => {
+    old = deviceWithFixture('format-1-read-more');
+    app = launch(deviceWithFixture('format-1-read-more'));
+    state = await visibleState(app);
+  });
+
+  test('keeps every text byte for byte, and every clip Verified', async () => {
+    const texts = ({ disk }) =>
+      filesOn(old)
+        .filter(path => path.endsWith('.txt'))
+        .map(path => disk.get(path));
+    expect(texts(app.device)).toEqual(texts(old));
+    expect(state.clips).toHaveLength(6);
+    for (const { id } of state.clips) {
+      expect(await app.board.verify(id)).toMatchObject({ status: 'verified' });
+    }
+    expect(state.problems).toEqual([]);
+  });
+
+  test('gives each run all that format 1 showed for it, unchecked and on its words', () => {
+    expect(state.documents.flatMap(({ runs }) => runs)).toHaveLength(6);
+    for (const { source, runs } of state.documents) {
+      for (const { id, items, contextChunkIndexes, contextRanges } of runs) {
+        const { claims, passages } = SHOWN_IN_FORMAT_1[id];
+        expect(items).toMatchObject(
+          claims.map(text => ({ text, wording: 'unchecked', leftOut: false })),
+        );
+        expect(contextChunkIndexes).toEqual(passages);
+        expect(contextRanges).toHaveLength(passages.length);
+        for (const { start, end, excerpt } of items.flatMap(
+          claim => claim.citations,
+        )) {
+          expect(source.text.slice(start, end)).toBe(excerpt);
+        }
+      }
+    }
+  });
+
+  test('shows citations and clips as they read', () => {
+    const cited = state.documents
+      .flatMap(({ runs }) => runs.flatMap(run => run.items))
+      .flatMap(claim =>
+        claim.citations.map(
+          ({ before, words, after }) => `${before}[${words}]${after}`,
+        ),
+      );
+
+    expect(cited).toEqual(
+      expect.arrayContaining([
+        'Divers [examined all forty piles during the yearly inspection in March].',
+        '[The gate is never locked before dusk].',
+        '[Read the watering rota before you take a hose].',
+      ]),
+    );
+    expect(state.clips.map(clip => clip.words)).toEqual(
+      expect.arrayContaining([
+        'gate is never locked',
+        'the yearly inspection in March',
+      ]),
+    );
+  });
+
+  test('numbers the second of two titles, in its clip too', () => {
+    expect(state.documents.map(({ source }) => source.title)).toEqual([
+      'River log',
+      'Allotment rules (2)',
+      'Allotment rules',
+      'Pier inspection',
+    ]);
+    expect(state.clips[1].documentTitle).toBe('Allotment rules (2)');
+  });
+
+  test('drops the deleted clip that lingered in the spare copy', () => {
+    expect(filesHolding(old, 'A note that was deleted')).toHaveLength(1);
+    expect(filesHolding(app.device, 'A note that was deleted')).toEqual([]);
+  });
 });

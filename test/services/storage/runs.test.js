@@ -41,16 +41,16 @@ test('a pending run comes back as interrupted only after a relaunch', async () =
   ]);
 });
 
-test('the lead is that of the newest finished first summary', async () => {
+test('the lead is that of the newest finished summary', async () => {
   await save('old', 1);
   await save('new', 2);
   await save('more', 3, { continuesRunId: 'new' });
   await save('answer', 4, { kind: 'answer', question: 'When?' });
   await save('failed', 5, { status: 'failed', error: 'Busy', items: [] });
-  expect(await storedLead()).toBe('Lead of new');
+  expect(await storedLead()).toBe('Lead of more');
 
-  await app.runs.remove(id, 'new');
-  expect(await storedLead()).toBe('Lead of old');
+  await app.runs.remove(id, 'more');
+  expect(await storedLead()).toBe('Lead of new');
 });
 
 test('deleting a summary keeps those that read on from it', async () => {
