@@ -1,5 +1,6 @@
 import { pageAt } from '../../document/pages';
 import { contains, overlaps } from '../../document/ranges';
+import { remembered } from '../../document/remembered';
 import type { PagedRange, SourceText, TextRange } from '../../types/document';
 import { cellsWithSentences } from './emptyCells';
 import { cellCount, cellRange, roughCellRange } from './grid';
@@ -9,27 +10,20 @@ export type Chunk = PagedRange & { index: number; text: string };
 
 export const chunkCount = cellCount;
 
-const knownCells = new WeakMap<SourceText, number[] | null>();
-
-function cellsOf(source: SourceText): number[] | null {
-  let cells = knownCells.get(source);
-  if (cells === undefined) {
-    cells = cellsWithSentences(source);
-    knownCells.set(source, cells);
-  }
-  return cells;
-}
+const cellsOf = remembered(cellsWithSentences);
 
 export function passageCount(source: SourceText): number {
   return cellsOf(source)?.length ?? cellCount(source.text);
 }
 
-export function chunkAt(source: SourceText, index: number): Chunk {
-  const { text, pageStarts } = source;
-  const { start, end } = cellRange(text, cellsOf(source)?.[index] ?? index);
-  const page = pageAt(pageStarts, start);
-  return { index, start, end, page, text: text.slice(start, end) };
-}
+export const chunkAt: (source: SourceText, index: number) => Chunk = remembered(
+  (source, index) => {
+    const { text, pageStarts } = source;
+    const { start, end } = cellRange(text, cellsOf(source)?.[index] ?? index);
+    const page = pageAt(pageStarts, start);
+    return { index, start, end, page, text: text.slice(start, end) };
+  },
+);
 
 /** A range that holds the chunk, found by arithmetic alone. */
 export function roughRangeOf(source: SourceText, index: number): TextRange {

@@ -11,8 +11,9 @@ const PROBES = 512;
 /** Reading at a probe is slow, so it stops after this many have found little. */
 const MOST_MISSES = 8;
 const WIDE = 600;
-/** A run that no language has: image data, an address or blank space. */
-const UNLIKE_PROSE = /^(?:[!-~]{60}|\s{60})/;
+/** Image data, blank space or a run of link definitions. */
+const UNLIKE_PROSE =
+  /^(?:[\w+/=]{200}|\s{200}|.{0,150}(?:\n\[[^\]\n]+\]: .*){3})/;
 
 function unreadParts(block: Block): TextRange[] {
   const read = block.spans.filter(
@@ -45,10 +46,10 @@ function emptyStretches(source: SourceText): TextRange[] {
     probe++
   ) {
     const start = Math.floor((probe * text.length) / PROBES);
-    const range = { start, end: start + 60 };
+    const range = { start, end: start + WIDE };
     if (
       UNLIKE_PROSE.test(text.slice(start, range.end)) &&
-      range.end > (found.at(-1)?.end ?? 0)
+      start >= (found.at(-1)?.end ?? 0)
     ) {
       const wide = emptyIn(widen(text, range, WIDE));
       found = mergeRanges([...found, ...wide]);
@@ -58,22 +59,50 @@ function emptyStretches(source: SourceText): TextRange[] {
   return found;
 }
 
-/** The cells that hold some of a sentence, or null when all do. */
+function isBlankOutside(
+  text: string,
+  range: TextRange,
+  hole: TextRange,
+): boolean {
+  return (
+    (
+      text.slice(range.start, hole.start) + text.slice(hole.end, range.end)
+    ).trim() === ''
+  );
+}
+
+/** The cells that hold a sentence of their own, or null when all do. */
 export function cellsWithSentences(source: SourceText): number[] | null {
   const { text } = source;
+  const stretches = emptyStretches(source);
+  if (stretches.length === 0) {
+    return null;
+  }
   const count = cellCount(text);
-  const wide = emptyStretches(source);
-  const isEmpty = (cell: number) => {
+  const cells: number[] = [];
+  /** Without the overlap on one side, where the neighbour has it. */
+  const ownParts = (cell: number): TextRange[] => {
+    const { start, end } = cellRange(text, cell);
+    return [
+      {
+        start:
+          cells.at(-1) === cell - 1 ? cellRange(text, cell - 1).end : start,
+        end,
+      },
+      { start, end: cell + 1 < count ? cellRange(text, cell + 1).start : end },
+    ];
+  };
+  for (let cell = 0; cell < count; cell += 1) {
     const rough = roughCellRange(text, cell);
     const middle = (rough.start + rough.end) / 2;
-    const stretch = wide[firstWhere(wide, ({ end }) => end > middle)];
-    return (
-      stretch !== undefined &&
-      stretch.start < rough.end &&
-      (contains(stretch, rough) || contains(stretch, cellRange(text, cell)))
-    );
-  };
-  return wide.length === 0
-    ? null
-    : [...Array(count).keys()].filter(cell => !isEmpty(cell));
+    const stretch = stretches[firstWhere(stretches, ({ end }) => end > middle)];
+    const isEmpty =
+      stretch?.start < middle &&
+      (contains(stretch, rough) ||
+        ownParts(cell).some(part => isBlankOutside(text, part, stretch)));
+    if (!isEmpty) {
+      cells.push(cell);
+    }
+  }
+  return cells;
 }

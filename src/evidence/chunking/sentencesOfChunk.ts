@@ -1,19 +1,23 @@
 import { contains } from '../../document/ranges';
-import { extentOf, readRangeOf, sliceReading } from '../../document/reading';
+import {
+  extentOf,
+  readingOf,
+  readRangeOf,
+  sliceReading,
+} from '../../document/reading';
 import { sentencesIn } from '../../document/sentences';
 import type { SourceText } from '../../types/document';
 import type { Sentence } from '../../types/reading';
 import { chunkAt, passageCount, type Chunk } from './chunks';
 
 function pieceIn(chunk: Chunk, sentence: Sentence): Sentence[] {
-  const held = readRangeOf(sentence, chunk);
-  const words = sentence.text.slice(held.start, held.end);
-  const start = held.end - words.trimStart().length;
-  const end = held.start + words.trimEnd().length;
-  if (start >= end) {
+  const { spans } = sliceReading(sentence, readRangeOf(sentence, chunk));
+  const held = readingOf(spans.filter(span => contains(chunk, span)));
+  const start = held.text.search(/\S/);
+  if (start === -1) {
     return [];
   }
-  const piece = sliceReading(sentence, { start, end });
+  const piece = sliceReading(held, { start, end: held.text.trimEnd().length });
   return [{ ...sentence, ...piece, ...extentOf(piece.spans) }];
 }
 

@@ -1,14 +1,15 @@
 import type { SourceText, TextRange } from '../../types/document';
-import { chunksWithin, passageCount } from '../chunking/chunks';
+import { chunkAt, chunksWithin, passageCount } from '../chunking/chunks';
 import { sentencesOfChunk } from '../chunking/sentencesOfChunk';
 import { mergeRanges } from '../../document/ranges';
-import { cueFactor, type SampledKind } from './cues';
+import type { SampledKind } from './cues';
 import { createSpread, evenlySpaced, gapsAfter } from './spread';
 import {
   surveyOf,
   unweighed,
   type Candidate,
   type SampledChunk,
+  type Survey,
 } from './survey';
 import { createTopicCoverage } from './topics';
 
@@ -22,16 +23,22 @@ interface SampleOptions {
 
 /** Past the surveyed chunks, so many are offered for each that is wanted. */
 const OFFERED_PER_TURN = 3;
+/** Key sections take no more of the turns, which leaves enough for an even spread. */
+const KEY_SHARE = 0.65;
+/** The widest unread gap, in even spacings. The first choice is freer, and later ones fill in. */
+const FIRST_GAP = 2;
+const LATER_GAP = 1.5;
 
 const byIndex = (a: Candidate, b: Candidate) => a.chunk.index - b.chunk.index;
 
 /** The unread chunks to choose from, in order. Apparatus waits until nothing else is left, unless the whole document fits. */
 function offer(
   source: SourceText,
+  survey: Survey,
   read: Set<number>,
   count: number,
 ): Candidate[] {
-  const surveyed = surveyOf(source).candidates.filter(
+  const surveyed = survey.candidates.filter(
     ({ chunk }) => !read.has(chunk.index),
   );
   if (surveyed.length >= 2 * count) {
@@ -44,7 +51,7 @@ function offer(
   const nthOther = (nth: number) =>
     taken.reduce((index, other) => (other <= index ? index + 1 : index), nth);
   const all = evenlySpaced(total - taken.length, OFFERED_PER_TURN * count)
-    .map(nth => unweighed(source, nthOther(nth)))
+    .map(nth => unweighed(chunkAt(source, nthOther(nth)), survey))
     .concat(surveyed)
     .sort(byIndex);
   const prose = all.filter(({ chunk }) => chunk.section !== 'apparatus');
@@ -63,15 +70,16 @@ export function sampleChunks(
   if (passageCount(source) === 0) {
     return [];
   }
-  const { candidates, essential, body } = surveyOf(source);
+  const survey = surveyOf(source, kind);
+  const { candidates, essential, body } = survey;
   const read = new Set(
     alreadyRead.flatMap(range =>
       chunksWithin(source, range).map(chunk => chunk.index),
     ),
   );
-  const open = new Set(offer(source, read, count));
+  const open = new Set(offer(source, survey, read, count));
   const offered = [...open].map(({ chunk }) => chunk);
-  const topics = createTopicCoverage();
+  const topics = createTopicCoverage(survey.topics);
   candidates
     .filter(({ chunk }) => read.has(chunk.index))
     .forEach(candidate => topics.cover(candidate.topics));
@@ -88,27 +96,28 @@ export function sampleChunks(
     return isPassage;
   }
 
-  if (kind !== 'glossary') {
-    essential.slice(0, Math.floor(count / 2)).forEach(take);
-  }
+  essential
+    .filter(candidate => open.has(candidate))
+    .slice(0, Math.floor(count * KEY_SHARE))
+    .forEach(take);
   const length = body.reduce((sum, { start, end }) => sum + end - start, 0);
   const spread = createSpread(
     mergeRanges([...alreadyRead, ...chosen]).reduce(gapsAfter, body),
     offered,
-    { turns: count - chosen.length, spacing: length / (read.size + count) },
+    {
+      turns: count - chosen.length,
+      widestGap:
+        ((read.size === 0 ? FIRST_GAP : LATER_GAP) * length) /
+        (read.size + count),
+    },
   );
-  const cues = new Map(
-    offered.map(chunk => [chunk, cueFactor(chunk.text, kind)]),
-  );
+
   while (chosen.length < count && open.size > 0) {
     const isAllowed = spread.allowed();
-    const ranked = [...open]
+    const ranked = Array.from(open)
       .map(candidate => ({
         candidate,
-        worth:
-          candidate.factor *
-          (cues.get(candidate.chunk) ?? 1) *
-          (1 + topics.worth(candidate.topics)),
+        worth: candidate.factor * (1 + topics.worth(candidate.topics)),
       }))
       .sort((a, b) => b.worth - a.worth)
       .map(({ candidate }) => candidate);
@@ -117,5 +126,14 @@ export function sampleChunks(
       spread.take(best.chunk);
     }
   }
-  return chosen.sort((a, b) => a.index - b.index);
+  // The last few chunks of prose can prove empty while apparatus is still unread.
+  const wereAllEmpty =
+    chosen.length === 0 && offered.length > 0 && offered.length < count;
+  return wereAllEmpty
+    ? sampleChunks(source, {
+        count,
+        kind,
+        alreadyRead: [...alreadyRead, ...offered],
+      })
+    : chosen.sort((a, b) => a.index - b.index);
 }

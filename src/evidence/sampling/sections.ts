@@ -1,87 +1,63 @@
 import { blocksIn } from '../../document/blocks';
 import type { SourceText, TextRange } from '../../types/document';
+import { countFormulas } from './boilerplate';
 import { contentsShare } from './contents';
+import { titlesIn, type Title } from './titles';
 
-/** From the words that open a section to its end. */
-export interface KeySections {
-  summaries: TextRange[];
-  conclusion: TextRange | null;
+export interface KeySection extends TextRange {
+  /** `opening` and `ending` stand in where a document has no summary or no conclusion. */
+  name: 'summary' | 'conclusion' | 'opening' | 'ending';
 }
 
-const either = (names: string) => names.trim().replace(/\s*,\s*/g, '|');
-const SUMMARY = either(`abstract, summary, synopsis, tl;dr, key findings,
-  key points, key messages, key takeaways, at a glance, zusammenfassung,
-  kurzfassung, résumé, synthèse, resumen, resumo, riassunto, samenvatting,
-  аннотация, резюме, 摘 ?要, 提要, 概要, 要旨, 要約, 초록, 요약`);
-const CONCLUSION = either(`conclusi[oó]ne?s?, concluding remarks, final remarks,
-  closing remarks, final thoughts, fazit, schlussfolgerung(?:en)?,
-  schlussbetrachtung, conclus[ãõ][oe]s?, considerações finais, conclusioni,
-  conclusies?, заключение, выводы, 结论, 結論, 总结, 總結, 结语, おわりに, まとめ, 결론`);
-/** These close a text that has no conclusion. */
-const DISCUSSION = either(`discussion, recommendations, diskussion, discusión,
-  讨论, 考察`);
-
-const NUMBER =
-  '(?:(?:chapter|section|part|kapitel|chapitre|capítulo) )?(?:\\d[\\d.]*|[ivx]+\\b|第?[一二三四五六七八九十\\d]+章?)[.:)、 \\t—–-]*';
-const LEAD_IN =
-  '(?:executive|management|general|overall|final|main|author|plain language|[a-zó]+ (?:and|&|und|et|y)) ';
-const TAIL =
-  '(?: (?:and|&|of|und|et|y|e|ejecutivo|exécutif|générale)\\b|[与和と,])[^\\n\\d.:]{0,40}';
-/** The name on a line of its own, or as a label that its paragraph runs on from. */
-const TITLE = new RegExp(
-  `\\n[ \\t\\f#*_>【]*(?:${NUMBER})?(?:${LEAD_IN})?(?:(${SUMMARY})|(${CONCLUSION})|${DISCUSSION})(?:${TAIL})?[ *_#]*(?:[:：.—–】][*_]*|\\n[=-]*)\\s*`,
-  'gi',
-);
-
-/** Of a very long text only these ends are searched. */
-const OPENING_SEARCHED = 80_000;
+/** Of a long text only these ends are searched. */
+const OPENING_SEARCHED = 30_000;
 const ENDING_SEARCHED = 220_000;
+/** Reading a section takes time, so only so many titles of a kind are tried. */
+const MOST_TRIED = 4;
 const LONGEST_SECTION = 2400;
 const SHORTEST_SECTION = 60;
+/** A title page has no paragraph this long. */
+const FULL_PARAGRAPH = 250;
+/** A full line or a sentence, perhaps after one subheading. */
+const OPENS_AS_PROSE =
+  /^(?:.{1,60}\n\s*)?(?:.{60}|.{25,}\n.{25}|.*(?:[a-zа-я][.!?]\s|[。，、]))/;
 
-interface Title extends TextRange {
-  name: 'summary' | 'conclusion' | 'discussion';
+/** An entry of the contents is followed by more entries. */
+function leadsToProse(text: string, title: Title): boolean {
+  const words = text.slice(title.end, title.end + 500);
+  return OPENS_AS_PROSE.test(words) && contentsShare(words) === 0;
 }
 
-function titlesIn(text: string, { start, end }: TextRange): Title[] {
-  const lines = `\n${text.slice(start, end)}`;
-  return Array.from(lines.matchAll(TITLE), match => ({
-    start: start + match.index,
-    end: start + match.index + match[0].length - 1,
-    name: match[1] ? 'summary' : match[2] ? 'conclusion' : 'discussion',
-  }));
-}
-
-/** Null where the title is only a wrapped line, a running header or an entry of the contents. */
+/** Null where the title is only a wrapped line or a running header. */
 function sectionUnder(source: SourceText, title: Title): TextRange | null {
+  const { text } = source;
   const start = title.end;
-  const limit = Math.min(source.text.length, start + LONGEST_SECTION);
+  const limit = Math.min(text.length, start + LONGEST_SECTION);
   const [own, ...later] = blocksIn(source, { start: title.start, end: limit });
-  const opensBlock = source.text.slice(own.start, title.start).trim() === '';
-  const isCapitalised = !/^\s*[a-z]/.test(
-    source.text.slice(title.start, title.end),
-  );
-  const next = later.find(
-    block => block.kind === 'heading' && block.start > start + SHORTEST_SECTION,
-  );
-  const end = next?.start ?? limit;
-  const body = source.text.slice(start, Math.min(end, start + 600));
+  const isWrapped =
+    own.spans[0]?.start < title.start &&
+    /^\s*[a-z]/.test(text.slice(title.start, start));
+  const end =
+    later.find(
+      block =>
+        block.kind === 'heading' &&
+        block.level <= (own.kind === 'heading' ? own.level : Infinity) &&
+        block.start > start + SHORTEST_SECTION,
+    )?.start ?? limit;
+
   const isSection =
-    !['aside', 'code', 'tableRow', 'footnote'].includes(own.kind) &&
-    (opensBlock || isCapitalised) &&
-    /[^\n]{60}|[a-zа-я][.!?]\s|。/.test(body) &&
-    contentsShare(body) === 0;
+    !['aside', 'code', 'footnote'].includes(own.kind) && !isWrapped;
   return isSection ? { start, end } : null;
 }
 
-/** Reading a section takes time, so only a few titles are tried. */
 function firstSections(
   source: SourceText,
   titles: Title[],
   most: number,
 ): TextRange[] {
   const sections: TextRange[] = [];
-  for (const title of titles.slice(0, most + 3)) {
+  const likely = titles.filter(title => leadsToProse(source.text, title));
+  for (const title of likely.slice(0, MOST_TRIED)) {
     const section = sections.length < most && sectionUnder(source, title);
     if (section) {
       sections.push(section);
@@ -90,32 +66,82 @@ function firstSections(
   return sections;
 }
 
-/** The document's own summaries and conclusion. A conclusion past `bodyEnd` is an appendix's, and comes second. */
+/** Where its appendices, references or thanks begin. */
+function mainTextEnd(source: SourceText, titles: Title[], end: number): number {
+  const backMatter = titles
+    .filter(({ name, start }) => name === 'backMatter' && start > end / 3)
+    .filter(({ start }) => source.text.endsWith('\n\n', start))
+    .slice(0, MOST_TRIED)
+    .find(title => {
+      const [{ kind, text }] = blocksIn(source, title);
+      return (
+        kind === 'heading' ||
+        (kind !== 'aside' &&
+          text.length < title.end - title.start &&
+          !text.endsWith('.'))
+      );
+    });
+  return Math.min(end, backMatter?.start ?? end);
+}
+
+/** The first or last full paragraph near an edge of the text, else what is at that edge. */
+function paragraphAt(source: SourceText, edge: number, step: 1 | -1) {
+  const within = (length: number) => {
+    const [start, end] = [edge, edge + step * length].sort((a, b) => a - b);
+    return { start: Math.max(0, start), end };
+  };
+  const full = blocksIn(source, within(LONGEST_SECTION)).filter(
+    block =>
+      block.kind === 'paragraph' &&
+      block.text.length >= FULL_PARAGRAPH &&
+      countFormulas(block.text) === 0,
+  );
+  const { start, end } = full.at(step > 0 ? 0 : -1) ?? within(FULL_PARAGRAPH);
+  return { start, end };
+}
+
+/**
+ * The sections of a body of text that say most about all of it. The first opens it
+ * and the second closes it; a third is another summary.
+ */
 export function keySectionsOf(
   source: SourceText,
-  bodyEnd: number,
-): KeySections {
+  body: TextRange,
+): KeySection[] {
   const { text } = source;
-  const skipTo = Math.max(OPENING_SEARCHED, text.length - ENDING_SEARCHED);
-  const titles =
-    skipTo === OPENING_SEARCHED
-      ? titlesIn(text, { start: 0, end: text.length })
-      : [
-          ...titlesIn(text, { start: 0, end: OPENING_SEARCHED }),
-          ...titlesIn(text, { start: skipTo, end: text.length }),
-        ];
-  const isEarly = ({ start }: Title) => start < bodyEnd / 3;
+  const openingEnd = text.indexOf('\n', body.start + OPENING_SEARCHED) + 1;
+  const titles = [
+    { start: 0, end: openingEnd || text.length },
+    {
+      start: Math.max(openingEnd || text.length, body.end - ENDING_SEARCHED),
+      end: body.end + OPENING_SEARCHED,
+    },
+  ].flatMap(range => titlesIn(text, range));
+  const end = mainTextEnd(source, titles, body.end);
+
+  const early = titles.filter(
+    ({ name, start }) =>
+      name === 'summary' && start < Math.min(end / 3, openingEnd || end),
+  );
   const rank = ({ name, start }: Title) =>
     ['conclusion', 'summary', 'discussion'].indexOf(name) +
-    (start > bodyEnd ? 3 : 0);
-  const closing = titles
-    .filter(title => !isEarly(title))
+    (start > end ? 3 : 0);
+  const late = titles
+    .filter(({ name, start }) => name !== 'backMatter' && start >= end / 3)
+    .filter(
+      ({ name, isRunIn, start }) =>
+        name === 'conclusion' || (!isRunIn && start < end),
+    )
     .sort((a, b) => rank(a) - rank(b) || b.start - a.start);
-  const opening = titles.filter(
-    title => title.name === 'summary' && isEarly(title),
-  );
-  return {
-    summaries: firstSections(source, opening, 2),
-    conclusion: firstSections(source, closing, 1)[0] ?? null,
-  };
+  const [summary, ...others] = firstSections(source, early, 2);
+  const [conclusion] = firstSections(source, late, 1);
+  return [
+    summary
+      ? { ...summary, name: 'summary' }
+      : { ...paragraphAt(source, body.start, 1), name: 'opening' },
+    conclusion
+      ? { ...conclusion, name: 'conclusion' }
+      : { ...paragraphAt(source, end, -1), name: 'ending' },
+    ...others.map((other): KeySection => ({ ...other, name: 'summary' })),
+  ];
 }

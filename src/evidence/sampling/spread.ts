@@ -2,9 +2,6 @@ import { firstWhere } from '../../document/offsets';
 import { overlaps } from '../../document/ranges';
 import type { TextRange } from '../../types/document';
 
-/** No unread gap is wider than this many times the even spacing. */
-const WIDEST_GAP = 2;
-
 /** Up to `length` of the indexes below `count`, evenly spaced from the first to the last. */
 export function evenlySpaced(count: number, length: number): number[] {
   const step = count <= length ? 1 : (count - 1) / Math.max(1, length - 1);
@@ -50,20 +47,20 @@ function chunksNeeded(
 }
 
 export interface Spread {
-  /** Of the chunks that may be taken now, which leave enough turns to cover the rest evenly. */
+  /** A test of whether taking a chunk now leaves enough turns to cover the rest evenly. */
   allowed(): (chunk: TextRange) => boolean;
   take(chunk: TextRange): void;
 }
 
-/** Keeps `turns` choices among the offered chunks, given in order, spread over the gaps. */
+/** Keeps `turns` choices among the offered chunks, given in order, spread over the unread gaps. If that needs wider gaps than asked, it allows them. */
 export function createSpread(
   unread: TextRange[],
   offered: TextRange[],
-  { turns, spacing }: { turns: number; spacing: number },
+  { turns, widestGap }: { turns: number; widestGap: number },
 ): Spread {
   let gaps = unread;
   let left = turns;
-  let widest = Math.max(1, WIDEST_GAP * spacing);
+  let widest = Math.max(1, widestGap);
   const needed = (some: TextRange[]) => chunksNeeded(some, offered, widest);
   while (needed(gaps) > left) {
     widest *= 1.05;
@@ -72,8 +69,11 @@ export function createSpread(
     allowed() {
       const spare = left - needed(gaps);
       return chunk => {
+        if (spare > 0) {
+          return true;
+        }
         const touched = gaps.filter(gap => overlaps(gap, chunk));
-        return spare > 0 || needed(gapsAfter(touched, chunk)) < needed(touched);
+        return needed(gapsAfter(touched, chunk)) < needed(touched);
       };
     },
     take(chunk) {

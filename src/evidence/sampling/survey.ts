@@ -1,6 +1,7 @@
 import { firstWhere } from '../../document/offsets';
 import { overlaps } from '../../document/ranges';
 import { extentOf } from '../../document/reading';
+import { remembered } from '../../document/remembered';
 import type { SourceText, TextRange } from '../../types/document';
 import {
   chunkAt,
@@ -10,24 +11,21 @@ import {
 } from '../chunking/chunks';
 import { countFormulas, findBoilerplate } from './boilerplate';
 import { contentsShare } from './contents';
+import { cueFactor, SAMPLED_KINDS, type SampledKind } from './cues';
 import { referenceShare } from './references';
-import { keySectionsOf } from './sections';
+import { keySectionsOf, type KeySection } from './sections';
 import { evenlySpaced, gapsAfter } from './spread';
-import { recurringTopics, type Topic } from './topics';
+import { recurringTopics, type Topics } from './topics';
 
-/**
- * `opening` and `ending` stand in where a document has no summary or conclusion.
- * `apparatus` is its contents, index, references or licence.
- */
-export type Section =
-  'summary' | 'conclusion' | 'opening' | 'ending' | 'apparatus';
-
-export type SampledChunk = Chunk & { section: Section | null };
+export interface SampledChunk extends Chunk {
+  /** `apparatus` is a document's contents, index, references or licence. */
+  section: KeySection['name'] | 'apparatus' | null;
+}
 
 export interface Candidate {
   chunk: SampledChunk;
-  topics: Topic[];
-  /** What its form and its place do to the weight of its topics. */
+  topics: number[];
+  /** What its form, its place and its cues do to the weight of its topics. */
   factor: number;
 }
 
@@ -35,10 +33,11 @@ export interface Candidate {
 export interface Survey {
   /** In document order. */
   candidates: Candidate[];
-  /** Those that open its key sections. */
+  /** Those that open its key sections, the most needed first. */
   essential: Candidate[];
   /** All of the text but its apparatus. */
   body: TextRange[];
+  topics: Topics;
 }
 
 /** Weighing a chunk takes time, so no more are weighed however long the document. */
@@ -87,26 +86,29 @@ function chunksHolding(source: SourceText, range: TextRange): Chunk[] {
 }
 
 /** The chunks that open the key sections, and those that complete them. */
-function keyChunks(source: SourceText, opening: Chunk, ending: Chunk) {
-  const { summaries, conclusion } = keySectionsOf(source, ending.end);
-  const marked = (chunks: Chunk[], section: Section): SampledChunk[] =>
-    chunks.map(chunk => ({ ...chunk, section }));
-  const whole = (range: TextRange) => chunksHolding(source, range);
-  const head = ({ start }: TextRange) =>
-    whole({ start, end: start + SECTION_OPENING });
+function keyChunks(source: SourceText, body: TextRange) {
+  const sections = keySectionsOf(source, body);
+  const chunksOf = (section: KeySection): SampledChunk[] =>
+    chunksHolding(source, section).map(chunk => ({
+      ...chunk,
+      section: section.name,
+    }));
+  const headOf = ({ name, start, end }: KeySection) =>
+    name === 'ending'
+      ? { name, start: Math.max(start, end - SECTION_OPENING), end }
+      : { name, start, end: start + SECTION_OPENING };
+  const [opens, closes, ...others] = sections.map(section =>
+    chunksOf(headOf(section)),
+  );
   return {
     heads: [
-      summaries.length > 0
-        ? marked(head(summaries[0]), 'summary')
-        : marked([opening], 'opening'),
-      conclusion
-        ? marked(head(conclusion), 'conclusion')
-        : marked([ending], 'ending'),
+      ...opens.splice(0, 1),
+      ...closes.splice(0, 1),
+      ...opens,
+      ...closes,
+      ...others.flat(),
     ],
-    rest: [
-      ...marked(summaries.flatMap(whole), 'summary'),
-      ...marked(conclusion ? whole(conclusion) : [], 'conclusion'),
-    ],
+    rest: sections.flatMap(chunksOf),
   };
 }
 
@@ -128,7 +130,7 @@ function bodyOf(chunks: Chunk[], isProse: boolean[]): TextRange[] {
     .reduce(gapsAfter, [extentOf(chunks)]);
 }
 
-function makeSurvey(source: SourceText): Survey {
+function makeSurvey(source: SourceText, kind: SampledKind): Survey {
   const chunks = evenlySpaced(passageCount(source), SURVEYED).map(index =>
     chunkAt(source, index),
   );
@@ -139,46 +141,44 @@ function makeSurvey(source: SourceText): Survey {
   // A document that is all contents or references has them for its body.
   const isProse = found.includes(true) ? found : found.map(() => true);
   const { opening, ending } = bodyEdges(source, chunks, isProse);
-  const { heads, rest } = keyChunks(source, opening, ending);
+  const { heads, rest } = keyChunks(source, extentOf([opening, ending]));
   const others = chunks
     .filter((_, at) => isProse[at])
     .map(chunk => ({ ...chunk, section: null }));
-  const weighed = [...heads.flat(), ...rest, ...others]
+  const weighed = [...heads, ...rest, ...others]
     .sort((a, b) => a.index - b.index)
     .filter(({ index }, at, all) => index !== all[at - 1]?.index);
   const topics = recurringTopics(weighed.map(chunk => chunk.text));
   const candidates = weighed.map((chunk, at) => ({
     chunk,
-    topics: topics[at],
+    topics: topics.ofText[at],
     factor:
       (shares[chunks.findIndex(({ index }) => index === chunk.index)] ?? 1) *
-      placeFactor(chunk, opening),
+      placeFactor(chunk, opening) *
+      cueFactor(chunk.text, kind),
   }));
   return {
     candidates,
-    // The first chunk of each section comes before the second of either.
-    essential: [0, 1].flatMap(nth =>
-      heads.flatMap(head =>
-        candidates.filter(({ chunk }) => chunk.index === head[nth]?.index),
-      ),
+    essential: heads.flatMap(({ index }) =>
+      candidates.filter(({ chunk }) => chunk.index === index),
     ),
     body: bodyOf(chunks, isProse),
+    topics,
   };
 }
 
-const surveys = new WeakMap<SourceText, Survey>();
+const surveys = remembered((source, kind) =>
+  makeSurvey(source, SAMPLED_KINDS[kind]),
+);
 
 /** The source must have a passage. */
-export function surveyOf(source: SourceText): Survey {
-  const survey = surveys.get(source) ?? makeSurvey(source);
-  surveys.set(source, survey);
-  return survey;
+export function surveyOf(source: SourceText, kind: SampledKind): Survey {
+  return surveys(source, SAMPLED_KINDS.indexOf(kind));
 }
 
 /** A chunk that the survey did not weigh. */
-export function unweighed(source: SourceText, index: number): Candidate {
-  const chunk = chunkAt(source, index);
-  const isBody = surveyOf(source).body.some(range => overlaps(range, chunk));
+export function unweighed(chunk: Chunk, { body }: Survey): Candidate {
+  const isBody = body.some(range => overlaps(range, chunk));
   const section = isBody && proseShare(chunk) > MOSTLY ? null : 'apparatus';
   return { chunk: { ...chunk, section }, topics: [], factor: 1 };
 }

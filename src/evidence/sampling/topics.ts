@@ -3,90 +3,90 @@ import {
   stopWordsFor,
   termsOf,
   wordsOf,
-  type StopWords,
 } from '../../document/fold/terms';
 
-/** A word, or a pair of neighbouring words, that a document keeps coming back to. */
-export interface Topic {
-  weight: number;
-  /** What is left of its weight each time that a chosen chunk holds it. */
-  fading: number;
-}
-
-interface Tally extends Topic {
-  id: number;
-  /** How many of the texts hold it, and the last that did. */
-  texts: number;
-  lastText: number;
+/** The words, and pairs of neighbouring words, that a document keeps coming back to. A topic is an index into `weights`. */
+export interface Topics {
+  ofText: number[][];
+  weights: number[];
+  firstPair: number;
 }
 
 /** Longer words are rarer in any language, up to about this many letters. */
 const LONG_WORD = 9;
 const SHORT_WORD = 3;
+/** What is left of a topic's weight each time that a chosen chunk holds it. */
 const WORD_FADING = 0.6;
 const PAIR_FADING = 0.3;
 
-/** Words are not stemmed, which would double the time and choose no better. */
-function keyWords(text: string, stopWords: StopWords): string[] {
-  const words = wordsOf(text);
-  return words.some(isUnspaced)
-    ? termsOf(text, stopWords)
-    : words.filter(word => word.length > SHORT_WORD && !stopWords.has(word));
-}
+/** Plain loops over numbers, since Hermes runs this on ten thousand words. */
+export function recurringTopics(texts: string[]): Topics {
+  const stopWords = stopWordsFor(texts[Math.floor(texts.length / 2)]);
+  const ids = new Map<string | number, number>();
+  const weights: number[] = [];
+  const textCounts: number[] = [];
+  const lastTexts: number[] = [];
+  const held = texts.map((): number[] => []);
 
-/** The recurring topics of each text. */
-export function recurringTopics(texts: string[]): Topic[][] {
-  const stopWords = stopWordsFor(texts[Math.floor(texts.length / 2)] ?? '');
-  const tallies = new Map<string | number, Tally>();
-  const held: Tally[][] = texts.map(() => []);
-
-  function count(key: string | number, text: number, weight: number): Tally {
-    let tally = tallies.get(key);
-    if (!tally) {
-      const fading = typeof key === 'string' ? WORD_FADING : PAIR_FADING;
-      tally = { id: tallies.size, weight, fading, texts: 0, lastText: -1 };
-      tallies.set(key, tally);
+  function count(key: string | number, text: number, weight: number): number {
+    let id = ids.get(key);
+    if (id === undefined) {
+      id = weights.push(weight) - 1;
+      ids.set(key, id);
+      textCounts[id] = 0;
     }
-    if (tally.lastText !== text) {
-      tally.lastText = text;
-      tally.texts += 1;
-      held[text].push(tally);
+    if (lastTexts[id] !== text) {
+      lastTexts[id] = text;
+      textCounts[id] += 1;
+      held[text].push(id);
     }
-    return tally;
+    return id;
   }
 
-  const sequences = texts.map((text, at) =>
-    keyWords(text, stopWords).map(word =>
-      count(word, at, Math.min(word.length, LONG_WORD)),
-    ),
-  );
-  const vocabulary = tallies.size;
-  tallies.forEach(word => {
-    word.weight *= Math.log(word.texts);
+  function weighByRecurrence(first: number): void {
+    for (let id = first; id < weights.length; id += 1) {
+      weights[id] *= Math.log(textCounts[id]);
+    }
+  }
+
+  const sequences = texts.map((text, at) => {
+    // Stemming is slow, so `termsOf` serves only where no space ends a word.
+    const words = wordsOf(text);
+    const keys = words.some(isUnspaced)
+      ? termsOf(text, stopWords).filter(term => term.length > 1)
+      : words.filter(word => word.length > SHORT_WORD && !stopWords.has(word));
+    return keys.map(key => count(key, at, Math.min(key.length, LONG_WORD)));
   });
+  const firstPair = weights.length;
+  weighByRecurrence(0);
   sequences.forEach((words, text) => {
     for (let at = 1; at < words.length; at += 1) {
-      const product = words[at - 1].weight * words[at].weight;
+      const product = weights[words[at - 1]] * weights[words[at]];
       if (product > 0) {
-        const pair = words[at - 1].id * vocabulary + words[at].id;
-        count(pair, text, Math.sqrt(product));
+        count(words[at - 1] * firstPair + words[at], text, Math.sqrt(product));
       }
     }
   });
-  tallies.forEach(tally => {
-    tally.weight *= tally.id < vocabulary ? 1 : Math.log(tally.texts);
-  });
-  return held.map(topics => topics.filter(topic => topic.weight > 0));
+  weighByRecurrence(firstPair);
+  const ofText = held.map(topics => topics.filter(id => weights[id] > 0));
+  return { ofText, weights, firstPair };
 }
 
-/** Weighs topics by how little of them the chunks chosen so far have covered. */
-export function createTopicCoverage() {
-  const left = new Map<Topic, number>();
-  const weightOf = (topic: Topic) => left.get(topic) ?? topic.weight;
+/** Weighs topics by how little the chunks chosen so far have covered them. */
+export function createTopicCoverage({ weights, firstPair }: Topics) {
+  const left = weights.slice();
   return {
-    worth: (topics: Topic[]) =>
-      topics.reduce((sum, topic) => sum + weightOf(topic), 0),
-    cover: (topics: Topic[]) =>
-      topics.forEach(topic => left.set(topic, weightOf(topic) * topic.fading)),
+    worth(topics: number[]): number {
+      let sum = 0;
+      for (let at = 0; at < topics.length; at += 1) {
+        sum += left[topics[at]];
+      }
+      return sum;
+    },
+    cover(topics: number[]): void {
+      topics.forEach(id => {
+        left[id] *= id < firstPair ? WORD_FADING : PAIR_FADING;
+      });
+    },
   };
 }

@@ -1,4 +1,13 @@
-import { hasVerb, isVerb, phrasesOf, withPause } from './phrases';
+import {
+  followsPause,
+  hasVerb,
+  isContent,
+  isIdle,
+  isVerb,
+  phrasesOf,
+  without,
+  withPause,
+} from './phrases';
 import { has, is, type Word } from './words';
 
 function isOneClause(words: Word[]): boolean {
@@ -55,8 +64,42 @@ function madeActive(words: Word[]): Word[] | null {
     !hasVerb(object) &&
     !hasVerb(agent) &&
     (rest.length === 0 || is(rest[0], 'preposition')) &&
-    !has(words, 'negation', 'condition', 'limit', 'narrowing');
+    !has(words, 'negation', 'condition', 'doubt', 'hedge', 'narrowing');
   return isSimple ? [...agent, words[at + 1], ...object, ...rest] : null;
+}
+
+/** "We present Tidewatch, a tool that predicts floods" as "Tidewatch is a tool that…" and "Tidewatch predicts floods". */
+export function descriptionsStated(words: Word[]): Word[][] {
+  const live = without(words, isIdle);
+  const [we, verb, name, article] = live;
+  const isPresented =
+    we?.key === 'we' &&
+    /^(?:present|propose|introduce|describe)$/.test(verb?.key) &&
+    is(name, 'name') &&
+    is(article, 'indefinite') &&
+    followsPause(article);
+  if (!isPresented) {
+    return [];
+  }
+  const start = words.findIndex(
+    word => word.key === article.key && followsPause(word),
+  );
+  const description = withPause(words.slice(start), '');
+  const copula: Word = {
+    ...verb,
+    key: 'is',
+    roles: ['auxiliary'],
+    standIns: [],
+  };
+  const relative = description.findIndex(
+    (word, at) => at > 0 && !isContent(word) && !isIdle(word),
+  );
+  return [
+    [name, copula, ...description],
+    ...(description[relative]?.key === 'that'
+      ? [[name, ...description.slice(relative + 1)]]
+      : []),
+  ];
 }
 
 /** The words as they are, and in each other order that means the same. */

@@ -1,4 +1,4 @@
-import { arrangementsOf } from './arrangements';
+import { arrangementsOf, descriptionsStated } from './arrangements';
 import type { Lexicon } from './lexicons/lexicon';
 import { hasVerb, isContent, isVerb, withPause } from './phrases';
 import { isShortening } from './shortening';
@@ -128,8 +128,8 @@ function statementsFor(
 ): Statement[] {
   const shortens = (claim: Word[], sentence: Word[]) =>
     arrangementsOf(claim).some(ours =>
-      arrangementsOf(sentence).some(theirs =>
-        isShortening(ours, theirs, lexicon),
+      [...arrangementsOf(sentence), ...descriptionsStated(sentence)].some(
+        theirs => isShortening(ours, theirs, lexicon),
       ),
     );
   return sources.flatMap(source => {

@@ -1,5 +1,6 @@
 import { cutOf, isScope, type Cut } from './cuts';
 import type { Lexicon } from './lexicons/lexicon';
+import { holdsLimit } from './limits';
 import {
   canOmitClauses,
   canOmitClose,
@@ -7,28 +8,12 @@ import {
   canOmitOpening,
 } from './omittedPhrases';
 import { canOmitWords } from './omittedWords';
-import { followsPause, lastPhrase } from './phrases';
+import { followsPause } from './phrases';
 import { has, is, keysOf, type Word } from './words';
 
 function isStutter({ gap, after }: Cut): boolean {
   return gap.every(
     (word, at) => word.key === after[at]?.key && !is(word, 'figure'),
-  );
-}
-
-function losesLimit(words: Word[], from: number, to: number): boolean {
-  const omitted = words.slice(from, to);
-  const cutsBracket =
-    (words[from].isBracketed && words[from - 1]?.isBracketed) ||
-    (words[to - 1].isBracketed && words[to]?.isBracketed);
-  // "Did not rise significantly" is not "did not rise".
-  const hardensNegation =
-    has(omitted, 'degree') &&
-    has(lastPhrase(words.slice(0, from + 1)), 'negation');
-  return (
-    has(omitted, 'negation', 'condition', 'limit') ||
-    cutsBracket ||
-    hardensNegation
   );
 }
 
@@ -38,7 +23,7 @@ function onlyAdds(cut: Cut, grammar: Lexicon['grammar']): boolean {
     return true;
   }
   if (keysOf(gap).join() === 'that') {
-    return is(before.at(-1), 'finding', 'saying', 'limit');
+    return is(before.at(-1), 'finding', 'saying', 'doubt', 'hedge');
   }
   if (has(before, 'condition') || before.length + after.length === 0) {
     return false;
@@ -74,7 +59,7 @@ export function canOmit(
   return (
     from === to ||
     (grammar !== 'unknown' &&
-      !losesLimit(words, from, to) &&
+      !holdsLimit(words, [from, to], grammar) &&
       !isScope(bracketed, grammar) &&
       onlyAdds(cutOf(words, from, to), grammar))
   );

@@ -4,6 +4,7 @@ import {
   followsPause,
   hasVerb,
   isContent,
+  isVerb,
   lastPhrase,
   phrasesOf,
 } from './phrases';
@@ -61,10 +62,11 @@ export function canOmitInsertion({ before, gap, after }: Cut): boolean {
   const [next] = after;
   // As in "The dam, its owner boasts, is safe".
   const mayBeClause =
-    hasVerb(gap) ||
+    has(gap, 'auxiliary', 'modal') ||
+    isVerb(gap, gap.length - 1) ||
     (gap.length > 1 &&
       !has(gap, 'preposition') &&
-      gap[gap.length - 1].key.endsWith('s'));
+      (hasVerb(gap) || gap[gap.length - 1].key.endsWith('s')));
   if (is(next, 'and')) {
     const sharesFigure =
       !isAddition(gap) && has([...before, ...after], 'figure');
@@ -74,7 +76,7 @@ export function canOmitInsertion({ before, gap, after }: Cut): boolean {
     is(next, 'auxiliary', 'modal') ||
     (isContent(next) && !next.key.endsWith('ing'));
   return (
-    (isAddition(gap) || !mayBeClause) &&
+    (isAddition(gap) || !(mayBeClause || is(gap[0], 'participle'))) &&
     !leansBack(after) &&
     (resumes || (is(gap[0], 'preposition') && !hasVerb(gap)))
   );

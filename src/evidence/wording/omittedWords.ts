@@ -8,7 +8,7 @@ import {
   lastPhrase,
   phrasesOf,
 } from './phrases';
-import { has, is, keysOf } from './words';
+import { has, is, keysOf, type Word } from './words';
 
 /** "[The size of] the catch" falls when the catch does, and a vote of "[8 to 1]" is a vote. */
 const DETAIL = /^(?:(?:size|amount|level|number|use|total) of|\d+ to \d+)$/;
@@ -28,15 +28,43 @@ function isDetail({ gap, after: [next] }: Cut): boolean {
 
 /** "A [wooden] pier", but not "the [treated] mice" or "[elderly] patients". */
 function isAdjective({ before, gap, after: [noun, ...rest] }: Cut): boolean {
-  const article = before.at(-1);
-  const isNamedTwice = keysOf([...before, ...rest]).includes(noun?.key);
+  const opening = before.at(-1);
+  const isPlain = (word: Word) =>
+    word.roles.every(role => role === 'name' || role === 'participle');
+  if (
+    !noun ||
+    !is(opening, 'article', 'determiner') ||
+    gap.length > 3 ||
+    ![...gap, noun].every(isPlain) ||
+    gap.some(word => /[^su]s$/.test(word.key)) ||
+    hasVerb([...gap, noun])
+  ) {
+    return false;
+  }
+  // After "the", an adjective can be what tells one part of a whole from another.
+  const picksOut =
+    gap.length > 1 ||
+    /[^su]s$|^(?:mice|men|women|children|people)$/.test(noun.key) ||
+    keysOf([...before, ...rest]).includes(noun.key) ||
+    has(before.slice(-4), 'figure');
+  return is(opening, 'indefinite') || !picksOut;
+}
+
+/** "They built a pump [that runs on wind]" is still a pump that they built. */
+function isDescription(cut: Cut): boolean {
+  const [first, second] = cut.gap;
+  const phrase = lastPhrase(cut.before);
+  const article = phrase.filter(word => is(word, 'article')).at(-1);
   return (
-    is(article, 'article') &&
-    gap.length <= 2 &&
-    gap.every(word => word.roles.length === 0 && !word.key.endsWith('s')) &&
-    noun?.roles.length === 0 &&
-    !isNamedTwice &&
-    (is(article, 'indefinite') || (gap.length === 1 && !noun.key.endsWith('s')))
+    cut.after.length === 0 &&
+    (is(first, 'binding') ||
+      (is(first, 'participle') && is(second, 'preposition', 'article'))) &&
+    !is(first, 'preposition') &&
+    article !== undefined &&
+    is(article, 'indefinite') &&
+    hasVerb(phrase.slice(0, phrase.indexOf(article) + 1)) &&
+    !has(phrase, 'modal') &&
+    (phrasesOf(cut.gap).length === 1 || canOmitClose(cut))
   );
 }
 
@@ -51,7 +79,7 @@ function isConjunct({ before, gap, after }: Cut): boolean {
     isVerb(words, before.length) &&
     isVerb(words, before.length + gap.length) &&
     !hasVerb(before) &&
-    !hasVerb(gap.slice(1)) &&
+    !gap.some((_, at) => at > 0 && isVerb(gap, at)) &&
     !has(gap, 'modal', 'opener') &&
     (!is(gap[0], 'auxiliary') || is(after[0], 'auxiliary', 'modal'))
   );
@@ -113,6 +141,8 @@ export function canOmitWords(cut: Cut): boolean {
     has([...phrase, ...rest], 'negation');
   return (
     (!claimsMore || gap[0].key === 'during') &&
-    [isDetail, isAdjective, isConjunct, isAdjunct].some(test => test(cut))
+    [isDetail, isAdjective, isDescription, isConjunct, isAdjunct].some(test =>
+      test(cut),
+    )
   );
 }

@@ -6,7 +6,7 @@ import { is, type Word } from './words';
 function canAdd(claim: Word[], at: number, next: Word | undefined): boolean {
   const word = claim[at];
   if (word.key === 'that') {
-    return is(claim[at - 1], 'finding', 'saying', 'limit');
+    return is(claim[at - 1], 'finding', 'saying', 'doubt', 'hedge');
   }
   // "A cause" is not "the cause".
   const makesUnique = at > 0 && word.key === 'the' && is(next, 'indefinite');

@@ -26,7 +26,7 @@ export function subjectOf(words: Word[]): Word[] {
   const isPlain =
     phrasesOf(subject).length === 1 &&
     subject.every(word => isContent(word) || is(word, 'article')) &&
-    !has(subject, 'negation', 'condition', 'limit');
+    !has(subject, 'negation', 'condition', 'doubt', 'hedge');
   return isPlain ? subject : [];
 }
 

@@ -61,7 +61,8 @@ export const ENGLISH: Lexicon = {
       particularly namely as_well_as compared_with compared_to`,
     time: `today yesterday tomorrow overnight later earlier last next now here
       first second third overall afterwards eventually subsequently twice daily
-      year month week night spring summer autumn winter`,
+      this year month week morning afternoon evening night spring summer autumn
+      winter monday tuesday wednesday thursday friday saturday sunday`,
     and: 'and but yet so as_well_as',
     contrast: 'but yet while whereas although though',
     figure: 'half quarter majority minority many some much',
@@ -82,35 +83,33 @@ export const ENGLISH: Lexicon = {
       assuming suppose supposing imagine depending otherwise except excluding
       as_long_as so_long_as in_case in_the_event on_condition subject_to
       to_the_extent insofar barring pending contingent conditional`,
-    limit: `only solely or either per instead rather apart_from other_than
+    hedge: `only solely or either per instead rather apart_from other_than
       at_least at_most at_best at_worst at_first up_to on_average in_part
       in_some for_some in_most in_many in_certain in_rare in_general a_few
-      a_little on_paper at_times so_far for_now
-      perhaps maybe possibly probably likely apparently seemingly presumably
-      allegedly reportedly supposedly purportedly arguably potentially ideally
-      theoretically hypothetically partly partially mostly mainly usually
-      typically generally often sometimes occasionally temporarily initially
-      originally formerly previously falsely wrongly mistakenly incorrectly
-      respectively combined together jointly
-      alleged supposed purported so-called suspected apparent possible probable
-      potential proposed planned expected estimated projected predicted forecast
-      intended attempted failed would-be hypothetical theoretical fictional
-      imaginary simulated preliminary provisional draft unconfirmed unproven
-      unverified uncertain unclear disputed false untrue wrong incorrect fake
-      mock toy replica former deputy vice acting average median minimum maximum
-      insignificant nonsignificant non-significant retracted withdrawn
-      overturned reversed refuted disproved debunked cancelled canceled
+      a_little on_paper at_times so_far for_now combined together jointly
+      perhaps maybe possibly probably likely potentially ideally partly
+      partially mostly mainly usually typically generally often sometimes
+      occasionally temporarily initially originally formerly previously
+      so-called suspected apparent possible probable potential proposed planned
+      expected estimated projected predicted forecast intended attempted failed
+      would-be theoretical simulated preliminary provisional draft fake mock toy
+      replica former deputy vice acting average median minimum maximum
       theory principle scenario simulation simulations assumption hypothesis
-      opinion view belief myth rumour rumor dream joke lie exception consent
-      permission approval eyes critics opponents sceptics skeptics supporters
-      proponents
-      according_to say says said claim claims claimed allege alleges argue
-      argues argued believe believes believed think thinks thought insist
-      insists insisted assert asserts asserted contend contends maintains
-      suggest suggests suggested suspect suspects fear fears feared hope hopes
-      hoped warn warns warned predict predicts expect expects estimate estimates
-      assume assumes assumed deny denies denied told wrote reckon reckons seem
-      seems seemed appear appears appeared ? |`,
+      view lie case cases conditions absence presence subgroup subset exception
+      consent permission approval eyes suggest suggests suggested indicate
+      indicates hope hopes seem seems appear appears`,
+    doubt: `according_to allegedly reportedly supposedly purportedly apparently
+      seemingly presumably arguably theoretically hypothetically falsely wrongly
+      mistakenly incorrectly alleged supposed purported hypothetical fictional
+      imaginary unconfirmed unproven unverified disputed false untrue wrong
+      incorrect insignificant nonsignificant non-significant retracted withdrawn
+      overturned refuted disproved debunked cancelled canceled opinion belief
+      myth rumour rumor dream joke critics opponents sceptics skeptics
+      supporters proponents say says said claim claims claimed allege alleges
+      argue argues argued believe believes believed think thinks thought insist
+      insists insisted assert asserts asserted contend contends suspect fear
+      fears feared hoped warn warns warned expects assume assumes assumed deny
+      denies denied told wrote reckon reckons respectively ? |`,
     narrowing: `all every any anyone anything everyone those only first second
       third last most least best worst sole against too between combination
       mixture total sum difference ratio fail fails failed refuse refuses

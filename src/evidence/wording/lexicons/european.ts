@@ -31,7 +31,7 @@ export const GERMAN: Lexicon = {
       nichts ohne weder kaum selten wenige keineswegs`,
     condition: `wenn falls sofern soweit solange sobald außer ausgenommen ob bis
       vorausgesetzt vorbehaltlich angenommen es_sei_denn fall falle`,
-    limit: `nur lediglich oder pro je statt anstatt höchstens mindestens laut
+    hedge: `nur lediglich oder pro je statt anstatt höchstens mindestens laut
       zufolge angeblich mutmaßlich vermutlich wahrscheinlich vielleicht offenbar
       möglicherweise voraussichtlich teilweise meist oft zunächst ansicht angaben
       meinung auffassung aussage einschätzung schätzungen zustimmung genehmigung
@@ -45,7 +45,7 @@ export const GERMAN: Lexicon = {
 export const FRENCH: Lexicon = {
   grammar: 'european',
   respell: continentalFigures,
-  endings: [[/..raie?n?t$/, 'limit']],
+  endings: [[/..raie?n?t$/, 'hedge']],
   roles: rolesOf({
     telltale: `et est une du dans pour pas aux sont avec qui été ont sur après
       cette`,
@@ -70,7 +70,7 @@ export const FRENCH: Lexicon = {
       rarement`,
     condition: `si s_'_il s_'_ils sauf lorsque lorsqu quand à_condition à_moins
       pourvu en_cas sous_réserve tant_que dès_que hormis excepté jusqu chez`,
-    limit: `seulement uniquement ou selon d_'_après au_moins au_plus au_lieu
+    hedge: `seulement uniquement ou selon d_'_après au_moins au_plus au_lieu
       en_moyenne en_partie peut-être probablement apparemment prétendument
       souvent parfois avis accord autorisation exception théorie principe dit
       disent dire affirme affirment prétend prétendent estime estiment pense
@@ -83,7 +83,7 @@ export const FRENCH: Lexicon = {
 export const SPANISH: Lexicon = {
   grammar: 'european',
   respell: continentalFigures,
-  endings: [[/..[aei]rían?$|drían?$/, 'limit']],
+  endings: [[/..[aei]rían?$|drían?$/, 'hedge']],
   roles: rolesOf({
     telltale: 'el los las y fue fueron pero según más año años tras',
     determiner: 'el la los las un una unos unas este esta estos estas su sus',
@@ -106,7 +106,7 @@ export const SPANISH: Lexicon = {
       apenas pocos pocas`,
     condition: `si salvo excepto cuando siempre_que siempre_y_cuando a_menos
       a_condición en_caso con_tal hasta una_vez`,
-    limit: `solo sólo solamente únicamente o u según al_menos como_máximo en_vez
+    hedge: `solo sólo solamente únicamente o u según al_menos como_máximo en_vez
       en_lugar de_media en_parte al_parecer quizá quizás tal_vez probablemente
       posiblemente supuestamente presuntamente a_veces a_menudo opinión juicio
       acuerdo permiso consentimiento autorización excepción teoría principio dice

@@ -35,8 +35,10 @@ export type Role =
   | 'label'
   | 'negation'
   | 'condition'
-  /** A hedge, an exception or somebody's say-so. */
-  | 'limit'
+  /** Weakens or bounds the clause that it is in: "usually", "up to". */
+  | 'hedge'
+  /** Makes a whole sentence somebody's say-so, or untrue: "critics", "myth". */
+  | 'doubt'
   /** Fewer words after it would claim more: "all", "first", "against". */
   | 'narrowing'
   // These four go by a word's form.
