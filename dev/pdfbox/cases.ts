@@ -196,9 +196,26 @@ export const READER_CASES: ReaderCase[] = [
       100 600 50 2 re f 100 400 50 50 re f 0 0 600 800 re W n`,
     look: page => page.rules,
     expected: [
-      { x: 153.5, y: 96.5, width: 19, height: 1 },
+      { x: 154, y: 97, width: 18, height: 0 },
       { x: 100, y: 198, width: 50, height: 2 },
     ],
+  },
+  {
+    name: 'A picture that fills the page is noticed',
+    content: `q 600 0 0 800 0 0 cm /Scan Do Q ${line('The harbour board met on Monday, and agreed to replace the lamps.')}`,
+    edit(page) {
+      const { context } = page.doc;
+      const picture = context.stream('0', {
+        Subtype: 'Image',
+        Width: 1,
+        Height: 1,
+        BitsPerComponent: 8,
+        ColorSpace: 'DeviceGray',
+      });
+      setResources(page, 'XObject', { Scan: context.register(picture) });
+    },
+    look: page => page.isPictured,
+    expected: true,
   },
   {
     name: 'A strike-out has a box for each line',

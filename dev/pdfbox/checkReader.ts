@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { isDeepStrictEqual } from 'node:util';
-import { readPdfFile } from '../../src/services/import/readPdfFile';
+import { createLayout } from '../../src/document/layout/createLayout';
 import type { PdfText, PrintedPage } from '../../src/types/pdf';
 import { report } from '../native/report';
 import { nodePdfText } from '../pdf/nodePdfText';
@@ -18,19 +18,26 @@ function differences(actual: unknown, expected: unknown): string[] {
     : [`gives ${JSON.stringify(actual)}, not ${JSON.stringify(expected)}`];
 }
 
-const storedText = async (engine: PdfText) =>
-  (await readPdfFile(engine, PATH, () => {})).text;
+async function firstPage(engine: PdfText): Promise<PrintedPage> {
+  const pdf = await engine.open(PATH);
+  return (await pdf.readPage(0).finally(pdf.close)) as PrintedPage;
+}
 
-/** The page is as expected, and an import stores the same text as with pdf.js. */
+function stored(page: PrintedPage) {
+  const layout = createLayout();
+  layout.addPage(page);
+  return layout.finish();
+}
+
+/** The page is as expected, and an import stores the same text and marks as with pdf.js. */
 async function caseProblems(readerCase: ReaderCase): Promise<string[]> {
   writeFileSync(PATH, await pdfOf(readerCase));
-  const pdf = await pdfboxText.open(PATH);
-  const page = (await pdf.readPage(0)) as PrintedPage;
+  const page = await firstPage(pdfboxText);
   return [
     ...differences(readerCase.look(page), readerCase.expected),
     ...differences(
-      await storedText({ open: async () => pdf }),
-      await storedText(nodePdfText),
+      await stored(page),
+      await stored(await firstPage(nodePdfText)),
     ),
   ];
 }
