@@ -30,7 +30,7 @@ export function isIllegible(text: string): boolean {
   if (unmapped === 0) {
     return false;
   }
-  const spaces = text.split(' ').length - 1;
+  const spaces = text.split(/\s/).length - 1;
   const fraction = unmapped / (text.length - spaces);
   return fraction >= 0.5 || (fraction > 0.1 && unmapped > spaces + 2);
 }

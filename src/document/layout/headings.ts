@@ -1,11 +1,10 @@
+import { endsInStop, startsInLowerCase } from '../sentenceBreaks';
 import type { PrintMark } from '../../types/printMarks';
 import { groupBy, most } from './geometry';
 import {
-  endsSentence,
   isCapitals,
   isCaption,
   isContentsEntry,
-  startsSmall,
   startsWithBullet,
   wordCount,
 } from './textClues';
@@ -34,12 +33,12 @@ export function isHeading(lines: Line[], bodySize: number): boolean {
   const words = wordCount(text);
   const isSentence =
     /[,;]$/.test(text) ||
-    (endsSentence(text) && !text.endsWith('?') && !(isNumbered && words < 12));
+    (endsInStop(text) && !text.endsWith('?') && !(isNumbered && words < 12));
   return (
     words <= (isLarge ? 25 : 16) &&
     A_WORD.test(text) &&
     !isSentence &&
-    (isLarge || !startsSmall(text)) &&
+    (isLarge || !startsInLowerCase(text)) &&
     !startsWithBullet(text) &&
     !isContentsEntry(text) &&
     !isCaption(text)
@@ -52,18 +51,26 @@ export function prominenceOf([{ text, size, face }]: Line[]): number {
   return 100 * Math.round(size) - 10 * depth + (face.isBold ? 1 : 0);
 }
 
-/** A style that is used once, as on a cover, opens no level of its own unless it is the title's. */
-export function setLevels(headings: { mark: PrintMark; prominence: number }[]) {
+export interface RankedHeading {
+  mark: PrintMark;
+  prominence: number;
+}
+
+/** A style that is used in one place only, as on a cover, holds no sections, unless it is the title's. */
+export function setLevels(headings: RankedHeading[], textLength: number) {
   const styles = groupBy(headings, heading => heading.prominence);
   const title = most(headings, heading => heading.prominence);
-  const ranks = [...styles]
-    .filter(
-      ([prominence, uses]) =>
-        uses.length > 1 || prominence === title || styles.size <= 3,
-    )
-    .map(([prominence]) => prominence);
+  const holdsSections = (prominence: number) => {
+    const uses = styles.get(prominence)!;
+    const span = uses[uses.length - 1].mark.start - uses[0].mark.start;
+    return span > textLength / 20 || prominence === title || styles.size <= 3;
+  };
+  let open: number[] = [];
   for (const { mark, prominence } of headings) {
-    const above = ranks.filter(rank => rank > prominence).length;
-    mark.level = Math.min(DEEPEST, above + 1);
+    open = open.filter(outer => outer > prominence);
+    mark.level = Math.min(DEEPEST, open.length + 1);
+    if (holdsSections(prominence)) {
+      open.push(prominence);
+    }
   }
 }

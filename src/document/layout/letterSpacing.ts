@@ -3,6 +3,7 @@ import type { Word } from './types';
 
 const LETTER = /^[A-Za-zÀ-ÖØ-öø-\u024F\u0386-\u052F]/;
 const VOWEL = /[^b-df-hj-np-tv-xz\W\d]|[\u00C0-\u052F]/i;
+const OPERATOR = /[=+<>|×·\u2190-\u22FF]/;
 const FEWEST_LETTERS = 4;
 /** In ems. Wider gaps are those of a table. */
 const WIDEST_SPACING = 0.9;
@@ -18,16 +19,19 @@ const isShortWord = ({ text }: Word) => LETTER.test(text.slice(1));
 
 /** As against "a b c d", a formula or a row of grades. */
 function spellsWords(glyphs: Word[]): boolean {
-  const letters = glyphs.filter(glyph => LETTER.test(glyph.text));
+  const letters = glyphs.filter(
+    glyph => LETTER.test(glyph.text) && !isShortWord(glyph),
+  );
+  const isInAlphabet = (letter: Word, at: number) =>
+    letter.text.charCodeAt(0) === letters[0].text.charCodeAt(0) + at;
   return (
     letters.length >= FEWEST_LETTERS &&
     letters.length >= 0.55 * glyphs.length &&
-    lengthOf(glyphs) <= 1.3 * glyphs.length &&
+    lengthOf(glyphs) <= (isTyped(glyphs) ? 1.15 : 1.3) * glyphs.length &&
     letters.some(letter => VOWEL.test(letter.text)) &&
-    (!isTyped(glyphs) ||
-      (lengthOf(letters) <= letters.length + 1 &&
-        new Set(letters.map(letter => letter.text)).size > 2 &&
-        letters.some(({ text }, at) => at > 0 && text < letters[at - 1].text)))
+    new Set(letters.map(letter => letter.text)).size > 2 &&
+    !letters.every(isInAlphabet) &&
+    !glyphs.some(glyph => OPERATOR.test(glyph.text))
   );
 }
 

@@ -1,3 +1,4 @@
+import { lowered, raised } from '../smallDigits';
 import { CJK, DIGITS, SPACED_LETTERS } from '../typography';
 import { signOf, STRUCK } from './characters';
 import { asRead, RIGHT_TO_LEFT } from './direction';
@@ -9,27 +10,31 @@ const WORD_GAP = 0.15;
 const ALPHANUMERIC = new RegExp(`[${SPACED_LETTERS}${DIGITS}${CJK}]`);
 const UNSPACED_PAIR = new RegExp(`^[${CJK}]{2}$`);
 
-const PLAIN = '0123456789+-−–=()';
-const RAISED = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻⁼⁽⁾';
-const LOWERED = '₀₁₂₃₄₅₆₇₈₉₊₋₋₋₌₍₎';
-const LETTERS = 'abcdefghijklmnoprstuvwxyz';
-const RAISED_LETTERS = 'ᵃᵇᶜᵈᵉᶠᵍʰⁱʲᵏˡᵐⁿᵒᵖʳˢᵗᵘᵛʷˣʸᶻ';
+const SIGNS = '–=()abcdefghijklmnoprstuvwxyz';
+const RAISED_SIGNS = '⁻⁼⁽⁾ᵃᵇᶜᵈᵉᶠᵍʰⁱʲᵏˡᵐⁿᵒᵖʳˢᵗᵘᵛʷˣʸᶻ';
 /** The ending of "1st", and a citation in brackets, read well as they are. */
 const READS_UNRAISED = /[A-Za-z]{2}|\[/;
 
-const translate = (text: string, from: string, to: string) =>
-  Array.from(text, sign => to[from.indexOf(sign)] ?? sign).join('');
-
-/** How far a word stands above the one it belongs to, in ems. Zero if it is level. */
-function riseOver(base: Word, word: Word): number {
+/** How far a word stands above the line, in ems. Zero if it is neither raised nor lowered. */
+function riseOver(base: Word, word: Word, before?: Word): number {
   const rise = (base.baseline - word.baseline) / base.size;
+  const isAttached = before && word.left - before.right < WORD_GAP * base.size;
   const isShifted =
     word.size < 0.9 * base.size
-      ? rise > 0.17 || rise < -0.07
-      : rise > 0.22 &&
-        /^[-−]?\d{1,3}$/.test(word.text) &&
-        word.left - base.right < WORD_GAP * base.size;
+      ? rise > 0.17 || (rise < -0.07 && isAttached)
+      : rise > 0.22 && isAttached && /^[-−]?\d{1,3}$/.test(word.text);
   return isShifted ? rise : 0;
+}
+
+/** Smaller words beside a line need not share its baseline. */
+function isInSmallPrint(words: Word[], index: number): boolean {
+  const { size, baseline } = words[index];
+  return [words[index - 1], words[index + 1]].some(
+    other =>
+      other?.size === size &&
+      other.baseline === baseline &&
+      /[a-z]{3}/.test(other.text),
+  );
 }
 
 function shifted(text: string, rise: number): string {
@@ -37,8 +42,11 @@ function shifted(text: string, rise: number): string {
     return text;
   }
   return rise > 0
-    ? translate(text, PLAIN + LETTERS, RAISED + RAISED_LETTERS)
-    : translate(text, PLAIN, LOWERED);
+    ? Array.from(
+        raised(text),
+        sign => RAISED_SIGNS[SIGNS.indexOf(sign)] ?? sign,
+      ).join('')
+    : lowered(text);
 }
 
 function isSpaceBetween(a: Word, b: Word): boolean {
@@ -101,7 +109,8 @@ export function lineOf(words: Word[]): Line {
   let printed = '';
   let isStruck = false;
   words.forEach((word, index) => {
-    const rise = riseOver(base, word);
+    const shift = riseOver(base, word, words[index - 1]);
+    const rise = shift !== 0 && isInSmallPrint(words, index) ? 0 : shift;
     // The baseline of a scanned line drifts.
     if (
       word.size >= typical.size &&

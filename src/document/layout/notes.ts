@@ -1,9 +1,9 @@
 import type { TextRange } from '../../types/document';
+import { RAISED_DIGITS } from '../typography';
 import { isNear, isSameSize, sharedWidth, widthOf } from './geometry';
 import { hasLetters } from './textClues';
 import type { Box, PageBlock, Sheet } from './types';
 
-const RAISED_DIGITS = '⁰¹²³⁴-⁹';
 const RAISED_NUMBERS = new RegExp(
   `[${RAISED_DIGITS}]+(?:(?:, ?|⁻)[${RAISED_DIGITS}]+)*`,
   'g',

@@ -1,3 +1,4 @@
+import { CJK, HYPHENS, SOFT_HYPHEN } from '../typography';
 import type { BodyType } from './bodyType';
 import { isIllegible } from './characters';
 import {
@@ -21,6 +22,10 @@ import type { Line, Page, PageBlock, Row, Sheet, Table, Word } from './types';
 /** A longer cell is running text beside a side heading, whose sentences should be cited singly. */
 const LONGEST_CELL = 600;
 const CODE_SIGN = /[=#{}_|]|;$|\/[/*]/;
+const UNSPACED_BREAK = new RegExp(
+  `(?<=\\S[${HYPHENS}${SOFT_HYPHEN}])\\n|(?<=[${CJK}])\\n(?=[${CJK}])`,
+  'g',
+);
 const KANA = /^[\u3040-\u30FF ]+$/;
 
 function blockOf(role: PageBlock['role'], lines: Line[]): PageBlock {
@@ -44,7 +49,7 @@ function tableBlock(rows: Table['cells']): PageBlock {
     cell
       .map(line => line.marked)
       .join('\n')
-      .replace(/(\S-)\n/g, '$1')
+      .replace(UNSPACED_BREAK, '')
       .replaceAll('\n', ' ');
   return {
     ...blockOf('table', rows.flat(2)),

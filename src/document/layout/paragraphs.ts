@@ -1,3 +1,9 @@
+import {
+  endsInAbbreviation,
+  endsInStop,
+  leadsOn,
+  startsInLowerCase,
+} from '../sentenceBreaks';
 import { isRightToLeft } from './direction';
 import {
   cutWhere,
@@ -11,11 +17,9 @@ import {
 } from './geometry';
 import {
   endsClause,
-  endsSentence,
   isCapitals,
   isContentsEntry,
   startsCapital,
-  startsSmall,
   startsWithBullet,
   startsWithMarker,
   wordCount,
@@ -23,7 +27,7 @@ import {
 import type { Line } from './types';
 
 const NOTE_FIRST = /^(?:[⁰¹²³⁴-⁹]+|[*∗†‡]+) ?[^\s\d.,;)]/;
-const LEFT_OPEN = /[,\-–/(&]$|(?:^| )[a-z]{1,4}$/;
+const SPLIT_AT = '-–/(&';
 
 const pitchOf = (a: Line, b: Line) =>
   (b.baseline - a.baseline) / Math.min(a.size, b.size);
@@ -33,14 +37,24 @@ const isBelow = (a: Line, b: Line) =>
 
 /** A cut here would halve a sentence, which is far worse than two paragraphs read as one. */
 const runsOn = (a: Line, b: Line) =>
-  startsSmall(b.text) && !startsWithMarker(b.text) && !endsClause(a.text);
+  startsInLowerCase(b.text) && !startsWithMarker(b.text) && !endsClause(a.text);
 
 /** In ems: the line spacing where sentences run on, for each size of type. */
 function leadingOf(lines: Line[]): (size: number) => number {
   const wrapped = lines.flatMap((b, at) => {
     const a = lines[at - 1];
-    return a && isBelow(a, b) && !endsClause(a.text) && widthOf(a) > 10 * a.size
-      ? { size: b.size, pitch: pitchOf(a, b), isSure: !startsCapital(b.text) }
+    return a && isBelow(a, b) && !endsClause(a.text) && widthOf(a) > 5 * a.size
+      ? {
+          size: b.size,
+          pitch: pitchOf(a, b),
+          isSure:
+            wordCount(a.text) >
+            (startsCapital(b.text) ||
+            startsWithBullet(b.text) ||
+            startsWithMarker(b.text)
+              ? 11
+              : 3),
+        }
       : [];
   });
   const known = new Map<number, number>();
@@ -122,7 +136,7 @@ function cutStack(stack: Line[]): Line[][] {
   const measure = most(stack, endOf);
   const isListing =
     stack.length > 2 &&
-    stack.every(({ text }) => !startsSmall(text)) &&
+    stack.every(({ text }) => !startsInLowerCase(text)) &&
     stack.some(({ text }) => startsCapital(text) && !isCapitals(text));
 
   return cutWhere(stack, (a, b, [first], at) => {
@@ -149,7 +163,7 @@ function cutStack(stack: Line[]): Line[][] {
         return true;
       }
     }
-    if (startsSmall(b.text)) {
+    if (startsInLowerCase(b.text)) {
       return false;
     }
     const isCentred =
@@ -159,19 +173,17 @@ function cutStack(stack: Line[]): Line[][] {
       const shift = startOf(b) - startOf(a);
       const isIndented =
         a !== first && Math.abs(shift) > 0.6 * em && !isCentred;
-      return isIndented || (hasRoom(nearby) && !isAbbreviated(a.text));
+      return isIndented || (hasRoom(nearby) && !endsInAbbreviation(a.text));
     }
     const isShort = nearby - endOf(a) > 0.4 * (nearby - startOf(a));
     return (
       !isCentred &&
-      !LEFT_OPEN.test(a.text.slice(-6)) &&
+      !leadsOn(a.text) &&
+      !SPLIT_AT.includes(a.text.slice(-1)) &&
       (isListing ? hasRoom(measure) : isShort && hasRoom(nearby))
     );
   });
 }
-
-const isAbbreviated = (text: string) =>
-  / [A-Z][a-z]{0,2}\.$/.test(text.slice(-5));
 
 /** Whether a paragraph goes on at the head of the next column. */
 export function continuesInNextColumn(before: Line[], after: Line[]): boolean {
@@ -184,8 +196,8 @@ export function continuesInNextColumn(before: Line[], after: Line[]): boolean {
     a.face.isBold === b.face.isBold &&
     wordCount(a.text) > 2 &&
     widthOf(a) > 0.7 * most([...before, b], widthOf) &&
-    (before.length > 1 || startsSmall(b.text)) &&
-    !endsSentence(a.text) &&
+    (before.length > 1 || startsInLowerCase(b.text)) &&
+    !endsInStop(a.text) &&
     !isContentsEntry(a.text) &&
     !startsWithBullet(b.text) &&
     !NOTE_FIRST.test(b.text) &&

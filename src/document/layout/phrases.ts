@@ -1,3 +1,4 @@
+import { startsInLowerCase } from '../sentenceBreaks';
 import {
   byBaseline,
   byLeft,
@@ -17,7 +18,6 @@ import {
   hasLetters,
   isCapitals,
   isFigure,
-  startsSmall,
   startsWithBullet,
 } from './textClues';
 import type { Box, Line, Word } from './types';
@@ -112,11 +112,11 @@ function isStretchedSpace(line: Word[], at: number): boolean {
   const gap = gapBefore(at);
   const isAfterStop = /[a-z\d][.,:;]$/.test(line[at - 1].text);
   const others = [at - 2, at - 1, at + 1, at + 2];
-  if (isAfterStop && gap < 2.5) {
-    const isLoose = (other: number) => isNear(gapBefore(other), 0.55, 0.19);
-    if (others.filter(isLoose).length >= 2) {
-      return true;
-    }
+  const around = [gapBefore(at - 1), gapBefore(at + 1)].filter(Number.isFinite);
+  const isLoose = (other: number) =>
+    isNear(other, around[0], 0.03) && other > NARROW_GAP && other < WIDE_GAP;
+  if (isAfterStop && gap < 4 * around[0] && around.every(isLoose)) {
+    return !line[at].face.isMonospace;
   }
   const alike = others.filter(other =>
     isNear(gapBefore(other), gap, line[at].isSpaced ? 0.15 : 0.03),
@@ -124,7 +124,7 @@ function isStretchedSpace(line: Word[], at: number): boolean {
   return (
     gap < 1.15 &&
     alike.length >= 2 &&
-    [at, ...alike].some(index => startsSmall(line[index].text))
+    [at, ...alike].some(index => startsInLowerCase(line[index].text))
   );
 }
 

@@ -5,6 +5,7 @@ import {
   cutWhere,
   isNear,
   least,
+  median,
   most,
   rowsOf,
   sharedWidth,
@@ -94,11 +95,14 @@ function regionsIn(zone: Zone, rules: Box[], depth: number): Region[] {
     : zone.sides;
   const [first, second] = sides.map(side => regionsOf(side, rules, depth));
   const orderOf = (side: Region[]) => least(side, region => region.order);
-  const [width, otherWidth] = sides.map(side => widthOf(boxOf(side)));
+  const [turn, otherTurn] = sides.map(side =>
+    median(side.map(line => line.order)),
+  );
+  const [width, otherWidth] = sides.map(side => median(side.map(widthOf)));
   const isBackwards =
-    orderOf(first) > most(second, region => region.order) &&
+    turn > otherTurn &&
     isNear(width, otherWidth, 0.25 * width) &&
-    sides.every(side => proseShare(rowsOf(side)) > 0.3);
+    sides.some(side => proseShare(rowsOf(side)) > 0.3);
   return zone.isInterleaved || isBackwards
     ? [
         {

@@ -1,12 +1,7 @@
+import { endsInStop, startsInLowerCase } from '../sentenceBreaks';
 import { MARGIN, type EdgeRow, type Edges } from './edgeRows';
 import { cutWhere, isNear, isSameSize, lengthOf, share } from './geometry';
-import {
-  endsSentence,
-  isCaption,
-  startsSmall,
-  startsWithBullet,
-  wordCount,
-} from './textClues';
+import { isCaption, startsWithBullet, wordCount } from './textClues';
 import type { Line } from './types';
 
 /** Another page, and how many pages later it comes. */
@@ -88,7 +83,7 @@ function isRepeated(
     row.edge === 'top' && (isLarge || (!isSmall && phrases[0].face.isBold));
   const mayBeBody =
     phrases.length === 1 &&
-    (endsSentence(text) || startsSmall(text) || wordCount(text) > 9);
+    (endsInStop(text) || startsInLowerCase(text) || wordCount(text) > 9);
   // "Question 3" can head the third page, and "This is page 3." can start it.
   const mayCount = isInMargin
     ? !isLarge
@@ -97,6 +92,9 @@ function isRepeated(
     hasSameWords(row, other, mayCount ? offset : 0),
   );
   const witnesses = same.filter(other => !isCopy(page, other));
+  const ofItsHand = neighbours.filter(({ offset }) => offset % 2 === 0);
+  const isOnItsHand =
+    share(ofItsHand, other => witnesses.includes(other)) === 1;
   const counted = pagesWith((other, offset) =>
     foliosOf(row).some(folio => foliosOf(other).includes(folio + offset)),
   );
@@ -115,11 +113,9 @@ function isRepeated(
     return areMost(witnesses) && witnesses.some(({ offset }) => offset < 0);
   }
   if (mayBeBody && !isInMargin) {
-    const ofItsHand = neighbours.filter(({ offset }) => offset % 2 === 0);
     return (
-      (areMost(witnesses) && (isSmall || witnesses.length > 1)) ||
-      (ofItsHand.length > 1 &&
-        ofItsHand.every(other => witnesses.includes(other)))
+      (areMost(same) && (isSmall || witnesses.length > 1)) ||
+      (ofItsHand.length > 1 && isOnItsHand)
     );
   }
   const inItsPlace = pagesWith(
@@ -128,8 +124,9 @@ function isRepeated(
   return (
     (isInMargin && same.length > 0) ||
     (areMost(same) && page.body.size > 0) ||
-    witnesses.length > (neighbours.length > 3 && !isSmall ? 1 : 0) ||
-    (inItsPlace.length > 1 && !mayBeBody && !endsSentence(text))
+    (witnesses.length > 0 &&
+      (same.length > 1 || isSmall || isOnItsHand || neighbours.length <= 3)) ||
+    (inItsPlace.length > 1 && !mayBeBody && !endsInStop(text))
   );
 }
 
@@ -144,7 +141,8 @@ function standsOutside(row: EdgeRow, page: Edges, bodySize: number): boolean {
       depth < MARGIN &&
       size < 0.95 * bodySize &&
       page.rows.filter(({ edge }) => edge === row.edge).length === 1 &&
-      !endsSentence(text)
+      !(startsInLowerCase(text) && wordCount(text) > 3) &&
+      !endsInStop(text)
     );
   }
   const isSmallPrint = size <= 14 && wordCount(text) <= 16;
@@ -177,7 +175,7 @@ export function markRunning(
   }
   // One line of a paragraph can repeat by chance.
   const paragraphs = cutWhere(
-    page.rows.filter(({ text }) => wordCount(text) > 9 || endsSentence(text)),
+    page.rows.filter(({ text }) => wordCount(text) > 9 || endsInStop(text)),
     (a, b) =>
       a.edge !== b.edge ||
       !isSameSize(a.size, b.size) ||

@@ -1,7 +1,7 @@
 import type { SourceText } from '../../types/document';
 import type { PrintMark } from '../../types/printMarks';
 import { storable, STRUCK } from './characters';
-import { prominenceOf, setLevels } from './headings';
+import { prominenceOf, setLevels, type RankedHeading } from './headings';
 import { footnoteLabels, noteMarksIn } from './notes';
 import type { PageBlock } from './types';
 
@@ -38,7 +38,7 @@ export function createStoredText() {
   const parts: string[] = [];
   const pageStarts: number[] = [];
   const marks: PrintMark[] = [];
-  const headings: Parameters<typeof setLevels>[0] = [];
+  const headings: RankedHeading[] = [];
   let length = 0;
   let hasBoxes = false;
 
@@ -74,7 +74,7 @@ export function createStoredText() {
     },
 
     finish(): SourceText {
-      setLevels(headings);
+      setLevels(headings, length);
       const printMarks = hasBoxes ? marks : null;
       return { kind: 'pdf', text: parts.join(''), pageStarts, printMarks };
     },

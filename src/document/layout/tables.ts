@@ -1,3 +1,4 @@
+import { startsInLowerCase } from '../sentenceBreaks';
 import { isRightToLeft } from './direction';
 import {
   baselineOf,
@@ -13,7 +14,7 @@ import {
   widthOf,
 } from './geometry';
 import { joinPhrases, lineOf } from './lines';
-import { isFigure, startsSmall, wordCount } from './textClues';
+import { isFigure, wordCount } from './textClues';
 import type { Box, Extent, Line, Row, Table, Word } from './types';
 
 /** One printed line of a table, with its text under each column. */
@@ -81,7 +82,7 @@ function wraps(bands: Band[], band: Band, columns: Extent[]): boolean {
     widthOf(above[above.length - 1]) + widthOf(line.words[0]) + line.size >
     widthOf(columns[column]);
   const goesOn = ({ line, above }: (typeof filled)[0]) =>
-    startsSmall(line.text) && !startsSmall(above[0].text);
+    startsInLowerCase(line.text) && !startsInLowerCase(above[0].text);
   const isWordy = ({ above }: (typeof filled)[0]) =>
     wordCount(above[0].text) > 1;
   const isPartial = columns.some(
@@ -129,7 +130,7 @@ function tableRows(
         isFigure(above.cells[column]?.text ?? ''),
     );
   const isComplete = ({ cells }: Band) =>
-    cells.every(line => line && !startsSmall(line.text));
+    cells.every(line => line && !startsInLowerCase(line.text));
   // Rules or space may part every row, or only groups of rows.
   const marksEveryRow =
     edges.slice(1).some(isMarked) &&
@@ -138,7 +139,7 @@ function tableRows(
         isMarked(edge) ||
         !(
           isFigureUnderFigure(bands[at], bands[at + 1]) ||
-          (at > 0 && isComplete(bands[at + 1]))
+          (at > 0 && bands[at].cells[0] && isComplete(bands[at + 1]))
         ),
     );
   const ruledEdges = edges.filter(edge => edge.isRuled).length;
@@ -169,7 +170,7 @@ function tableRows(
       rowEnd < least(bands[bands.length - 1].row, phrase => phrase.order);
     return !(
       edge.pitch < 0.95 ||
-      (marksEveryRow && band.cells.includes(undefined)) ||
+      (marksEveryRow && (band.cells.includes(undefined) || !row[0].cells[0])) ||
       isDrawnWithin ||
       wraps(row, band, columns)
     );

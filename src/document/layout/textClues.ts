@@ -1,4 +1,5 @@
-import { CJK, SPACED_LETTERS } from '../typography';
+import { endsInStop } from '../sentenceBreaks';
+import { CJK, RAISED_DIGITS, SPACED_LETTERS } from '../typography';
 
 const BULLETS = '•◦▪▫■□●○◆◇♦❖►▶▸‣⁃∙·➢➤✓✔☐☑☒\\uE000-\\uF8FF';
 const COUNTER = '(?:\\d{1,3}|[A-Za-z]|[ivx]{2,5}|[IVX]{2,5})';
@@ -7,17 +8,14 @@ const NUMBERING = `\\(${COUNTER}\\)|${COUNTER}[.)]|\\[\\w{1,8}\\]|(?:\\d{1,2}|[A
 const BULLET_FIRST = new RegExp(`^[${BULLETS}](?![${BULLETS}])`);
 const MARKER_FIRST = new RegExp(`^(?:${NUMBERING}|[-–—*+o]) `);
 const MARKER_ALONE = new RegExp(
-  `^(?:${NUMBERING}|[^\\dA-Z]|[\\d⁰¹²³⁴-⁹]{1,3})$`,
+  `^(?:${NUMBERING}|[^\\dA-Z]|[\\d${RAISED_DIGITS}]{1,3})$`,
 );
 const LETTER = new RegExp(`[${SPACED_LETTERS}${CJK}\\u0E00-\\u0EFF]`);
 const UNSPACED = new RegExp(`[${CJK}\\u0E00-\\u0EFF]`, 'g');
-const AFTER_STOP = '["\'”’»)\\]」』⁰¹²³⁴-⁹*†]*$';
-const SENTENCE_END = new RegExp(`[.!?。！？؟।]${AFTER_STOP}`);
-const CLAUSE_END = new RegExp(`[.!?。！？؟।:;：]${AFTER_STOP}`);
 const FIGURE = /^[-+−–(<>~≈$€£¥\s]*\d[\d.,:/\s%)±*-]*$/;
 const CAPTION = /^(?:fig|tab|abb|exhibit|chart|listing)\S* [A-Z]?[.-]?\d/i;
 const LEADER = /(?:[.·…] ?){4} ?[\w-]{1,6}$/;
-/** Patterns for a line's end see only this much of it, which is far quicker. */
+/** The pattern sees only this much of a line, which is far quicker. */
 const TAIL = -16;
 
 export const startsWithBullet = (text: string) => BULLET_FIRST.test(text);
@@ -27,13 +25,10 @@ export const isMarker = (text: string) => MARKER_ALONE.test(text);
 export const hasLetters = (text: string) => LETTER.test(text);
 export const isCaption = (text: string) => CAPTION.test(text);
 export const isFigure = (text: string) => FIGURE.test(text);
-export const endsSentence = (text: string) =>
-  SENTENCE_END.test(text.slice(TAIL));
-export const endsClause = (text: string) => CLAUSE_END.test(text.slice(TAIL));
+export const endsClause = (text: string) =>
+  ':;：'.includes(text.slice(-1)) || endsInStop(text);
 export const isContentsEntry = (text: string) => LEADER.test(text.slice(TAIL));
 
-export const startsSmall = (text: string) =>
-  text.charAt(0) !== text.charAt(0).toUpperCase();
 export const startsCapital = (text: string) =>
   text.charAt(0) !== text.charAt(0).toLowerCase();
 export const isCapitals = (text: string) =>

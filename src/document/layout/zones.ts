@@ -1,3 +1,4 @@
+import { startsInLowerCase } from '../sentenceBreaks';
 import { isRightToLeft } from './direction';
 import {
   baselineOf,
@@ -26,7 +27,6 @@ import {
   isCaption,
   isFigure,
   isMarker,
-  startsSmall,
   startsWithBullet,
   wordCount,
 } from './textClues';
@@ -112,6 +112,9 @@ function firstTable(rows: Row[], gutter: Gutter): number[] | undefined {
 
 /** Columns and margin notes can be drawn like cells, but their sentences run on from row to row. */
 function cutsSentences({ cells }: Table): boolean {
+  const leading = median(
+    cells.flat().flatMap(cell => pitchesOf(cell.map(line => [line]))),
+  );
   const isCut = (row: Line[][], at: number) => {
     const lines = row.flatMap((cell, column) => {
       const above = cells[at][column];
@@ -121,11 +124,11 @@ function cutsSentences({ cells }: Table): boolean {
         last !== undefined &&
         wordCount(last.text) > 3 &&
         !endsClause(last.text) &&
-        startsSmall(cell[0].text) &&
-        cell[0].baseline - last.baseline < 1.6 * last.size;
+        startsInLowerCase(cell[0].text) &&
+        cell[0].baseline - last.baseline < 1.15 * (leading ?? 2.2 * last.size);
       return runsOn ? [...above, ...cell] : [];
     });
-    return lines.length > 2;
+    return lines.length > (cells.length > 2 ? 2 : 0);
   };
   return share(cells.slice(1), isCut) > 0.3;
 }
@@ -166,7 +169,13 @@ function asTable(rows: Row[], gutter: Gutter, rules: Box[]) {
       );
       const isWrapped =
         pitch < 0.95 * em ||
-        (pitch < 1.5 * em && startsSmall((isBelow ? row : edge)[0].text));
+        (pitch < 1.5 * em && startsInLowerCase((isBelow ? row : edge)[0].text));
+      const isNextRow =
+        isBelow &&
+        isNear(pitch, widestPitch, 0.05 * em) &&
+        isNear(row[0].left, edge[0].left, 0.1 * em) &&
+        row[0].face.isBold === edge[0].face.isBold &&
+        !endsClause(row[0].text);
       const isCells =
         row.length > 1 ||
         (row[0].left > edge[0].right && row[0].left < box.right);
@@ -175,7 +184,7 @@ function asTable(rows: Row[], gutter: Gutter, rules: Box[]) {
         !spansCells &&
         !isCaption(row[0].text) &&
         isSameSize(sizeOf(row), em) &&
-        (isWrapped || (isCells && pitch < 1.2 * widestPitch))
+        (isWrapped || isNextRow || (isCells && pitch < 1.2 * widestPitch))
       );
     };
   const start = reach(rows, first, -1, belongs(rows[first], false));
@@ -275,7 +284,10 @@ export function zoneAt(rows: Row[], gutter: Gutter, rules: Box[]): Zone | null {
   if (zone) {
     const { cells } = zone.table;
     const hasHeader =
-      cells.length > 2 && cells[0].every(cell => lengthOf(cell) < 30);
+      cells.length > 2 &&
+      cells[0].every(cell => lengthOf(cell) < 30) &&
+      share(cells.flat(), ([line]) => startsInLowerCase(line?.text ?? '')) <
+        0.3;
     const isTable =
       isRuled ||
       (isDrawnByRows(zone.table)
