@@ -39,3 +39,20 @@ export function textBefore(
 ): string {
   return text.slice(offset > length ? offset - length : 0, offset);
 }
+
+/** Splits items into runs, each of which goes on for as long as `continues` holds. */
+export function runsOf<Item>(
+  items: Item[],
+  continues: (item: Item, above: Item) => boolean,
+): Item[][] {
+  const runs: Item[][] = [];
+  items.forEach((item, i) => {
+    if (i > 0 && continues(item, items[i - 1])) {
+      runs[runs.length - 1].push(item);
+    } else {
+      runs.push([item]);
+    }
+  });
+  return runs;
+}
+

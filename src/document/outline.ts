@@ -13,7 +13,7 @@ export interface HeadingOptions {
   onPartial?: (headings: Heading[]) => void;
 }
 
-const SLICE = 32_000;
+const SLICE = 8000;
 /** Anything but white space, and the characters that stand for glyphs with no Unicode value. */
 const LEGIBLE = /[^\s\uFFFD\uE000-\uF8FF\uDB80-\uDFFF]/g;
 /** No stamp or running line is this long. */

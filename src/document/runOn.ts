@@ -6,14 +6,14 @@ import { pageAt } from './pages';
 import { type ParsedBlock, readingFrom } from './parsing/draft';
 import { JOIN_CONTEXT, joinOfLines, type LineJoin } from './parsing/lineBreaks';
 import { opensItem } from './parsing/listMarkers';
+import { isPassedOver } from './parsing/liveText';
 import { widthOf } from './plain/lines';
 import { extentOf, readingOf, sliceReading, spanOf } from './reading';
 import {
   endsInAbbreviation,
   endsInStop,
   isPunctuated,
-  leadsOn,
-  startsInLowerCase,
+  leadsOn, sentenceBreaks, startsInLowerCase,
 } from './sentenceBreaks';
 import { SOFT_HYPHEN } from './typography';
 
@@ -24,6 +24,7 @@ const REACH = 8000;
 const MAX_FLOATS = 120;
 const CAPTION =
   /^(?:Fig(?:ure|ura|\.)?|Tab(?:le|elle|leau|la|\.)|Abb(?:ildung|\.)|Chart|Exhibit|Listing|Box|Source|图|図|表) ?(?:[A-Z]?[\d.–-]*\d|[IVX]+|(?=:))(?:[.:：]| [-–—|]| [^a-z]|$)/i;
+const GREETING = /^.{1,40},$/;
 const SPLIT_WORD = /[^\s\d-][-\u2010]$/;
 /** Shorter text that reaches no full stop may be a label in a figure. */
 const LONGEST_LABEL = 40;
@@ -68,6 +69,15 @@ function mayBeLabel({ kind, live }: ParsedBlock): boolean {
   );
 }
 
+function breaksOff(text: string): boolean {
+  return leadsOn(text) || SPLIT_WORD.test(text.slice(-2));
+}
+
+/** A colon or an address can end a paragraph without a full stop. */
+function endsAnyway(text: string): boolean {
+  return ':：;'.includes(text.slice(-1)) || text.slice(text.lastIndexOf(' ') + 1).includes('://');
+}
+
 function beside(source: SourceText, block: ParsedBlock, step: Step) {
   return blockAt(source, step > 0 ? block.end : block.start - 1);
 }
@@ -93,84 +103,75 @@ function neighbour(
 }
 
 /** Whether its last line is as long as a line that the column's edge ended. */
-function endsInFullLine(
-  { text }: SourceText,
-  block: ParsedBlock,
-  mustWrap: boolean,
-): boolean {
+function endsInFullLine({ text }: SourceText, block: ParsedBlock): boolean {
   const { start, end } = extentOf(block.live.spans);
   const [last, above] = textBefore(text, end, Math.min(end - start, 400))
     .split('\n')
     .reverse()
     .map(line => widthOf(line.trim()));
-  return above === undefined
-    ? !mustWrap && last >= WIDE_LINE
-    : last >= Math.max(NARROWEST_COLUMN, FULL * above);
+  return last >= (above ? Math.max(NARROWEST_COLUMN, FULL * above) : WIDE_LINE);
+}
+
+/** Whether something other than the author's own blank line parts the two. */
+function isInterrupted(source: SourceText, first: ParsedBlock, second: ParsedBlock): boolean {
+  return (
+    first.end < second.start ||
+    isPassedOver(second.spans[0]) ||
+    pageAt(source.pageStarts, first.start) !== pageAt(source.pageStarts, second.start) ||
+    source.text.slice(extentOf(first.spans).end, second.spans[0].start).includes('\f')
+  );
+}
+
+function runsOnPastInterruption(source: SourceText, first: ParsedBlock, second: ParsedBlock): boolean {
+  const [above, below] = [first.live.text, second.live.text];
+  const resumesInLine = source.kind !== 'pdf' && source.text[second.start - 1] !== '\n';
+  return (
+    !isFloat(first) &&
+    (startsInLowerCase(below) ||
+      resumesInLine ||
+      breaksOff(above) ||
+      (source.kind !== 'markdown' && !endsAnyway(above) && isPunctuated(below) && endsInFullLine(source, first)))
+  );
+}
+
+/** In print, the blank line may be a column's end. In a typed text it may be double spacing. */
+function runsOnPastBlankLine(source: SourceText, first: ParsedBlock, second: ParsedBlock): boolean {
+  const [above, below] = [first.live.text, second.live.text];
+  const isPrinted = source.kind === 'pdf';
+  if (endsAnyway(above) || isFloat(first)) {
+    return false;
+  }
+  if (startsInLowerCase(below)) {
+    // Notes and commands start in lower case too, but have no punctuation.
+    const readsAsProse = breaksOff(above) || isPunctuated(below) || Math.min(above.length, below.length) >= WIDE_LINE;
+    return readsAsProse && (isPrinted || breaksOff(above) || (first.kind === second.kind && !mayBeLabel(first))) && !GREETING.test(above);
+  }
+  return (
+    isPrinted &&
+    !mayBeLabel(first) &&
+    (breaksOff(above) ||
+      (first.kind === 'paragraph' && widthOf(above) > 2 * WIDE_LINE && isPunctuated(above) && isPunctuated(below) && endsInFullLine(source, first)))
+  );
 }
 
 /** Whether the sentence that the first block leaves unfinished goes on in the second, its neighbour. */
-function runsOn(
-  source: SourceText,
-  first: ParsedBlock,
-  second: ParsedBlock,
-): boolean {
-  const [above, below] = [first.live.text, second.live.text];
+function runsOn(source: SourceText, first: ParsedBlock, second: ParsedBlock): boolean {
+  const [above, below] = [first.live.text.slice(-JOIN_CONTEXT), second.live.text.slice(0, JOIN_CONTEXT)];
+  if (above.endsWith('.') && sentenceBreaks(`${above} ${below}`).some(gap => gap.start === above.length)) {
+    return false;
+  }
   if (second.turn?.isCue) {
-    return (
-      first.turn !== null &&
-      [null, first.turn.speaker].includes(second.turn.speaker)
-    );
+    return first.turn !== null && [null, first.turn.speaker].includes(second.turn.speaker);
   }
-  if (
-    second.turn ||
-    isFloat(second) ||
-    (second.kind !== 'paragraph' && second.kind !== first.kind)
-  ) {
-    return false;
-  }
-  const isPrinted = source.kind === 'pdf';
-  const isInterrupted =
-    first.end < second.start ||
-    pageAt(source.pageStarts, first.start) !==
-      pageAt(source.pageStarts, second.start) ||
-    source.text
-      .slice(extentOf(first.spans).end, second.spans[0].start)
-      .includes('\f');
-  if (isInterrupted && isFloat(first)) {
-    return false;
-  }
-  if (
-    isInterrupted &&
-    (first.kind === 'footnote' ||
-      (!isPrinted && source.text[second.start - 1] !== '\n'))
-  ) {
-    return true;
-  }
-  if (startsInLowerCase(below) && !opensItem(below)) {
-    // Notes and commands start in lower case too, but have no punctuation.
-    const readsAsProse =
-      isPunctuated(below) || Math.min(above.length, below.length) >= WIDE_LINE;
-    return (
-      isInterrupted ||
-      SPLIT_WORD.test(above.slice(-2)) ||
-      (!above.endsWith(':') &&
-        !isFloat(first) &&
-        (isPrinted || (first.kind === second.kind && !mayBeLabel(first))) &&
-        (readsAsProse || leadsOn(above)))
-    );
-  }
-  if (
-    source.kind === 'markdown' ||
-    !(isInterrupted || isPrinted) ||
-    /[:：;]$/.test(above.slice(-1))
-  ) {
-    return false;
-  }
-  return leadsOn(above) || SPLIT_WORD.test(above.slice(-2))
-    ? isInterrupted || !mayBeLabel(first)
-    : isPunctuated(below) &&
-        endsInFullLine(source, first, !isInterrupted) &&
-        (isInterrupted || first.kind === 'paragraph');
+  const startsAnew =
+    (second.kind !== 'paragraph' && second.kind !== first.kind) ||
+    (second.turn?.speaker && first.turn) ||
+    ((second.turn || opensItem(below)) && !breaksOff(above)) ||
+    isFloat(second);
+  return (
+    !startsAnew &&
+    (isInterrupted(source, first, second) ? runsOnPastInterruption : runsOnPastBlankLine)(source, first, second)
+  );
 }
 
 /** The other half of a sentence that a table or a figure with its caption was printed into. */

@@ -33,9 +33,10 @@ const SHORT_FORM =
   /(?<=\b(?:nos|nr|figs?|eqs?|secs?|ch|chap|vols?|pp?|para|tab|refs?|abb|abs|stat|reg|supp|cir|al|eds?|etc|usw|inc|co|corp|bros|dept|univ|assoc|ave|approx|avg|resp|ca?|est|min|max|tel|ext|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec))/iy;
 const NUMBER_LABEL =
   /(?<=\b(?:No|Art))|(?<=\b(?:no|art|[A-Z][a-z]{1,3}))\. [\d§]/y;
-/** "2.1." at a line's start, and German ordinals, as in "am 3. Mai". */
+const ITEM_NUMBER = /^(?:[\d.]{1,8}|[IVX]{1,5})$/;
+/** As in the German "am 3. Mai". */
 const ORDINAL =
-  /(?<=(?:^|\n)(?:[\d.]{1,8}|[IVX]{1,5})|\b(?:[AaIi]m|[Dd](?:e[mnrs]|ie|as)|[Vv]om|[Zz]u[mr]|beim|bis|seine[mnr]?|ihre[mnr]?) \d{1,3})|(?<=\b\d\d?)\. (?:Januar|Februar|März|Mai|Ju[nl]i|Oktober|Dezember|(?:April|August|September|November) \d{4})\b/y;
+  /(?<=\b(?:[AaIi]m|[Dd](?:e[mnrs]|ie|as)|[Vv]om|[Zz]u[mr]|beim|bis|seine[mnr]?|ihre[mnr]?) \d{1,3})|(?<=\b\d\d?)\. (?:Januar|Februar|März|Mai|Ju[nl]i|Oktober|Dezember|(?:April|August|September|November) \d{4})\b/y;
 const OPENER =
   /["“]?(?:The|Th(?:is|at|ese|ose|e[ny]|ere|eir)|It|Its|We|He|She|You|Our|But|However|In|If|When|A)[ ,]/y;
 const SPEECH_TAG =
@@ -151,7 +152,7 @@ export function sentenceBreaks(text: string): TextRange[] {
       gap.end < text.length &&
       (endsLine ||
         (endsSentence(text, stop, gap) &&
-          !isInInsertion(text, sentenceStart, start)))
+          !isInInsertion(text, sentenceStart, start) && !(stop - sentenceStart <= 8 && ITEM_NUMBER.test(text.slice(sentenceStart, stop)))))
     ) {
       breaks.push(gap);
       from = sentenceStart = gap.end;

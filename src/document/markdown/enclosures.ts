@@ -1,6 +1,6 @@
 import type { SourceText, TextRange } from '../../types/document';
-import { offsetsOfToken, textBefore } from '../offsets';
-import { overlaps } from '../ranges';
+import { firstWhere, offsetsOfToken, textBefore } from '../offsets';
+
 import { remembered } from '../remembered';
 
 /** Fenced code, a comment or front matter: what a window cannot recognise from inside. */
@@ -101,12 +101,21 @@ function fencedCode(
   };
 }
 
+const unclosedFrom = remembered(({ text }) => ({ offset: text.length }));
+
+/** A text with many comments that never close is searched to its end only once. */
+function commentEnd(source: SourceText, from: number): number {
+  const unclosed = unclosedFrom(source);
+  const end = from < unclosed.offset ? source.text.indexOf('-->', from) : -1;
+  if (end < 0) {
+    unclosed.offset = Math.min(unclosed.offset, from);
+  }
+  return end;
+}
+
 /** One that never closes is no comment, or it would swallow the rest of the text. */
-function comment(
-  text: string,
-  start: number,
-  isSure: boolean,
-): Enclosure | null {
+function comment(source: SourceText, start: number, isSure: boolean): Enclosure | null {
+ const { text } = source;
   const isStandard = text[start] === '<';
   const [opener, closer] = isStandard ? ['<!--', '-->'] : ['%%', '%%'];
   const from = start + opener.length;
@@ -116,7 +125,7 @@ function comment(
   ) {
     return null;
   }
-  const end = text.indexOf(closer, from);
+  const end = isStandard ? commentEnd(source, from) : text.indexOf(closer, from);
   return end >= 0 && text.slice(from, end).includes('\n')
     ? {
         kind: 'aside',
@@ -158,7 +167,7 @@ function scan(
       const fence = fenceAt(text, offset);
       const isComment = text[offset] === '<' || text[offset] === '%';
       const enclosure = isComment
-        ? comment(text, offset, isSure)
+        ? comment(source, offset, isSure)
         : fence && fencedCode(text, fence, isSure);
       if (enclosure) {
         found.push(enclosure);
@@ -201,14 +210,14 @@ export function enclosuresIn(
     region * REGION <= range.end;
     region++
   ) {
-    enclosuresOfRegion(source, region).forEach(enclosure => {
-      if (
-        overlaps(enclosure, range) &&
-        enclosure.start >= (found.at(-1)?.end ?? 0)
-      ) {
-        found.push(enclosure);
-      }
-    });
+    const own = enclosuresOfRegion(source, region);
+    const from = found.at(-1)?.end ?? 0;
+    found.push(
+      ...own.slice(
+        firstWhere(own, ({ start, end }) => end > range.start && start >= from),
+        firstWhere(own, ({ start }) => start >= range.end),
+      ),
+    );
   }
   return found;
 }

@@ -2,6 +2,7 @@ import type { SyntaxNodeRef } from '@lezer/common';
 import type { SourceText, TextRange } from '../../types/document';
 import type { BlockKind, InlineStyle } from '../../types/reading';
 import { CELL_BREAK, type Draft, KEPT_BREAK } from '../parsing/draft';
+import { rewriteAll } from '../reading';
 import { lowered, raised } from '../smallDigits';
 import { DraftWriter } from './DraftWriter';
 import { writeComment, writeEntity, writeHtml, writeTag } from './html';
@@ -268,5 +269,6 @@ export function parsedDrafts(
     enter: node => reader.enter(node),
     leave: node => reader.leave(node),
   });
-  return reader.writer.finish();
+  // In a table, a bar is escaped even inside code.
+  return reader.writer.finish().map(draft => draft.kind === 'tableRow' ? { ...draft, reading: rewriteAll(draft.reading, /\\(?=\|)/g, { text: '' }) } : draft);
 }

@@ -55,8 +55,7 @@ const pictureWithDataAt = remembered(({ text }, start): Span[] | null => {
   }
   const comma = text.indexOf(',', start);
   const data = AFTER_DATA.reduce(
-    (rest, mark) =>
-      rest.includes(mark) ? rest.slice(0, rest.indexOf(mark)) : rest,
+    (rest, mark) => { const end = rest.indexOf(mark); return end < 0 ? rest : rest.slice(0, end); },
     text.slice(start, comma < 0 ? text.length : comma),
   );
   const end = start + data.length;

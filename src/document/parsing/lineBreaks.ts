@@ -6,7 +6,6 @@ import {
   DASHES,
   HYPHENS,
   SOFT_HYPHEN,
-  SPACED_LETTERS,
 } from '../typography';
 
 /** What a line break reads as. A `splitWord` loses the hyphen before the break too. */
@@ -15,7 +14,8 @@ export type LineJoin = 'space' | 'nothing' | 'splitWord';
 /** How much of each line `joinOfLines` needs. */
 export const JOIN_CONTEXT = 40;
 
-const LETTERS = `[${SPACED_LETTERS}]+`;
+/** Of the scripts that split words: Latin, Greek, Cyrillic and Armenian. */
+const LETTERS = '[a-zA-ZÀ-ÖØ-öø-\\u0588ﬀ-ﬆ]+';
 /** A word that a line's end splits is matched whole, so that its halves do not count as words. */
 const WORD = new RegExp(
   `${LETTERS}(?:[${HYPHENS}${SOFT_HYPHEN}]\\s*${LETTERS})*`,
@@ -38,9 +38,9 @@ const UNSPACED = new RegExp(`[${CJK}\\uD840-\\uD8BF]`);
 const SHARED_PUNCTUATION = /[“”‘’…—·]/;
 
 /** A long document's spelling is judged from this many stretches of it, and from the text nearby. */
-const SAMPLES = 12;
+const SAMPLES = 8;
 const SAMPLE_LENGTH = 16_000;
-const NEARBY = 3000;
+const NEARBY = 8000;
 
 const isSampled = (text: string) => text.length > SAMPLES * SAMPLE_LENGTH;
 
@@ -52,7 +52,9 @@ const vocabularyOf = remembered(({ text }) => {
         return text.slice(start, start + SAMPLE_LENGTH);
       }).join(' ')
     : text;
-  const words = new Set(sample.toLowerCase().match(WORD));
+  // Patterns are slow on Hermes, so repeats go first.
+ const distinct = Array.from(new Set(sample.split(' '))).join(' ');
+ const words = new Set(distinct.toLowerCase().match(WORD));
   words.forEach(word => {
     if (HYPHEN.test(word)) {
       const parts = word.split(HYPHEN);

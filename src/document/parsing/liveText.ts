@@ -21,6 +21,7 @@ const NOTHING = readingOf([]);
 const PASSED_OVER: InlineStyle[] = ['struck', 'noteMark', 'aside'];
 const CLOSING = /^[.,;:!?)\]”](?!\d)/;
 const WORDLESS = /^[\s|.,;:!?]*$/;
+const CASELESS = /^[\u0590-\u1CFF\u3040-\uD7FF]/;
 const SPACING = /[^\S ]\s*| \s+/g;
 /** A line this long that stops in mid-sentence was broken for its length. */
 const LONG_LINE = 60;
@@ -86,7 +87,7 @@ function withoutPassedOver(source: SourceText, shown: Reading): Reading {
 }
 
 /** A sentence can outlast a break that was meant, as in verse. The lines of a list reach no full stop. */
-function withSentencesUnbroken(live: Reading): Reading {
+function withSentencesUnbroken(source: SourceText, live: Reading): Reading {
   const lines = live.text.split('\n');
   const edits: Edit[] = [];
   let end = live.text.length;
@@ -96,14 +97,13 @@ function withSentencesUnbroken(live: Reading): Reading {
     end -= line.length + 1;
     reachesStop ||= endsInStop(line) || line.includes('. ');
     const goesOn =
-      startsInLowerCase(line) ||
-      (above.length >= LONG_LINE && !above.includes('…'));
+      startsInLowerCase(line) || CASELESS.test(line) || (above.length >= LONG_LINE && !above.includes('…'));
     if (
       !opensItem(line) &&
       !endsInStop(above) &&
       (leadsOn(above) || (reachesStop && goesOn))
     ) {
-      edits.push({ start: end, end: end + 1, text: ' ' });
+      edits.push(joinLines(source, live, { start: end, end: end + 1 }));
     } else {
       reachesStop = false;
     }
@@ -128,7 +128,7 @@ export function liveTextOf(
     ? rewriteAll(readingFrom(live, gapAround(live.text, 0).end), SPACING, {
         text: ' ',
       })
-    : withSentencesUnbroken(live);
+    : withSentencesUnbroken(source, live);
 }
 
 export function isOneSentence(kind: BlockKind): boolean {

@@ -1,10 +1,12 @@
 import type { SourceText, TextRange } from '../../types/document';
 import type { Block, Reading } from '../../types/reading';
 import { markdownDrafts } from '../markdown/markdownDrafts';
+import { textBefore } from '../offsets';
 import { pageAround } from '../pages';
 import { plainDrafts } from '../plain/plainDrafts';
 import { contains, overlaps } from '../ranges';
-import { extentOf, readingOf, readRangeOf, sliceReading } from '../reading';
+import { extentOf, readingOf, readRangeOf, rewriteAll, sliceReading } from '../reading';
+import { RAISED_NOTE_MARK } from '../smallDigits';
 import { piecesOf } from './cuts';
 import { type Draft, draftOf, KEPT_BREAK, type ParsedBlock } from './draft';
 import { liveTextOf } from './liveText';
@@ -16,7 +18,9 @@ import { contextStart } from './windows';
 /** The Reader lays out a block in one go. */
 const LONGEST_BLOCK = 2400;
 /** Enough lines on either side of a window to tell how wide the column is. */
-const CONTEXT = 300;
+const CONTEXT = 240;
+const LONGEST_TITLE = 100;
+const PROSE_START = /^ {0,6}[A-Z"“‘'\u0370-\uD7FF]/;
 
 const RIGHT_TO_LEFT_WORD = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]+/g;
 const LEFT_TO_RIGHT_WORD =
@@ -38,19 +42,29 @@ function directionOf(text: string): Block['direction'] {
     : 'ltr';
 }
 
+/** The window with what is needed to judge its edges. Between two paragraphs of prose, nothing is. */
+function withContext({ text, printMarks }: SourceText, { start, end }: TextRange, page: TextRange): TextRange {
+  const startsPlainly = text.endsWith('\n\n', start) && (printMarks || PROSE_START.test(text.slice(start, start + 8)));
+  const endsPlainly = text.endsWith('\n\n', end) && (printMarks || !textBefore(text, end - 1, LONGEST_TITLE).includes('\n\n'));
+  return {
+    start: startsPlainly ? start : contextStart(text, start, CONTEXT, page.start),
+    end: endsPlainly ? end : Math.min(page.end, end + CONTEXT),
+  };
+}
+
 /** They may reach past the window, where it cuts a block. */
 function draftsAround(source: SourceText, range: TextRange): Draft[] {
   if (source.kind === 'markdown') {
     return markdownDrafts(source, range);
   }
   const page = pageAround(source, range.start);
-  const context = {
-    start: contextStart(source.text, range.start, CONTEXT, page.start),
-    end: Math.min(page.end, range.end + CONTEXT),
-  };
-  return source.printMarks
-    ? printedDrafts(source.text, source.printMarks, page, context)
-    : plainDrafts(source, context);
+  const context = withContext(source, range, page);
+  return source.printMarks ? printedDrafts(source.text, source.printMarks, page, context) : plainDrafts(source, context);
+}
+
+function withRaisedNoteMarks(draft: Draft): Draft {
+  const reading = rewriteAll(draft.reading, RAISED_NOTE_MARK, { style: 'noteMark' });
+  return reading === draft.reading || draft.kind === 'code' ? draft : { ...draft, reading };
 }
 
 /** `cut` is the white space at which it was cut from the block before it, if it was. */
@@ -151,7 +165,7 @@ export function parseWindow(
   const isInside = ({ reading }: Draft) =>
     reading.text !== '' && overlaps(extentOf(reading.spans), range);
   const blocks = withTurns(source, drafts)
-    .filter(isInside)
+.filter(isInside).map(draft => (source.printMarks ? draft : withRaisedNoteMarks(draft)))
     .flatMap(draft => blocksOfDraft(source, draft, range))
     .filter(block => block.text.trim() !== '');
   if (blocks.length === 0) {

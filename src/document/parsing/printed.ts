@@ -12,7 +12,7 @@ import {
   splitRange,
   trimmed,
 } from './draft';
-import { asListItem, mayBeSigned } from './listMarkers';
+import { withListItems } from './listMarkers';
 
 const NOTE_LABEL = /^[⁰¹²³⁴-⁹*∗†‡]+/;
 
@@ -81,11 +81,9 @@ function draftsOfBlock(
     case 'aside':
     case 'code':
       return draftOf(mark.role, reading.spans);
-    default: {
-      const paragraph = draftOf('paragraph', reading.spans);
-      return mayBeSigned(reading.text) ? paragraph : asListItem(paragraph, 1);
-    }
-  }
+    default:
+ return draftOf('paragraph', reading.spans);
+}
 }
 
 /** The blocks in a range of one page of a PDF, whose layout left a blank line between them and marked their roles. */
@@ -101,11 +99,12 @@ export function printedDrafts(
       firstWhere(allMarks, mark => mark.start >= range.end),
     )
     .filter(mark => overlaps(mark, range));
-  return splitRange(text, range, '\n\n').flatMap(block =>
+  const drafts = splitRange(text, range, '\n\n').flatMap(block =>
     draftsOfBlock(
       text,
       block,
       marks.filter(mark => overlaps(mark, block)),
     ),
   );
+return withListItems(text, drafts);
 }

@@ -9,7 +9,7 @@ import {
   spanOf,
   swapped,
 } from '../reading';
-import { endsInStop } from '../sentenceBreaks';
+import { endsInStop, leadsOn } from '../sentenceBreaks';
 import { type Draft, draftOf, KEPT_BREAK, splitRange, trimmed } from './draft';
 import { type Opening, openingOf } from './turnOpenings';
 
@@ -21,6 +21,8 @@ const CUE_TAG = /<\/?(?:[cibuv]|font|lang)\b[^<>]*>|<\d[\d:.]+>|\{\\an\d\}/g;
 const WEBVTT_ASIDE = /^(?:WEBVTT|NOTE|STYLE|REGION)\b/;
 const TIME_IN_LINE = /\[\d\d?:\d\d:\d\d(?:\.\d+)?\]/g;
 
+const SHORT_LINE = 30;
+
 /** Some lines of a draft: a time by itself, or what one speaker says. */
 interface Part extends TextRange {
   isTime: boolean;
@@ -29,45 +31,36 @@ interface Part extends TextRange {
   awaitsWords: boolean;
 }
 
+/** Wrapping can put "Name:" at a line's start in the middle of a sentence. */
+function opensTurn(opening: Opening, above: string, aboveOpensTurn: boolean): boolean {
+  return (
+    opening.edits.length > 0 ||
+    endsInStop(above) ||
+    (aboveOpensTurn && opening.speaker !== null) ||
+    (!leadsOn(above) && (aboveOpensTurn || above.length < SHORT_LINE))
+  );
+}
+
 function partsOf(source: SourceText, reading: Reading): Part[] {
   const text = reading.text.split(KEPT_BREAK).join('\n');
-  const lines = splitRange(text, { start: 0, end: text.length }, '\n').map(
-    line => trimmed(text, line),
-  );
+  const lines = splitRange(text, { start: 0, end: text.length }, '\n').map(line => trimmed(text, line));
   const texts = lines.map(({ start, end }) => text.slice(start, end));
   const parts: Part[] = [];
   lines.forEach(({ start, end }, i) => {
     const line = texts[i];
-    const last = parts.at(-1);
-    const isCueHead =
-      CUE_TIMES.test(line) ||
-      (CUE_TIMES.test(texts[i + 1] ?? '') && (i === 0 || CUE_NAME.test(line)));
-    const opening = isCueHead
-      ? null
-      : openingOf(source, reading.spans[0].start + start, line);
-    const isTime =
-      isCueHead ||
-      (opening !== null && opening.standsAlone && !opening.speaker);
-    // Wrapping can put "Name:" at a line's start in the middle of a sentence.
-    const opensTurn =
-      opening !== null &&
-      (opening.edits.length > 0 ||
-        i === 0 ||
-        endsInStop(texts[i - 1]) ||
-        reading.text[start - 1] === KEPT_BREAK ||
-        (Boolean(last?.opening) &&
-          (opening.speaker !== null || last?.start === lines[i - 1].start)));
-    if (last && (isTime ? last.isTime : !last.isTime && !opensTurn)) {
-      last.end = end;
-      last.awaitsWords = false;
+    const last = parts[parts.length - 1];
+    const isCueHead = CUE_TIMES.test(line) || (CUE_TIMES.test(texts[i + 1] ?? '') && (i === 0 || CUE_NAME.test(line)));
+    const opening = isCueHead ? null : openingOf(source, reading.spans[0].start + start, line);
+    const isTime = isCueHead || (opening !== null && opening.standsAlone && !opening.speaker);
+    const startsPart =
+      i === 0 ||
+      isTime !== last.isTime ||
+      last.awaitsWords ||
+      (opening && !isTime && (reading.text[start - 1] === KEPT_BREAK || opensTurn(opening, texts[i - 1], last.opening !== null)));
+    if (startsPart) {
+      parts.push({ start, end, isTime, opening, awaitsWords: !isTime && Boolean(opening?.standsAlone) });
     } else {
-      parts.push({
-        start,
-        end,
-        isTime,
-        opening,
-        awaitsWords: !isTime && Boolean(opening?.standsAlone),
-      });
+      last.end = end;
     }
   });
   return parts;

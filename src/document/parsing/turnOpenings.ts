@@ -1,10 +1,10 @@
 import type { SourceText } from '../../types/document';
-import { offsetsOfToken } from '../offsets';
+
 import type { Edit } from '../reading';
 import { remembered } from '../remembered';
 import { startsInLowerCase } from '../sentenceBreaks';
-import { CJK_LETTERS } from '../scripts';
-import { SPACED_LETTERS } from '../typography';
+
+
 
 /** How a line of a transcript starts. */
 export interface Opening {
@@ -15,9 +15,9 @@ export interface Opening {
   standsAlone: boolean;
 }
 
-const LETTER = `[${SPACED_LETTERS}${CJK_LETTERS}]`;
-const WORD = `[${SPACED_LETTERS}${CJK_LETTERS}\\d_.'’-]`;
-const NAME = `${LETTER}${WORD}{0,20}(?:,? ${WORD}{1,20}){0,3}?(?: \\([^()\\d]{1,30}\\))?`;
+const LETTERS = 'a-zA-ZÀ-\\u1FFF\\u3040-\\uD7FF';
+const WORD = `[${LETTERS}\\d_.'’-]`;
+const NAME = `[${LETTERS}]${WORD}{0,20}(?:,? ${WORD}{1,20}){0,3}?(?: \\([^()\\d]{1,30}\\))?`;
 const TIME = '\\d{1,2}:\\d\\d(?::\\d\\d)?(?:[.,]\\d{1,3})?(?:\\s?[AP]M)?';
 const TIMES = `(?:\\d\\d?[./]\\d\\d?[./]\\d{2,4},? )?${TIME}(?: ?(?:-->|[-–,]) ?${TIME})?`;
 const STAMP = `\\[${TIMES}\\]|\\(${TIMES}\\)|${TIMES}`;
@@ -29,13 +29,14 @@ const TIME_FIRST = new RegExp(
 const NAME_FIRST = new RegExp(
   `^(\\[?)(${NAME})(\\]?:?\\s+(?:[-–|] )?)(${STAMP})(:(?!\\d)|$|(?<=[\\])]))`,
 );
-const NAME_ONLY = new RegExp(`^(${NAME})${COLON}(?=\\S)`);
-const NAMED_LINE = new RegExp(`\\n[*_]*${NAME}[*_]*[:：][*_]* ?\\S`, 'g');
+const WHOLE_NAME = new RegExp(`^${NAME}$`);
+const LONGEST_NAME = 60;
 const NO_NAME =
   /^(?:notes?|warn(?:ing)?|error|info|debug|tip|example|summary|subject|date|time|from|to|cc|sent|re|sources?|status|title|action(?: items?)?|decision|todo|(?:step|figure|table|chapter|part|section|appendix) .*)$/i;
 const PARTICLE = /^(?:van|von|de[nr]?|d[aiu]|la|bin|al)$/;
 const WITH_SECONDS = /:\d\d:\d\d/;
 const NEARBY = 2000;
+const CONVERSATION = 4000;
 
 /** A recording's clock starts at zero, which tells its times from those of an agenda. */
 const isRecording = remembered(({ text }) => {
@@ -67,9 +68,27 @@ function speaksAgain(
 ): boolean {
   const nearby = textAround(source, offset, NEARBY);
   return [':', '：', '**:', ' (', ' ['].some(
-    mark => offsetsOfToken(nearby, name + mark).length > 1,
+    mark => nearby.includes(name + mark, nearby.indexOf(name + mark) + 1),
   );
 }
+
+/** What stands before the colon in "Label: words". */
+function labelOf(line: string): string | null {
+  const head = line.slice(0, LONGEST_NAME);
+  const colon = head.includes('：') ? head.indexOf('：') : head.indexOf(':');
+  const label = colon > 0 && (head[colon] === '：' ? line.length > colon + 1 : line[colon + 1] <= ' ') && head.slice(0, colon).trimEnd();
+  return label && WHOLE_NAME.test(label) ? label : null;
+}
+
+/** Lines around here start with names, and not with the labels of a form or a mail, which come once each. */
+const isConversation = remembered((source, region) => {
+  const labels = textAround(source, (region + 0.5) * CONVERSATION, CONVERSATION)
+    .split('\n')
+    .filter(line => line.includes(':') || line.includes('：'))
+    .flatMap(line => labelOf(line[0] === '*' ? line.replaceAll('*', '') : line) ?? []);
+  const names = labels.filter(isName);
+  return names.length > 1 && (!labels.some(label => NO_NAME.test(label)) || new Set(names).size < names.length);
+});
 
 function isName(words: string): boolean {
   return (
@@ -146,16 +165,15 @@ function nameOnly(
   offset: number,
   line: string,
 ): Opening | null {
-  const name = NAME_ONLY.exec(line)?.[1];
-  if (!name || !(isName(name) || NO_NAME.test(name))) {
-    return null;
+  const name = labelOf(line);
+  if (!name || NO_NAME.test(name)) {
+    return name && !startsInLowerCase(name) ? { speaker: null, edits: [], standsAlone: false } : null;
   }
-  const isSpeaker =
-    !NO_NAME.test(name) &&
-    (speaksAgain(source, offset, name) ||
-      (textAround(source, offset, NEARBY / 4).match(NAMED_LINE)?.length ?? 0) >
-        1);
-  return { speaker: isSpeaker ? name : null, edits: [], standsAlone: false };
+  // A nickname in lower case must start another line too.
+  const isSpeaker = isName(name)
+    ? speaksAgain(source, offset, name) || isConversation(source, Math.floor(offset / CONVERSATION))
+    : !name.includes(' ') && speaksAgain(source, offset, `\n${name}`);
+  return isSpeaker || isName(name) ? { speaker: isSpeaker ? name : null, edits: [], standsAlone: false } : null;
 }
 
 /** The time or label that opens a line, which stands near the offset. A label such as "Note:" names no speaker. */

@@ -35,29 +35,30 @@ export function gapAround(text: string, offset: number): TextRange {
 
 /** All white space but single spaces between words, and line breaks that plainly read as one. */
 function unevenGaps(text: string): TextRange[] {
-  let offsets = [0, text.length];
-  UNEVEN.forEach(token => {
-    if (text.includes(token)) {
-      offsets = offsets.concat(offsetsOfToken(text, token));
+  const offsets: number[] = [];
+  const last = text.length - 1;
+  if (text[0] === ' ' || text[last] === ' ') {
+    offsets.push(0, text.length);
+  }
+  for (let i = 0; i < UNEVEN.length; i++) {
+    const token = UNEVEN[i];
+    for (let at = text.indexOf(token); at >= 0; at = text.indexOf(token, at + token.length)) {
+      const before = text[at - 1];
+      const isPlainBreak = token === '\n' && before > ' ' && text[at + 1] > ' ' && surelyJoinsWithSpace(before);
+      if (!isPlainBreak && before !== '\n' && !(before === ' ' && token === '  ')) {
+        offsets.push(at);
+      }
     }
-  });
-  const isPlainBreak = (at: number) =>
-    text[at] === '\n' &&
-    text[at - 1] > ' ' &&
-    text[at + 1] > ' ' &&
-    surelyJoinsWithSpace(text[at - 1]);
+  }
   const gaps: TextRange[] = [];
   let done = -1;
   offsets
-    .filter(offset => !isPlainBreak(offset))
     .sort((a, b) => a - b)
     .forEach(offset => {
-      if (offset > done) {
-        const gap = gapAround(text, offset);
+      const gap = offset > done ? gapAround(text, offset) : null;
+      if (gap && gap.start < gap.end) {
+        gaps.push(gap);
         done = gap.end;
-        if (gap.start < gap.end) {
-          gaps.push(gap);
-        }
       }
     });
   return gaps;

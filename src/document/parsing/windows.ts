@@ -8,12 +8,13 @@ import { bestCut, type Cut, CUTS } from './cuts';
  * A text is read in windows. Each cell of a grid offers its best cut as an edge,
  * so a window is found without reading what comes before it.
  */
-const CELL = 2048;
-/** A cut gives way to a better one this many cells off, so ordinary blocks stay whole. */
-const RIVALS = [-1, 1, -2, 2];
-const SHORT_ENCLOSURE = 4 * CELL;
+const CELL = 640;
+/** A cut gives way to a better one this many cells off, nearest first, so ordinary blocks stay whole. */
+const RIVALS = [1, 2, 3, 4, 5, 6].flatMap(cells => [cells, -cells]);
+const STRETCH = 3 * CELL;
+const SHORT_ENCLOSURE = 8000;
 /** Without marks, a page's footnotes and line numbers show only in the whole of it. */
-const LONGEST_PAGE = 6 * CELL;
+const LONGEST_PAGE = 12_000;
 
 const TEXT_CUTS = [/\n[ \t]*\n/, ...CUTS];
 const MARKDOWN_CUTS = [
@@ -41,22 +42,18 @@ function splitsShortEnclosure(source: SourceText, offset: number): boolean {
   );
 }
 
-function edgeOfCell(
-  source: SourceText,
-  page: TextRange,
-  cell: number,
-): number | null {
+function edgeOfCell(source: SourceText, page: TextRange, cell: number): number | null {
   const { offset, rank } = cutOfCell(source, cell);
-  const givesWay =
-    rank > 0 &&
+  const isRivalled = (test: (rival: number, rivalRank: number) => boolean) =>
     RIVALS.some(step => {
       const rival = cell + step * CELL;
-      return (
-        rival >= page.start &&
-        rival < page.end &&
-        cutOfCell(source, rival).rank < rank
-      );
+      return rival >= page.start && rival < page.end && test(rival, cutOfCell(source, rival).rank);
     });
+  // A cut through a block shows in the Reader, so of equal ones only the first in a stretch is made.
+  const stretch = cell - ((cell - page.start) % STRETCH);
+  const givesWay =
+    rank > 0 &&
+    isRivalled((rival, rivalRank) => rivalRank < rank || (rivalRank === rank && stretch <= rival && rival < cell));
   return givesWay || splitsShortEnclosure(source, offset) ? null : offset;
 }
 

@@ -1,59 +1,39 @@
 import type { SourceText, TextRange } from '../../types/document';
+import { runsOf } from '../offsets';
 import { rangesOf } from '../reading';
 import { looksLikeTitle } from './headings';
-import type { Line } from './lines';
+import { type Line, setRole } from './lines';
 
 /** Neither a date nor an isotope such as ¹⁴C. */
 export const FOOTNOTE_START =
-  /^(?:\d{1,3} (?=[A-ZÀ-Þ“‘"]|http|www)(?!(?:Jan|Febr)uary|March|April|May|Ju(?:ne|ly)|August|\w+ber )|[⁰¹²³⁴-⁹]+(?: |(?=[A-Z][a-z]{2})))/;
-/** A number that clings to a word or its punctuation, in print that no longer shows it raised. */
-const CLINGING =
-  /\d(?<=(?:[A-Za-z]{3}[.,;:)”’]{0,3}|[)”][.,]|\w\w[.,]”)\d)\d{0,2}(?![\w-]|[.,]\d)/g;
-/** After a word, 2 and 3 may be powers, as in "height²". */
-const RAISED = /[⁰¹²³⁴-⁹](?<=(?:[a-zß-ÿ]{3}|\D[.,;:”’"]).)[⁰¹²³⁴-⁹]{0,2}/g;
-const POWER = /^[a-zß-ÿ][²³]$/;
+  /^(?:\d{1,3}(?: (?=[A-ZÀ-Þ“‘"])| ?(?=[A-Z][a-z]+ |http|www))(?!(?:Jan|Febr)uary|March|April|May|Ju(?:ne|ly)|August|\w+ber )|[⁰¹²³⁴-⁹∗†‡]+(?: (?=[^\sa-gi-z])|(?=[A-Z][a-z]{2})))/;
+/** A number that clings to a word or its punctuation, raised or in print that no longer shows it so. */
+const CALL =
+  /[\d⁰¹²³⁴-⁹](?<=(?:[A-Za-z]{3}[.,;:)”’]{0,3}|[)”][.,]|\w\w[.,]”).)[\d⁰¹²³⁴-⁹]{0,2}(?![\w-]|[.,]\d)/g;
 const SHORT_TITLE = 40;
 
 /** Finds the first lines of footnotes by the marks that call them, and returns the marks that are sure. */
-export function markFootnotes(
-  { text, kind }: SourceText,
-  range: TextRange,
-  lines: Line[],
-): TextRange[] {
-  const callsOf = (pattern: RegExp) =>
-    rangesOf(text.slice(range.start, range.end), pattern).map(
-      ({ start, end }) => ({
-        start: range.start + start,
-        end: range.start + end,
-      }),
-    );
+export function markFootnotes({ text, kind }: SourceText, range: TextRange, lines: Line[]): TextRange[] {
   const starts = lines.filter(
     line =>
       line.role === 'paragraph' &&
       !line.startsLow &&
-      FOOTNOTE_START.test(line.text),
+      FOOTNOTE_START.test(line.text) &&
+      (kind === 'pdf' || !/^\d/.test(line.text)) &&
+      !(line.width < SHORT_TITLE && !line.isFinished && looksLikeTitle(line)),
   );
-  const raised = callsOf(RAISED);
-  const calls =
-    kind === 'pdf' && starts.length > 0
-      ? [...raised, ...callsOf(CLINGING)]
-      : raised;
-  const marks = new Set(
-    raised.filter(({ start, end }) => !POWER.test(text.slice(start - 1, end))),
-  );
-  starts.forEach(line => {
+  const page = starts.length > 0 ? text.slice(range.start, range.end) : '';
+  const allCalls = rangesOf(page, CALL);
+  const notes = starts.map(line => {
     const label = FOOTNOTE_START.exec(line.text)?.[0].trim();
-    const own = calls.filter(
-      ({ start, end }) => text.slice(start, end) === label,
-    );
-    const isHeading =
-      line.width < SHORT_TITLE && !line.isFinished && looksLikeTitle(line);
-    if (!/^\d/.test(line.text) || (own.length > 0 && !isHeading)) {
-      line.role = 'footnote';
-      if (own.length === 1) {
-        marks.add(own[0]);
-      }
-    }
+    const calls = allCalls.filter(({ start, end }) => page.slice(start, end) === label);
+    return { line, number: Number(label), calls };
   });
-  return Array.from(marks);
+  // Footnotes count up, so one that is called vouches for those beside it.
+  runsOf(notes, (note, above) => note.number === above.number + 1)
+    .filter(run => run.some(({ number, calls }) => calls.length > 0 || Number.isNaN(number)))
+    .forEach(run => setRole(run.map(({ line }) => line), 'footnote'));
+  return notes
+    .filter(({ calls }, i) => calls.length === 1 && notes.findIndex(other => other.calls[0] === calls[0]) === i )
+    .map(({ calls: [{ start, end }] }) => ({ start: range.start + start, end: range.start + end }));
 }

@@ -1,5 +1,6 @@
+import { runsOf } from '../offsets';
 import { isPunctuated, startsInLowerCase } from '../sentenceBreaks';
-import { type Line, runsOf, shorten } from './lines';
+import { type Line, shorten } from './lines';
 
 const LEADING_NUMBER = /^(\d{1,4})(?:\s+|$)/;
 const TRAILING_NUMBER = /\s*(\d{1,4})$/;
@@ -67,7 +68,7 @@ function takeNumbers(lines: Line[], isLeading: boolean): void {
 
 /** Takes the margin's numbers out of the lines of a manuscript or a court transcript. */
 export function markLineNumbers(lines: Line[], isPrinted: boolean): void {
-  takeNumbers(lines, true);
+  if (lines.filter(line => isDigit(line.text[0])).length >= MIN_NUMBERED_LINES) {takeNumbers(lines, true);}
   if (isPrinted) {
     takeNumbers(lines, false);
   }

@@ -131,18 +131,8 @@ export function endsWith(pattern: RegExp, { text }: Line): boolean {
   return pattern.test(text.slice(-TAIL_LENGTH));
 }
 
-/** Splits items into runs, each of which goes on for as long as `continues` holds. */
-export function runsOf<Item>(
-  items: Item[],
-  continues: (item: Item, above: Item) => boolean,
-): Item[][] {
-  const runs: Item[][] = [];
-  items.forEach((item, i) => {
-    if (i > 0 && continues(item, items[i - 1])) {
-      runs[runs.length - 1].push(item);
-    } else {
-      runs.push([item]);
-    }
+export function setRole(lines: Line[], role: Line['role']): void {
+  lines.forEach(line => {
+    line.role = role;
   });
-  return runs;
 }

@@ -1,12 +1,15 @@
 import type { SourceText, TextRange } from '../../types/document';
 import { offsetsOfToken, textBefore } from '../offsets';
 import { pageAround } from '../pages';
+import { splitRange, trimmed } from '../parsing/draft';
 import { isBulleted } from '../parsing/listMarkers';
 import { remembered } from '../remembered';
-import { type Line, readLines } from './lines';
+import { endsInStop } from '../sentenceBreaks';
+import type { Line } from './lines';
 
 interface MarginLine {
-  line: Line;
+  start: number;
+  line: string;
   /** Its text less its numbers. */
   words: string;
   numbers: number[];
@@ -24,12 +27,18 @@ const MARGIN_LENGTH = 600;
 const NEAR = 2;
 /** Slides share a title for a while, so theirs must recur further off. */
 const FAR = 8;
-const SLIDE_LENGTH = 900;
+const SLIDE_LENGTH = 1500;
+const MOST = 0.7;
 const LONGEST_SHEET = 8000;
 const MAX_FEEDS = 16;
 
 const PAGE_LABEL =
   /^(?:(?:page|seite|página|pagina) \d+(?: (?:of|von|de|sur|di) \d+)?|[-–—] ?\d{1,4} ?[-–—]|第 ?\d+ ?页)$|\[Page \d+\]$/i;
+/** These count up with the pages when each has one. */
+const TITLE_OF_PART = /^(?:chapter|question|section|step|exercise|problem|lesson|day|week|table|figure) \d/i;
+/** What is left of "7", "7/20", "3-7" or "B-7" without its digits. */
+const NUMBER_ONLY = /^(?:\/|[A-Z]{0,2}-)?$/;
+const ROMAN_NUMBER = 'a Roman number';
 const ROMAN = /^(?=.)x{0,3}(?:i[xv]|v?i{0,3})$/;
 
 /** A PDF's page, or what lies between the form feeds of a text file. */
@@ -46,24 +55,27 @@ function rangeOfSheet(source: SourceText, offset: number): TextRange {
   };
 }
 
+/** The first lines that are not blank, taken in the order given. */
+function marginOf(text: string, ranges: TextRange[]): MarginLine[] {
+  const margin: MarginLine[] = [];
+  for (let i = 0; i < ranges.length && margin.length < MARGIN_LINES; i++) {
+    const { start, end } = trimmed(text, ranges[i]);
+    const line = text.slice(start, end);
+    if (line) {
+      const numbers = line.match(/\d+/g) ?? [];
+      const words = numbers.length > 0 || line.includes('  ') ? line.replace(/[\d\s]+/g, ' ').trim() : line;
+      margin.push({ start, line, words: ROMAN.test(line) ? ROMAN_NUMBER : words, numbers: numbers.map(Number) });
+    }
+  }
+  return margin;
+}
+
 const sheetFrom = remembered((source, offset): Sheet => {
+  const { text } = source;
   const { start, end } = rangeOfSheet(source, offset);
-  const top = readLines(source.text, {
-    start,
-    end: Math.min(end, start + MARGIN_LENGTH),
-  });
-  const foot = readLines(source.text, {
-    start: Math.max(start, end - MARGIN_LENGTH),
-    end,
-  });
-  const margins = [top, foot.reverse()].map(lines =>
-    lines.slice(0, MARGIN_LINES).map(line => ({
-      line,
-      words: line.text.replace(/[\d\s]+/g, ''),
-      numbers: (line.text.match(/\d+/g) ?? []).map(Number),
-    })),
-  );
-  return { start, end, margins };
+  const top = splitRange(text, { start, end: Math.min(end, start + MARGIN_LENGTH) }, '\n');
+  const foot = splitRange(text, { start: Math.max(start, end - MARGIN_LENGTH), end }, '\n');
+  return { start, end, margins: [marginOf(text, top), marginOf(text, foot.reverse())] };
 });
 
 function sheetAt(source: SourceText, offset: number): Sheet {
@@ -108,65 +120,50 @@ function recurrences(
           numbers.every(
             number =>
               other.numbers.includes(number + distance) ||
-              (words !== '' && other.numbers.includes(number)),
+              (numbers.length + words.length > 1 && other.numbers.includes(number)),
           ),
       ),
     ),
   ).length;
 }
 
-function runningLinesOf(source: SourceText, sheet: Sheet): Line[] {
-  const isSlide = sheet.end - sheet.start < SLIDE_LENGTH;
+function recurs(entry: MarginLine, near: [Sheet, number][]): boolean {
+  const isNumber = entry.words === ROMAN_NUMBER || NUMBER_ONLY.test(entry.words);
+  return recurrences(entry, near) >= (isNumber || near.length < 2 ? 1 : 2);
+}
+
+function isPageNumber(entry: MarginLine, near: [Sheet, number][]): boolean {
+  const { line, words, numbers } = entry;
+  const isNumber = words === ROMAN_NUMBER || (NUMBER_ONLY.test(words) && numbers.length > 0 && !/\d\s+\d/.test(line));
+  return PAGE_LABEL.test(line) || (isNumber && recurs(entry, near));
+}
+
+function runsThroughSlides(source: SourceText, sheet: Sheet, entry: MarginLine): boolean {
+  const far = sheetsAround(source, sheet, FAR);
+  // A stamp is the same on every page, or is one code. A page's only words are otherwise its text.
+  const isOnlyText =
+    sheet.margins[0].length === 1 &&
+    entry.line.includes(' ') &&
+    recurrences(entry, far.map(([other]) => [other, 0])) === 0;
+  return !endsInStop(entry.line) && !isOnlyText && recurrences(entry, far) > far.length * MOST;
+}
+
+/** Where the running lines of the sheet at an offset start. */
+const runningLinesAt = remembered((source, offset): number[] => {
+ const sheet = sheetAt(source, offset);
   const near = sheetsAround(source, sheet, NEAR);
-  const recurs = (entry: MarginLine) =>
-    recurrences(entry, near) >= (entry.words === '' || near.length < 2 ? 1 : 2);
-  const isPageNumber = (entry: MarginLine) =>
-    PAGE_LABEL.test(entry.line.text) ||
-    ROMAN.test(entry.line.text) ||
-    (/^\/?$/.test(entry.words) &&
-      entry.numbers.length <= entry.words.length + 1 &&
-      recurs(entry));
-  const isAmongSlides =
-    isSlide && near.every(([{ start, end }]) => end - start < 2 * SLIDE_LENGTH);
-  const isRunning = (entry: MarginLine) => {
-    if (
-      isBulleted(entry.line.text) ||
-      entry.words.length < 3 ||
-      !recurs(entry)
-    ) {
-      return false;
-    }
-    if (!isAmongSlides) {
-      return !entry.line.text.endsWith(':');
-    }
-    const far = sheetsAround(source, sheet, FAR);
-    // A stamp is the same on every page, or is one code. A page's only words are otherwise its text.
-    const isOnlyText =
-      sheet.margins[0].length === 1 &&
-      entry.line.text.includes(' ') &&
-      recurrences(
-        entry,
-        far.map(([other]) => [other, 0]),
-      ) === 0;
-    return (
-      !entry.line.isFinished &&
-      !isOnlyText &&
-      recurrences(entry, far) > far.length * 0.7
-    );
-  };
+  const isAmongSlides = [sheet, ...near.map(([other]) => other)].every(({ start, end }) => end - start < SLIDE_LENGTH);
+  const isRunning = (entry: MarginLine) =>
+    entry.words.length > 2 &&
+    recurs(entry, near) &&
+    !isBulleted(entry.line) &&
+    !TITLE_OF_PART.test(entry.line) &&
+    (isAmongSlides ? runsThroughSlides(source, sheet, entry) : !entry.line.endsWith(':'));
   return sheet.margins.flatMap(margin => {
     const isRepeatedPage =
-      margin.length > 2 &&
-      margin.every(recurs) &&
-      (margin.length === MARGIN_LINES || isAmongSlides);
-    const count = margin.findIndex(
-      entry => !isPageNumber(entry) && (isRepeatedPage || !isRunning(entry)),
-    );
-    return margin
-      .slice(0, count < 0 ? margin.length : count)
-      .map(({ line }) => line);
-  });
-}
+      margin.length >= (isAmongSlides ? 3 : MARGIN_LINES) && margin.every(entry => recurs(entry, near));
+    const count = margin.findIndex(entry => !isPageNumber(entry, near) && (isRepeatedPage || !isRunning(entry)));
+    return margin.slice(0, count < 0 ? margin.length : count).map(({ start }) => start); }); });
 
 /** Sets aside page numbers, and the lines that recur at the edges of the pages nearby. */
 export function markRunningLines(
@@ -182,8 +179,7 @@ export function markRunningLines(
           .slice(0, MAX_FEEDS)
           .flatMap(feed => [from + feed, from + feed + 1]);
   const running = places
-    .flatMap(offset => runningLinesOf(source, sheetAt(source, offset)))
-    .map(line => line.start);
+    .flatMap(offset => runningLinesAt(source, offset));
   lines.forEach((line, i) => {
     const isAlone =
       line.standsApart &&

@@ -1,5 +1,6 @@
 import type { SourceText, TextRange } from '../../types/document';
 import type { Span } from '../../types/reading';
+import { runsOf } from '../offsets';
 import {
   CELL_BREAK,
   type Draft,
@@ -7,12 +8,12 @@ import {
   KEPT_BREAK,
   readingFrom,
 } from '../parsing/draft';
-import { asListItem, isBulleted, mayBeSigned } from '../parsing/listMarkers';
+import { isBulleted, withListItems } from '../parsing/listMarkers';
 import { contains } from '../ranges';
 import { extentOf, readRangeOf, rewrite, spanAt, spanOf } from '../reading';
 import { FOOTNOTE_START, markFootnotes } from './footnotes';
 import { markHeadings } from './headings';
-import { type Line, readLines, runsOf } from './lines';
+import { type Line, readLines } from './lines';
 import { markRunningLines } from './margins';
 import { markLineNumbers } from './lineNumbers';
 import { markMailQuotes, markPrintedRows, markTypedRoles } from './typedRoles';
@@ -188,30 +189,6 @@ function withNoteMarks(draft: Draft, marks: TextRange[]): Draft {
     : draft;
 }
 
-/** Makes list items, as deep as their indents show. A list in which every bullet could be a sign keeps them. */
-function withListItems(drafts: Draft[], firstLines: Line[]): Draft[] {
-  let indents: number[] = [];
-  return drafts.map((draft, i) => {
-    const { text, indent, opensItem } = firstLines[i];
-    const isSibling = (other: Line) =>
-      other.text[0] === text[0] && other.opensItem && !mayBeSigned(other.text);
-    if (
-      draft.kind !== 'paragraph' ||
-      !opensItem ||
-      (mayBeSigned(text) &&
-        !firstLines.slice(Math.max(0, i - 3), i + 4).some(isSibling))
-    ) {
-      indents = indents.filter(outer => outer < indent.length);
-      return draft;
-    }
-    indents = [
-      ...indents.filter(outer => outer < indent.length - 1),
-      indent.length,
-    ];
-    return asListItem(draft, indents.length);
-  });
-}
-
 /** The blocks in a range of a text file, or of one page of a PDF, as the text alone shows them. */
 export function plainDrafts(source: SourceText, range: TextRange): Draft[] {
   const { text } = source;
@@ -229,8 +206,8 @@ export function plainDrafts(source: SourceText, range: TextRange): Draft[] {
   const wholeLines = unwrap(lines, isPrinted);
   markHeadings(wholeLines, isPrinted);
   const blocks = runsOf(wholeLines, sharesBlock);
-  return withListItems(
+  return withListItems(text,
     blocks.map(block => withNoteMarks(draftOfLines(text, block), noteMarks)),
-    blocks.map(block => block[0]),
+    blocks.map(([line]) => line.indent.replaceAll('\t', '    ').length),
   );
 }

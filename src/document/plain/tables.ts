@@ -1,8 +1,9 @@
 import type { TextRange } from '../../types/document';
+import { runsOf } from '../offsets';
 import { splitRange } from '../parsing/draft';
 import { mergeRanges } from '../ranges';
 import { rangesOf } from '../reading';
-import { type Line, runsOf } from './lines';
+import { type Line } from './lines';
 
 export const RULE = /^[-=+_*|:~#\u2500-\u257F ]{3,}$/;
 /** Wide spaces after a full stop or a list's mark are only a typist's habit. */
@@ -46,9 +47,9 @@ function markDelimitedRows(text: string, rows: Line[]): void {
       });
     }
   });
-  const tabbed = rows.filter(
-    line => line.text.includes('\t') && TAB.test(line.text),
-  );
+  const hasTab = (line: Line) => line.text.includes('\t') && TAB.test(line.text);
+  const isTable = rows.filter(hasTab).length > 1;
+  const tabbed = rows.filter(line => hasTab(line) || (isTable && (line.text + text[line.end]).includes('\t')));
   const margin = Math.min(...tabbed.map(line => line.indent.length));
   tabbed.forEach(line => {
     let { end } = line;

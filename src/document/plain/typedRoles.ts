@@ -1,4 +1,5 @@
-import { endsWith, type Line, runsOf, shorten, UNWRAPPED_WIDTH } from './lines';
+import { runsOf } from '../offsets';
+import { endsWith, type Line, setRole, shorten, UNWRAPPED_WIDTH } from './lines';
 import { hasWideGap, isDrawn, markTables, RULE } from './tables';
 
 const UNDERLINE = /^(?:={3,}|-{3,}|~{3,})$/;
@@ -19,7 +20,8 @@ const FIGURES = /(?: [-–]?[\d.,]*\d%?| [-–]){3}$/;
 export function markMailQuotes(lines: Line[]): void {
   const isMarked = (line: Line) =>
     line.text[0] === '>' && QUOTE_MARKS.test(line.text);
-  let above: Line | undefined;
+  if (!lines.some(isMarked)) {return;}
+ let above: Line | undefined;
   runsOf(
     lines,
     (line, last) => isMarked(line) && isMarked(last) && !line.standsApart,
@@ -52,11 +54,14 @@ export function markMailQuotes(lines: Line[]): void {
 /** Prose is indented too, in specifications and under list items, but it has sentences. */
 function isIndentedCode(group: Line[]): boolean {
   const [first] = group;
+    if (first.opensItem || !group.every(line => CODE_INDENT.test(line.indent))) {
+    return false;
+  }
+  const isNested = new Set(group.map(line => line.indent)).size > 2 && group.every(line => line.startsLow || !line.opensItem);
   return (
-    !first.opensItem &&
-    group.every(line => CODE_INDENT.test(line.indent)) &&
-    !group.some(line => FULL_STOP.test(line.text)) &&
-    (first.startsLow || OPENS_LIKE_CODE.test(first.text))
+    (first.startsLow || OPENS_LIKE_CODE.test(first.text)) &&
+    !/^(?:https?:|www\.)/.test(first.text) &&
+    (isNested || !group.some(line => FULL_STOP.test(line.text)))
   );
 }
 
@@ -73,6 +78,14 @@ function isDiagram(group: Line[]): boolean {
     laidOut.some(line => line.role !== 'rule') &&
     laidOut.length > group.length / 2 &&
     group[0].width < UNWRAPPED_WIDTH
+  );
+}
+
+/** A box around one line is a picture, where a frame around several is a table. */
+function isBoxDrawing(group: Line[]): boolean {
+  return (
+    group.some(line => line.role === 'rule' && line.text.includes('+')) &&
+    group.filter(line => line.role !== 'rule' && /\w.*\|.*\w/.test(line.text)).length < 2
   );
 }
 
@@ -105,10 +118,17 @@ function markHeading(group: Line[]): void {
   });
 }
 
-function setRole(lines: Line[], role: Line['role']): void {
-  lines.forEach(line => {
-    line.role = role;
-  });
+/** Most of a text is, and is spared the other tests. */
+function isPlainProse({ text }: Line): boolean {
+  return (
+    (text.includes(' ') || text.length < 60) &&
+    !'{};-=_*#~+:/\\'.includes(text[text.length - 1]) &&
+    !text.includes('   ') &&
+    !text.includes('|') &&
+    !text.includes('\t') &&
+    !'}/\\^'.includes(text[0]) &&
+    (text[0] < '\u2500' || text[0] > '\u257F')
+  );
 }
 
 function markGroup(text: string, group: Line[]): void {
@@ -136,7 +156,9 @@ function markGroup(text: string, group: Line[]): void {
     untimed.length === 0 && group.length > 1 && group.every(hasWideGap)
       ? group
       : untimed;
-  markTables(text, candidates);
+  if (!isBoxDrawing(group)) {
+ markTables(text, candidates);
+}
   if (
     candidates.length > 0 &&
     candidates.every(
@@ -171,7 +193,7 @@ export function markTypedRoles(text: string, lines: Line[]): void {
     }
   }
   runsOf(lines, (line, above) => !line.standsApart && line.role === above.role)
-    .filter(group => group[0].role === 'paragraph')
+    .filter(group => group[0].role === 'paragraph' && (!group.every(isPlainProse) || (group[0].indent !== '' && isIndentedCode(group))))
     .forEach(group => markGroup(text, group));
 }
 

@@ -1,7 +1,8 @@
+import { runsOf } from '../offsets';
 import { isBulleted, mayBeSigned } from '../parsing/listMarkers';
 import { endsInAbbreviation, isPunctuated, leadsOn } from '../sentenceBreaks';
 import { CJK, DASHES, SOFT_HYPHEN } from '../typography';
-import { isSubsectionTitle, looksLikeTitle } from './headings';
+import { isPlainlyTitle, looksLikeTitle } from './headings';
 import { endsWith, type Line, UNWRAPPED_WIDTH } from './lines';
 
 /** Shorter lines are a list, an address or a verse, however even they are. */
@@ -36,22 +37,22 @@ function startsNextItem(line: Line, next: Line, nearby: Line[]): boolean {
   if (line.isFinished || line.opensItem || endsWith(ENDS_ITEM, line)) {
     return true;
   }
-  // A dash or a minus that wrapping put first has no others like it around.
+  // A dash or a minus that wrapping put first has no others like it in its paragraph.
+  const paragraph = runsOf(nearby, other => !other.standsApart).find(run => run.includes(next));
   const isLoneSign =
     /^[-+–*]/.test(next.text) &&
-    (line.width >= WIDE_LINE ||
-      (mayBeSigned(next.text) && leadsOn(line.text))) &&
-    !nearby.some(other => other !== next && isBulleted(other.text));
+    (line.width >= WIDE_LINE || mayBeSigned(next.text)) &&
+    !paragraph?.some(other => other !== next && isBulleted(other.text));
   return isBulleted(next.text) && !isLoneSign;
 }
 
 /** Whether nothing in the two lines themselves shows that the author meant the break. */
 function mayWrap(line: Line, next: Line, nextWraps: boolean): boolean {
   const beforeTitle =
-    isSubsectionTitle(next) ||
+    isPlainlyTitle(next) ||
     (!nextWraps && line.isFinished && looksLikeTitle(next));
   const afterTitle =
-    isSubsectionTitle(line) &&
+    isPlainlyTitle(line) &&
     !next.startsLow &&
     (nextWraps || !looksLikeTitle(next));
   return !(
@@ -115,17 +116,25 @@ function fillsColumn(
   // Commands and shopping lists start in lower case too, but lead to no punctuation.
   const isSentence =
     nextWraps || isPunctuated(next.text) || (isPrinted && full > 1);
-  if (isSentence && (next.startsLow || leadsOn(line.text))) {
+  // In print, a line that follows an unfinished one is no heading, and capitals make its width hard to judge.
+  const above = nearby[nearby.indexOf(line) - 1];
+  const isInSentence = line.role === 'footnote' || (isPrinted && !line.standsApart && !above.isFinished && above.width >= NARROWEST_COLUMN && showWrapping(nearby));
+  if (isSentence && (next.startsLow || leadsOn(line.text) || isInSentence)) {
     return full > FULL.midSentence;
   }
   const brokeOff = endsWith(SMALL_WORD, line) || showWrapping(nearby);
   return full > FULL.unsure && (isWide || (isSentence && brokeOff));
 }
 
+/** Such a footnote can stand between two columns, and the text after it is the body's. */
+function isWholeNote({ text, width }: Line): boolean {
+  return width < NARROWEST_COLUMN || /^\d+ ?http\S+\w$/.test(text);
+}
+
 function maySharePassage(line: Line, next: Line): boolean {
   const isSameProse =
     next.role === 'paragraph'
-      ? line.role === 'paragraph' || line.role === 'footnote'
+      ? line.role === 'paragraph' || (line.role === 'footnote' && !isWholeNote(line))
       : next.role === 'quote' &&
         line.role === 'quote' &&
         next.level === line.level;
