@@ -6,7 +6,8 @@ import { isPlaceholder } from './parsing/imageData';
 import { isPassedOver } from './parsing/liveText';
 import { contains, overlaps } from './ranges';
 import { extentOf, readingOf, spanOf } from './reading';
-import { appendRunOn, continuationOf, runsOnFrom, runsOnTo } from './runOn';
+import { appendRunOn, continuationOf } from './runOn/joining';
+import { runsOnFrom, runsOnTo } from './runOn/links';
 
 /** How much of a sentence that runs on out of the range is followed. */
 const FOLLOWED = 500;

@@ -55,4 +55,3 @@ export function runsOf<Item>(
   });
   return runs;
 }
-

@@ -20,7 +20,7 @@ const FINISHED = new RegExp(
   'y',
 );
 const PUNCTUATED = new RegExp(
-  `[${STOPS},;:،]\\W{0,3}\\d{0,3}(?:\\s|$)|[${WIDE_STOPS}，、；：]`,
+  `[${STOPS},;:،](?!(?<=\\d.)\\d)\\W{0,3}\\d{0,3}(?:\\s|$)|[${WIDE_STOPS}，、；：]`,
 );
 
 /** These lead on to a name or an example, and never end a sentence. */
@@ -115,7 +115,7 @@ function endsSentence(text: string, stop: number, gap: TextRange): boolean {
   if (isQuoted ? matchesAt(SPEECH_TAG, text, gap.end) : mark === '…') {
     return false;
   }
-  return WIDE_STOPS.includes(mark) || !startsInLowerCase(text, gap.end);
+  return !'!?…'.includes(mark) || !startsInLowerCase(text, gap.end);
 }
 
 /** Whether the sentence opened a bracket or quotation in its course, which closes soon after the offset. */
@@ -152,7 +152,11 @@ export function sentenceBreaks(text: string): TextRange[] {
       gap.end < text.length &&
       (endsLine ||
         (endsSentence(text, stop, gap) &&
-          !isInInsertion(text, sentenceStart, start) && !(stop - sentenceStart <= 8 && ITEM_NUMBER.test(text.slice(sentenceStart, stop)))))
+          !isInInsertion(text, sentenceStart, start) &&
+          !(
+            stop - sentenceStart <= 8 &&
+            ITEM_NUMBER.test(text.slice(sentenceStart, stop))
+          )))
     ) {
       breaks.push(gap);
       from = sentenceStart = gap.end;

@@ -7,7 +7,8 @@ import { isOneSentence } from './parsing/liveText';
 import { overlaps } from './ranges';
 import { extentOf, readingOf, sliceReading } from './reading';
 import { remembered } from './remembered';
-import { appendRunOn, continuationOf, runsOnFrom, runsOnTo } from './runOn';
+import { appendRunOn, continuationOf } from './runOn/joining';
+import { runsOnFrom, runsOnTo } from './runOn/links';
 import { sentenceBreaks } from './sentenceBreaks';
 
 /** A longer one is cut, at a semicolon or comma if it has one. */
@@ -15,23 +16,23 @@ const LONGEST_SENTENCE = 1200;
 /** Text that runs on without end starts afresh at these intervals, so that it is never followed far. */
 const FRESH_START = 2048;
 
-/** The block's live text, cut at its sentence breaks. */
-const partsAt = remembered((source, offset): Reading[] => {
-  const block = blockAt(source, offset);
-  if (!block?.live.text) {
-    return [];
-  }
-  const { live, kind } = block;
+function splitAtBreaks({ kind }: ParsedBlock, reading: Reading): Reading[] {
   let start = 0;
-  const parts = (isOneSentence(kind) ? [] : sentenceBreaks(live.text)).map(
+  const parts = (isOneSentence(kind) ? [] : sentenceBreaks(reading.text)).map(
     gap => {
-      const part = sliceReading(live, { start, end: gap.start });
+      const part = sliceReading(reading, { start, end: gap.start });
       start = gap.end;
       return part;
     },
   );
-  parts.push(start === 0 ? live : readingFrom(live, start));
+  parts.push(start === 0 ? reading : readingFrom(reading, start));
   return parts;
+}
+
+/** The sentences of a block by itself. Its first and last may be parts of longer ones. */
+const partsAt = remembered((source, offset): Reading[] => {
+  const block = blockAt(source, offset);
+  return block?.live.text ? splitAtBreaks(block, block.live) : [];
 });
 
 function startsAfresh(
@@ -71,7 +72,7 @@ function completed(
   source: SourceText,
   block: ParsedBlock,
   part: Reading,
-): Reading {
+): Reading[] {
   const spans = [...part.spans];
   let last = block;
   let next = runsOnTo(source, block);
@@ -86,7 +87,7 @@ function completed(
     last = next;
     next = parts.length === 1 ? runsOnTo(source, next) : null;
   }
-  return last === block ? part : readingOf(spans);
+  return last === block ? [part] : splitAtBreaks(block, readingOf(spans));
 }
 
 function sentencesOf({ kind, turn }: ParsedBlock, whole: Reading): Sentence[] {
@@ -134,8 +135,8 @@ export function sentencesIn(source: SourceText, range: TextRange): Sentence[] {
   const found: Sentence[] = [];
   const addLast = (block: ParsedBlock) => {
     const parts = partsAt(source, block.start);
-    found.push(
-      ...sentencesOf(block, completed(source, block, parts[parts.length - 1])),
+    completed(source, block, parts[parts.length - 1]).forEach(whole =>
+      found.push(...sentencesOf(block, whole)),
     );
   };
   blocks.forEach(block => {

@@ -9,13 +9,18 @@ import type { Reading } from '../types/reading';
 import { blocksIn } from './blocks';
 import { flowsIn } from './flows';
 import { pageAt, unpaged } from './pages';
+import { CELL_BREAK, draftOf, KEPT_BREAK } from './parsing/draft';
+import { BULLET } from './parsing/listMarkers';
+import { typeset } from './parsing/typeset';
 import { overlaps, widen } from './ranges';
 import {
   extentOf,
   readingOf,
   readRangeOf,
+  rewriteAll,
   sourceRangeOf,
   spanAt,
+  swapped,
 } from './reading';
 import { sentencesIn } from './sentences';
 import { CJK } from './typography';
@@ -27,6 +32,12 @@ const STORED_CONTEXT = 200;
 const FRAGMENT = `[^ ${CJK}]{0,20}`;
 const OPENING_FRAGMENT = new RegExp(`^(?:${FRAGMENT} )?`);
 const CLOSING_FRAGMENT = new RegExp(` ${FRAGMENT}$|$`);
+
+const SIGN_OR_NUMBER = /^\s*(?:[>+-] *[$€£.]?\d|\d+[.)]\s|# of )/;
+const MEANT_BREAK = new RegExp(
+  `\\n(?=\\s*(?:\\n|${BULLET}))|\\n(?=.*\\S\\t)`,
+  'g',
+);
 
 function showsWords(source: SourceText, range: TextRange): boolean {
   return (
@@ -154,8 +165,27 @@ export function readFragment(
   { before, excerpt, after }: Pick<Snippet, 'before' | 'excerpt' | 'after'>,
 ): WordsInContext {
   const text = before + excerpt + after;
-  // The widths of a few cut lines tell nothing, so they are read as plain paragraphs.
-  const source = { ...unpaged(kind, text), printMarks: [] };
-  const range = { start: before.length, end: text.length - after.length };
-  return wordsIn(source, range, { start: 0, end: text.length });
+  const words = { start: before.length, end: text.length - after.length };
+  if (kind === 'markdown') {
+    // A fragment can start in mid-line, where ">" or "2019." is no mark.
+    const lead = SIGN_OR_NUMBER.test(text) ? 'x ' : '';
+    const shifted = ({ start, end }: TextRange) => ({
+      start: start + lead.length,
+      end: end + lead.length,
+    });
+    return wordsIn(
+      unpaged(kind, lead + text),
+      shifted(words),
+      shifted({ start: 0, end: text.length }),
+    );
+  }
+  // The widths of a few cut lines tell nothing, so only a blank line, a bullet or a table keeps a break.
+  const stored = readingOf([spanAt(text, { start: 0, end: text.length })]);
+  const lines = rewriteAll(stored, MEANT_BREAK, { text: KEPT_BREAK });
+  const { spans } = kind === 'pdf' ? swapped(lines, '\t', CELL_BREAK) : lines;
+  const reading = typeset(unpaged(kind, text), draftOf('paragraph', spans));
+  return partsOf(reading, readRangeOf(reading, words), {
+    start: 0,
+    end: reading.text.length,
+  });
 }

@@ -7,7 +7,9 @@ export function shown(source, range = wholeOf(source)) {
   return blocksIn(source, range)
     .filter(block => block.text)
     .map(({ kind, level, marker, text }) =>
-      kind === 'paragraph' ? text : { [[kind + (level || ''), marker].filter(Boolean).join(' ')]: text },
+      kind === 'paragraph'
+        ? text
+        : { [[kind + (level || ''), marker].filter(Boolean).join(' ')]: text },
     );
 }
 

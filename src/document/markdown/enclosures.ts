@@ -114,8 +114,12 @@ function commentEnd(source: SourceText, from: number): number {
 }
 
 /** One that never closes is no comment, or it would swallow the rest of the text. */
-function comment(source: SourceText, start: number, isSure: boolean): Enclosure | null {
- const { text } = source;
+function comment(
+  source: SourceText,
+  start: number,
+  isSure: boolean,
+): Enclosure | null {
+  const { text } = source;
   const isStandard = text[start] === '<';
   const [opener, closer] = isStandard ? ['<!--', '-->'] : ['%%', '%%'];
   const from = start + opener.length;
@@ -125,7 +129,9 @@ function comment(source: SourceText, start: number, isSure: boolean): Enclosure 
   ) {
     return null;
   }
-  const end = isStandard ? commentEnd(source, from) : text.indexOf(closer, from);
+  const end = isStandard
+    ? commentEnd(source, from)
+    : text.indexOf(closer, from);
   return end >= 0 && text.slice(from, end).includes('\n')
     ? {
         kind: 'aside',

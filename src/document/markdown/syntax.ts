@@ -98,13 +98,18 @@ const EXTRAS = [
     '{',
     /\{(?:#[a-zA-Z][^{}\n]*|: [^{}\n]+|(?<=[\])`]\{)(?:\.|\w+=")[^{}]+)\}/y,
   ),
-  // These two stay as they are typed: with their stars read as emphasis, 2*3*4 would be 234.
+  // These stay as they are typed: with its stars read as emphasis, 2*3*4 would be 234.
   inline(
     'Formula',
     '$',
     /\$\$[^$]+\$\$|\$(?=[^$\n]*[\\^_])[^\s\d$](?:[^$\n]*[^\s$])?\$(?!\d)/y,
   ),
-  inline('Product', '*', /(?<=\d)\*\*?(?=\d)/y),
+  inline(
+    'Product',
+    '*',
+    /(?<=[A-Za-z])\*\*?(?=\d)|(?<=\b[A-Za-z]|[\d)])\*\*?(?=[\d(]|[A-Za-z]\b)/y,
+  ),
+  inline('SpecialName', '_', /__[a-z]+__(?=\(|\.[a-z])/y),
 ];
 
 function footnoteLabel({ text, pos }: Line): string | undefined {

@@ -13,7 +13,7 @@ export const CUTS = [
   new RegExp(`[${STOPS}${WIDE_STOPS}][${CLOSERS}]* ?\\n`),
   /\n/,
   new RegExp(
-    `[${STOPS}${WIDE_STOPS}][${CLOSERS}]*(?: |(?<=[${WIDE_STOPS}][”」]?)(?![”」]))`,
+    `[${STOPS}${WIDE_STOPS}](?<!\\b[A-Z][a-z]{0,3}\\.)[${CLOSERS}]*(?: |(?<=[${WIDE_STOPS}][”」]?)(?![”」]))`,
   ),
   /[;:；](?: |(?<=；))/,
   /[,،，、](?: |(?<=[，、]))/,

@@ -55,7 +55,10 @@ const pictureWithDataAt = remembered(({ text }, start): Span[] | null => {
   }
   const comma = text.indexOf(',', start);
   const data = AFTER_DATA.reduce(
-    (rest, mark) => { const end = rest.indexOf(mark); return end < 0 ? rest : rest.slice(0, end); },
+    (rest, mark) => {
+      const end = rest.indexOf(mark);
+      return end < 0 ? rest : rest.slice(0, end);
+    },
     text.slice(start, comma < 0 ? text.length : comma),
   );
   const end = start + data.length;

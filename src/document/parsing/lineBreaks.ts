@@ -1,12 +1,7 @@
 import type { SourceText } from '../../types/document';
 import { remembered } from '../remembered';
 import { startsInLowerCase } from '../sentenceBreaks';
-import {
-  CJK,
-  DASHES,
-  HYPHENS,
-  SOFT_HYPHEN,
-} from '../typography';
+import { CJK, DASHES, HYPHENS, SOFT_HYPHEN } from '../typography';
 
 /** What a line break reads as. A `splitWord` loses the hyphen before the break too. */
 export type LineJoin = 'space' | 'nothing' | 'splitWord';
@@ -18,7 +13,7 @@ export const JOIN_CONTEXT = 40;
 const LETTERS = '[a-zA-ZÀ-ÖØ-öø-\\u0588ﬀ-ﬆ]+';
 /** A word that a line's end splits is matched whole, so that its halves do not count as words. */
 const WORD = new RegExp(
-  `${LETTERS}(?:[${HYPHENS}${SOFT_HYPHEN}]\\s*${LETTERS})*`,
+  `${LETTERS}(?:[${HYPHENS}${SOFT_HYPHEN}]\\s*${LETTERS})*[${HYPHENS}]?`,
   'g',
 );
 const HYPHEN = new RegExp(`[${HYPHENS}]`);
@@ -53,8 +48,8 @@ const vocabularyOf = remembered(({ text }) => {
       }).join(' ')
     : text;
   // Patterns are slow on Hermes, so repeats go first.
- const distinct = Array.from(new Set(sample.split(' '))).join(' ');
- const words = new Set(distinct.toLowerCase().match(WORD));
+  const distinct = Array.from(new Set(sample.split(' '))).join(' ');
+  const words = new Set(distinct.toLowerCase().match(WORD));
   words.forEach(word => {
     if (HYPHEN.test(word)) {
       const parts = word.split(HYPHEN);

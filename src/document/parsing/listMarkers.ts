@@ -3,7 +3,7 @@ import { type Draft, draftOf, readingFrom } from './draft';
 
 /** Word processors export bullets as characters of a symbol font. */
 const SYMBOL_BULLETS = '\\uF06E-\\uF0FC';
-const BULLET = `[•◦▪▫■□●○‣⁃∙▶►▸➢➤❖◆✓✔☐☑☒${SYMBOL_BULLETS}]|[-*+–·](?=\\s)`;
+export const BULLET = `[•◦▪▫■□●○‣⁃∙▶►▸➢➤❖◆✓✔☐☑☒${SYMBOL_BULLETS}]|[-*+–·](?=\\s)`;
 const NUMBER = '\\(?(?:\\d{1,3}|[a-z]|[ivx]{2,4})[.)]|\\(?[A-Z]\\)';
 
 const BULLETED = new RegExp(`^(?:${BULLET})`);
@@ -48,28 +48,48 @@ function hasSiblings(text: string, draft: Draft, marker: string): boolean {
     number <= 1 ||
     [-1, 1]
       .map(step => marker.replace(/\d+/, String(number + step)))
-      .some(sibling => ['\n', '  ', '\n ', '\t'].some(start => nearby.includes(start + sibling)))
+      .some(sibling =>
+        ['\n', '  ', '\n ', '\t'].some(start =>
+          nearby.includes(start + sibling),
+        ),
+      )
   );
 }
 
 /** Turns paragraphs that start with a bullet or a number into list items, as deep as their indents show. */
-export function withListItems(text: string, drafts: Draft[], indents: number[] = []): Draft[] {
+export function withListItems(
+  text: string,
+  drafts: Draft[],
+  indents: number[] = [],
+): Draft[] {
   const bulletOf = ({ reading }: Draft) => reading.text.slice(0, 2);
   let open: number[] = [];
   let index = 0;
-  return runsOf(drafts, (draft, above) => bulletOf(draft) === bulletOf(above)).flatMap(run =>
+  return runsOf(
+    drafts,
+    (draft, above) => bulletOf(draft) === bulletOf(above),
+  ).flatMap(run =>
     run.map(draft => {
       const indent = indents[index++] ?? 0;
       const { kind, reading } = draft;
-      const [opening, marker] = (kind === 'paragraph' && MARKER.exec(reading.text)) || [];
+      const [opening, marker] =
+        (kind === 'paragraph' && MARKER.exec(reading.text)) || [];
       // A dash may be a minus, unless an item beside it shows otherwise.
-      const isItem = opening && run.some(item => !mayBeSigned(item.reading.text)) && hasSiblings(text, draft, marker);
+      const isItem =
+        opening &&
+        run.some(item => !mayBeSigned(item.reading.text)) &&
+        hasSiblings(text, draft, marker);
       open = open.filter(outer => outer < indent - 1);
       if (!isItem) {
         return draft;
       }
       const { spans } = readingFrom(reading, opening.length);
-      return draftOf('listItem', spans, open.push(indent), marker.replace(PLAIN_BULLET, '•'));
+      return draftOf(
+        'listItem',
+        spans,
+        open.push(indent),
+        marker.replace(PLAIN_BULLET, '•'),
+      );
     }),
   );
 }

@@ -97,7 +97,9 @@ function withSentencesUnbroken(source: SourceText, live: Reading): Reading {
     end -= line.length + 1;
     reachesStop ||= endsInStop(line) || line.includes('. ');
     const goesOn =
-      startsInLowerCase(line) || CASELESS.test(line) || (above.length >= LONG_LINE && !above.includes('…'));
+      startsInLowerCase(line) ||
+      CASELESS.test(line) ||
+      (above.length >= LONG_LINE && !above.includes('…'));
     if (
       !opensItem(line) &&
       !endsInStop(above) &&

@@ -5,7 +5,13 @@ import { textBefore } from '../offsets';
 import { pageAround } from '../pages';
 import { plainDrafts } from '../plain/plainDrafts';
 import { contains, overlaps } from '../ranges';
-import { extentOf, readingOf, readRangeOf, rewriteAll, sliceReading } from '../reading';
+import {
+  extentOf,
+  readingOf,
+  readRangeOf,
+  rewriteAll,
+  sliceReading,
+} from '../reading';
 import { RAISED_NOTE_MARK } from '../smallDigits';
 import { piecesOf } from './cuts';
 import { type Draft, draftOf, KEPT_BREAK, type ParsedBlock } from './draft';
@@ -43,11 +49,21 @@ function directionOf(text: string): Block['direction'] {
 }
 
 /** The window with what is needed to judge its edges. Between two paragraphs of prose, nothing is. */
-function withContext({ text, printMarks }: SourceText, { start, end }: TextRange, page: TextRange): TextRange {
-  const startsPlainly = text.endsWith('\n\n', start) && (printMarks || PROSE_START.test(text.slice(start, start + 8)));
-  const endsPlainly = text.endsWith('\n\n', end) && (printMarks || !textBefore(text, end - 1, LONGEST_TITLE).includes('\n\n'));
+function withContext(
+  { text, printMarks }: SourceText,
+  { start, end }: TextRange,
+  page: TextRange,
+): TextRange {
+  const startsPlainly =
+    text.endsWith('\n\n', start) &&
+    (printMarks || PROSE_START.test(text.slice(start, start + 8)));
+  const endsPlainly =
+    text.endsWith('\n\n', end) &&
+    (printMarks || !textBefore(text, end - 1, LONGEST_TITLE).includes('\n\n'));
   return {
-    start: startsPlainly ? start : contextStart(text, start, CONTEXT, page.start),
+    start: startsPlainly
+      ? start
+      : contextStart(text, start, CONTEXT, page.start),
     end: endsPlainly ? end : Math.min(page.end, end + CONTEXT),
   };
 }
@@ -59,12 +75,18 @@ function draftsAround(source: SourceText, range: TextRange): Draft[] {
   }
   const page = pageAround(source, range.start);
   const context = withContext(source, range, page);
-  return source.printMarks ? printedDrafts(source.text, source.printMarks, page, context) : plainDrafts(source, context);
+  return source.printMarks
+    ? printedDrafts(source.text, source.printMarks, page, context)
+    : plainDrafts(source, context);
 }
 
 function withRaisedNoteMarks(draft: Draft): Draft {
-  const reading = rewriteAll(draft.reading, RAISED_NOTE_MARK, { style: 'noteMark' });
-  return reading === draft.reading || draft.kind === 'code' ? draft : { ...draft, reading };
+  const reading = rewriteAll(draft.reading, RAISED_NOTE_MARK, {
+    style: 'noteMark',
+  });
+  return reading === draft.reading || draft.kind === 'code'
+    ? draft
+    : { ...draft, reading };
 }
 
 /** `cut` is the white space at which it was cut from the block before it, if it was. */
@@ -165,7 +187,8 @@ export function parseWindow(
   const isInside = ({ reading }: Draft) =>
     reading.text !== '' && overlaps(extentOf(reading.spans), range);
   const blocks = withTurns(source, drafts)
-.filter(isInside).map(draft => (source.printMarks ? draft : withRaisedNoteMarks(draft)))
+    .filter(isInside)
+    .map(draft => (source.printMarks ? draft : withRaisedNoteMarks(draft)))
     .flatMap(draft => blocksOfDraft(source, draft, range))
     .filter(block => block.text.trim() !== '');
   if (blocks.length === 0) {

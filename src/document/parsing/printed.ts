@@ -82,8 +82,8 @@ function draftsOfBlock(
     case 'code':
       return draftOf(mark.role, reading.spans);
     default:
- return draftOf('paragraph', reading.spans);
-}
+      return draftOf('paragraph', reading.spans);
+  }
 }
 
 /** The blocks in a range of one page of a PDF, whose layout left a blank line between them and marked their roles. */
@@ -106,5 +106,5 @@ export function printedDrafts(
       marks.filter(mark => overlaps(mark, block)),
     ),
   );
-return withListItems(text, drafts);
+  return withListItems(text, drafts);
 }

@@ -32,7 +32,11 @@ interface Part extends TextRange {
 }
 
 /** Wrapping can put "Name:" at a line's start in the middle of a sentence. */
-function opensTurn(opening: Opening, above: string, aboveOpensTurn: boolean): boolean {
+function opensTurn(
+  opening: Opening,
+  above: string,
+  aboveOpensTurn: boolean,
+): boolean {
   return (
     opening.edits.length > 0 ||
     endsInStop(above) ||
@@ -43,22 +47,39 @@ function opensTurn(opening: Opening, above: string, aboveOpensTurn: boolean): bo
 
 function partsOf(source: SourceText, reading: Reading): Part[] {
   const text = reading.text.split(KEPT_BREAK).join('\n');
-  const lines = splitRange(text, { start: 0, end: text.length }, '\n').map(line => trimmed(text, line));
+  const lines = splitRange(text, { start: 0, end: text.length }, '\n').map(
+    line => trimmed(text, line),
+  );
   const texts = lines.map(({ start, end }) => text.slice(start, end));
   const parts: Part[] = [];
   lines.forEach(({ start, end }, i) => {
     const line = texts[i];
     const last = parts[parts.length - 1];
-    const isCueHead = CUE_TIMES.test(line) || (CUE_TIMES.test(texts[i + 1] ?? '') && (i === 0 || CUE_NAME.test(line)));
-    const opening = isCueHead ? null : openingOf(source, reading.spans[0].start + start, line);
-    const isTime = isCueHead || (opening !== null && opening.standsAlone && !opening.speaker);
+    const isCueHead =
+      CUE_TIMES.test(line) ||
+      (CUE_TIMES.test(texts[i + 1] ?? '') && (i === 0 || CUE_NAME.test(line)));
+    const opening = isCueHead
+      ? null
+      : openingOf(source, reading.spans[0].start + start, line);
+    const isTime =
+      isCueHead ||
+      (opening !== null && opening.standsAlone && !opening.speaker);
     const startsPart =
       i === 0 ||
       isTime !== last.isTime ||
       last.awaitsWords ||
-      (opening && !isTime && (reading.text[start - 1] === KEPT_BREAK || opensTurn(opening, texts[i - 1], last.opening !== null)));
+      (opening &&
+        !isTime &&
+        (reading.text[start - 1] === KEPT_BREAK ||
+          opensTurn(opening, texts[i - 1], last.opening !== null)));
     if (startsPart) {
-      parts.push({ start, end, isTime, opening, awaitsWords: !isTime && Boolean(opening?.standsAlone) });
+      parts.push({
+        start,
+        end,
+        isTime,
+        opening,
+        awaitsWords: !isTime && Boolean(opening?.standsAlone),
+      });
     } else {
       last.end = end;
     }
@@ -103,7 +124,7 @@ function draftOfPart(draft: Draft, part: Part, isFirst: boolean): Draft {
       : opened,
     turn: opening && {
       speaker: opening.speaker,
-      isCue: !opening.speaker && opening.edits.length > 0,
+      isCue: Boolean(opening.isCue),
     },
   };
 }

@@ -4,8 +4,6 @@ import type { Edit } from '../reading';
 import { remembered } from '../remembered';
 import { startsInLowerCase } from '../sentenceBreaks';
 
-
-
 /** How a line of a transcript starts. */
 export interface Opening {
   speaker: string | null;
@@ -13,6 +11,8 @@ export interface Opening {
   edits: Edit[];
   /** The words follow on the next line. */
   standsAlone: boolean;
+  /** Its time is a recording's, and may fall in the middle of a sentence. */
+  isCue?: boolean;
 }
 
 const LETTERS = 'a-zA-ZÀ-\\u1FFF\\u3040-\\uD7FF';
@@ -35,18 +35,19 @@ const NO_NAME =
   /^(?:notes?|warn(?:ing)?|error|info|debug|tip|example|summary|subject|date|time|from|to|cc|sent|re|sources?|status|title|action(?: items?)?|decision|todo|(?:step|figure|table|chapter|part|section|appendix) .*)$/i;
 const PARTICLE = /^(?:van|von|de[nr]?|d[aiu]|la|bin|al)$/;
 const WITH_SECONDS = /:\d\d:\d\d/;
+const TIME_AT_AN_END =
+  /^\W{0,3}\d\d?:\d\d|\d(?<![\d:].|: .)\d?:\d\d(?=[:\d]*(?:[\])]|$))/gm;
+const TIME_ENDS_LINE = /:\d\d[\])]?:? *(?:\n|$)/g;
+/** Results and timetables have a time on line after line, where a transcript has words between. */
+const LIST_OF_TIMES = /:\d\d[\])]? *\n\s*.*\d:\d\d[\])]? *(?:\n|$)/;
 const NEARBY = 2000;
 const CONVERSATION = 4000;
 
 /** A recording's clock starts at zero, which tells its times from those of an agenda. */
 const isRecording = remembered(({ text }) => {
-  const times = text
-    .slice(0, 2 * NEARBY)
-    .match(/^\W{0,3}\d\d?:\d\d|\d\d?:\d\d(?=[:\d]*(?:[\])]|$))/gm);
+  const times = text.slice(0, 2 * NEARBY).match(TIME_AT_AN_END) ?? [];
   return (
-    times !== null &&
-    times.length > 1 &&
-    times.some(time => /^\W*0?0:/.test(time))
+    times.length > 1 && times.slice(0, 2).some(time => /^\W*0?0:/.test(time))
   );
 });
 
@@ -67,8 +68,8 @@ function speaksAgain(
   name: string,
 ): boolean {
   const nearby = textAround(source, offset, NEARBY);
-  return [':', '：', '**:', ' (', ' ['].some(
-    mark => nearby.includes(name + mark, nearby.indexOf(name + mark) + 1),
+  return [':', '：', '**:', ' (', ' ['].some(mark =>
+    nearby.includes(name + mark, nearby.indexOf(name + mark) + 1),
   );
 }
 
@@ -76,7 +77,10 @@ function speaksAgain(
 function labelOf(line: string): string | null {
   const head = line.slice(0, LONGEST_NAME);
   const colon = head.includes('：') ? head.indexOf('：') : head.indexOf(':');
-  const label = colon > 0 && (head[colon] === '：' ? line.length > colon + 1 : line[colon + 1] <= ' ') && head.slice(0, colon).trimEnd();
+  const label =
+    colon > 0 &&
+    (head[colon] === '：' ? line.length > colon + 1 : line[colon + 1] <= ' ') &&
+    head.slice(0, colon).trimEnd();
   return label && WHOLE_NAME.test(label) ? label : null;
 }
 
@@ -85,9 +89,15 @@ const isConversation = remembered((source, region) => {
   const labels = textAround(source, (region + 0.5) * CONVERSATION, CONVERSATION)
     .split('\n')
     .filter(line => line.includes(':') || line.includes('：'))
-    .flatMap(line => labelOf(line[0] === '*' ? line.replaceAll('*', '') : line) ?? []);
+    .flatMap(
+      line => labelOf(line[0] === '*' ? line.replaceAll('*', '') : line) ?? [],
+    );
   const names = labels.filter(isName);
-  return names.length > 1 && (!labels.some(label => NO_NAME.test(label)) || new Set(names).size < names.length);
+  return (
+    names.length > 1 &&
+    (!labels.some(label => NO_NAME.test(label)) ||
+      new Set(names).size < names.length)
+  );
 });
 
 function isName(words: string): boolean {
@@ -97,6 +107,12 @@ function isName(words: string): boolean {
       .split(' ')
       .every(word => !startsInLowerCase(word) || PARTICLE.test(word))
   );
+}
+
+function isAmongListedTimes(source: SourceText, offset: number): boolean {
+  const lines = textAround(source, offset, 2 * LONGEST_NAME);
+  const isCut = offset + 2 * LONGEST_NAME < source.text.length;
+  return LIST_OF_TIMES.test(isCut ? `${lines}…` : lines);
 }
 
 function timeFirst(
@@ -122,6 +138,7 @@ function timeFirst(
     speaker: isSpeaker ? name : null,
     edits: [{ start: 0, end: time.length, style: 'aside' }],
     standsAlone: (isSpeaker ? opening : time) === line,
+    isCue: !isSpeaker && isRecording(source),
   };
 }
 
@@ -140,8 +157,12 @@ function nameFirst(
   const isValue = gap.includes(':') && !isBracketed;
   const isTurn =
     isRecording(source) ||
-    WITH_SECONDS.test(time) ||
-    (isBracketed && speaksAgain(source, offset, speaker));
+    (WITH_SECONDS.test(time) &&
+      (opening === line
+        ? (textAround(source, offset, NEARBY).match(TIME_ENDS_LINE)?.length ??
+            0) > 1
+        : (gap + colon).includes(':'))) ||
+    (isBracketed && speaksAgain(source, offset, `\n${speaker}`));
   if (isValue || !isTurn) {
     return null;
   }
@@ -167,13 +188,18 @@ function nameOnly(
 ): Opening | null {
   const name = labelOf(line);
   if (!name || NO_NAME.test(name)) {
-    return name && !startsInLowerCase(name) ? { speaker: null, edits: [], standsAlone: false } : null;
+    return name && !startsInLowerCase(name)
+      ? { speaker: null, edits: [], standsAlone: false }
+      : null;
   }
   // A nickname in lower case must start another line too.
   const isSpeaker = isName(name)
-    ? speaksAgain(source, offset, name) || isConversation(source, Math.floor(offset / CONVERSATION))
+    ? speaksAgain(source, offset, name) ||
+      isConversation(source, Math.floor(offset / CONVERSATION))
     : !name.includes(' ') && speaksAgain(source, offset, `\n${name}`);
-  return isSpeaker || isName(name) ? { speaker: isSpeaker ? name : null, edits: [], standsAlone: false } : null;
+  return isSpeaker || isName(name)
+    ? { speaker: isSpeaker ? name : null, edits: [], standsAlone: false }
+    : null;
 }
 
 /** The time or label that opens a line, which stands near the offset. A label such as "Note:" names no speaker. */
@@ -189,5 +215,7 @@ export function openingOf(
   const timed = /\d:\d\d/.test(head)
     ? (timeFirst(source, offset, line) ?? nameFirst(source, offset, line))
     : null;
-  return timed ?? nameOnly(source, offset, line);
+  return timed?.standsAlone && isAmongListedTimes(source, offset)
+    ? null
+    : (timed ?? nameOnly(source, offset, line));
 }

@@ -42,10 +42,22 @@ function unevenGaps(text: string): TextRange[] {
   }
   for (let i = 0; i < UNEVEN.length; i++) {
     const token = UNEVEN[i];
-    for (let at = text.indexOf(token); at >= 0; at = text.indexOf(token, at + token.length)) {
+    for (
+      let at = text.indexOf(token);
+      at >= 0;
+      at = text.indexOf(token, at + token.length)
+    ) {
       const before = text[at - 1];
-      const isPlainBreak = token === '\n' && before > ' ' && text[at + 1] > ' ' && surelyJoinsWithSpace(before);
-      if (!isPlainBreak && before !== '\n' && !(before === ' ' && token === '  ')) {
+      const isPlainBreak =
+        token === '\n' &&
+        before > ' ' &&
+        text[at + 1] > ' ' &&
+        surelyJoinsWithSpace(before);
+      if (
+        !isPlainBreak &&
+        before !== '\n' &&
+        !(before === ' ' && token === '  ')
+      ) {
         offsets.push(at);
       }
     }

@@ -42,18 +42,30 @@ function splitsShortEnclosure(source: SourceText, offset: number): boolean {
   );
 }
 
-function edgeOfCell(source: SourceText, page: TextRange, cell: number): number | null {
+function edgeOfCell(
+  source: SourceText,
+  page: TextRange,
+  cell: number,
+): number | null {
   const { offset, rank } = cutOfCell(source, cell);
   const isRivalled = (test: (rival: number, rivalRank: number) => boolean) =>
     RIVALS.some(step => {
       const rival = cell + step * CELL;
-      return rival >= page.start && rival < page.end && test(rival, cutOfCell(source, rival).rank);
+      return (
+        rival >= page.start &&
+        rival < page.end &&
+        test(rival, cutOfCell(source, rival).rank)
+      );
     });
   // A cut through a block shows in the Reader, so of equal ones only the first in a stretch is made.
   const stretch = cell - ((cell - page.start) % STRETCH);
   const givesWay =
     rank > 0 &&
-    isRivalled((rival, rivalRank) => rivalRank < rank || (rivalRank === rank && stretch <= rival && rival < cell));
+    isRivalled(
+      (rival, rivalRank) =>
+        rivalRank < rank ||
+        (rivalRank === rank && stretch <= rival && rival < cell),
+    );
   return givesWay || splitsShortEnclosure(source, offset) ? null : offset;
 }
 

@@ -13,7 +13,11 @@ const CALL =
 const SHORT_TITLE = 40;
 
 /** Finds the first lines of footnotes by the marks that call them, and returns the marks that are sure. */
-export function markFootnotes({ text, kind }: SourceText, range: TextRange, lines: Line[]): TextRange[] {
+export function markFootnotes(
+  { text, kind }: SourceText,
+  range: TextRange,
+  lines: Line[],
+): TextRange[] {
   const starts = lines.filter(
     line =>
       line.role === 'paragraph' &&
@@ -26,14 +30,30 @@ export function markFootnotes({ text, kind }: SourceText, range: TextRange, line
   const allCalls = rangesOf(page, CALL);
   const notes = starts.map(line => {
     const label = FOOTNOTE_START.exec(line.text)?.[0].trim();
-    const calls = allCalls.filter(({ start, end }) => page.slice(start, end) === label);
+    const calls = allCalls.filter(
+      ({ start, end }) => page.slice(start, end) === label,
+    );
     return { line, number: Number(label), calls };
   });
   // Footnotes count up, so one that is called vouches for those beside it.
   runsOf(notes, (note, above) => note.number === above.number + 1)
-    .filter(run => run.some(({ number, calls }) => calls.length > 0 || Number.isNaN(number)))
-    .forEach(run => setRole(run.map(({ line }) => line), 'footnote'));
+    .filter(run =>
+      run.some(({ number, calls }) => calls.length > 0 || Number.isNaN(number)),
+    )
+    .forEach(run =>
+      setRole(
+        run.map(({ line }) => line),
+        'footnote',
+      ),
+    );
   return notes
-    .filter(({ calls }, i) => calls.length === 1 && notes.findIndex(other => other.calls[0] === calls[0]) === i )
-    .map(({ calls: [{ start, end }] }) => ({ start: range.start + start, end: range.start + end }));
+    .filter(
+      ({ calls }, i) =>
+        calls.length === 1 &&
+        notes.findIndex(other => other.calls[0] === calls[0]) === i,
+    )
+    .map(({ calls: [{ start, end }] }) => ({
+      start: range.start + start,
+      end: range.start + end,
+    }));
 }

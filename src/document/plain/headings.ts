@@ -12,7 +12,8 @@ const CHAPTER =
 const USUAL_TITLE =
   /^(?:abstract|(?:executive )?summary|introduction|background|conclusions?|references|bibliography|(?:table of )?contents|acknowledge?ments)$/i;
 /** Words that start with a capital, with no formula or address among them and no page number after. */
-const TITLE = /^(?!Copyright .*\d)\p{Lu}(?=.*\p{L}{2})[^=<>@|{}©\u2190-\u22FF]*[\p{L})]$/u;
+const TITLE =
+  /^(?!Copyright .*\d)\p{Lu}(?=.*\p{L}{2})[^=<>@|{}©\u2190-\u22FF]*[\p{L})]$/u;
 const LOWER_CASE_WORD = / \p{Ll}{5}/u;
 
 /** Whether the words would do as a heading, wherever they stand. */
@@ -22,7 +23,7 @@ export function looksLikeTitle(line: Line): boolean {
     return false;
   }
   const words = text.replace(SECTION_NUMBER, '');
- if (words === text) {
+  if (words === text) {
     return (
       CHAPTER.test(text) ||
       (!line.opensItem && !line.isFinished && TITLE.test(words))
@@ -30,14 +31,18 @@ export function looksLikeTitle(line: Line): boolean {
   }
   // Legal texts end a heading with a full stop: "2. Basic Permissions."
   const inTitleCase = !LOWER_CASE_WORD.test(words) && !/ [a-z]+.$/.test(words);
-  return TITLE.test(words.replace(inTitleCase ? /[.?]$| \(.*\)$/ : / \(.*\)$/, ''));
+  return TITLE.test(
+    words.replace(inTitleCase ? /[.?]$| \(.*\)$/ : / \(.*\)$/, ''),
+  );
 }
 
 /** Such as "Abstract" or "2.1 Related Work", which no sentence resembles. */
 export function isPlainlyTitle(line: Line): boolean {
   return (
     !line.startsLow &&
-    (USUAL_TITLE.test(line.text) || (SUBSECTION_NUMBER.test(line.text) && !LOWER_CASE_WORD.test(line.text))) &&
+    (USUAL_TITLE.test(line.text) ||
+      (SUBSECTION_NUMBER.test(line.text) &&
+        !LOWER_CASE_WORD.test(line.text))) &&
     looksLikeTitle(line)
   );
 }
@@ -61,7 +66,11 @@ function levelOf({ text }: Line): number {
 
 /** As "3. Rope" does under "2. Oil". */
 function endsList(line: Line, above?: Line): boolean {
-  return !line.standsApart && line.opensItem && parseInt(above?.text ?? '', 10) + 1 === parseInt(line.text, 10);
+  return (
+    !line.standsApart &&
+    line.opensItem &&
+    parseInt(above?.text ?? '', 10) + 1 === parseInt(line.text, 10)
+  );
 }
 
 /** Between blank lines, less is needed to show that a title is one. */
@@ -71,7 +80,9 @@ function headsWhatFollows(line: Line, next: Line, afterNext?: Line): boolean {
     CHAPTER.test(text) ||
     SUBSECTION_NUMBER.test(text) ||
     (text === text.toUpperCase() && next.isFinished) ||
-    (next.indent.length > line.indent.length && !(line.opensItem && isBulleted(next.text)) && next.role !== 'code') ||
+    (next.indent.length > line.indent.length &&
+      !(line.opensItem && isBulleted(next.text)) &&
+      next.role !== 'code') ||
     (next.role === 'heading' && afterNext?.role !== 'heading')
   );
 }
@@ -84,10 +95,18 @@ export function markHeadings(lines: Line[], isPrinted: boolean): void {
       continue;
     }
     const [above, next] = [lines[i - 1], lines[i + 1]];
-    const followsSection = line.standsApart || SECTION_NUMBER.test(line.text) || above.role !== 'paragraph' || above.isFinished;
+    const followsSection =
+      line.standsApart ||
+      SECTION_NUMBER.test(line.text) ||
+      above.role !== 'paragraph' ||
+      above.isFinished;
     if (
-      (line.standsApart && next.standsApart && (isPlainlyTitle(line) || headsWhatFollows(line, next, lines[i + 2]))) ||
-      ((followsSection || isPlainlyTitle(line)) && opensSection(next, isPrinted) && !endsList(line, above))
+      (line.standsApart &&
+        next.standsApart &&
+        (isPlainlyTitle(line) || headsWhatFollows(line, next, lines[i + 2]))) ||
+      ((followsSection || isPlainlyTitle(line)) &&
+        opensSection(next, isPrinted) &&
+        !endsList(line, above))
     ) {
       line.role = 'heading';
       line.level = levelOf(line);

@@ -68,7 +68,11 @@ function takeNumbers(lines: Line[], isLeading: boolean): void {
 
 /** Takes the margin's numbers out of the lines of a manuscript or a court transcript. */
 export function markLineNumbers(lines: Line[], isPrinted: boolean): void {
-  if (lines.filter(line => isDigit(line.text[0])).length >= MIN_NUMBERED_LINES) {takeNumbers(lines, true);}
+  if (
+    lines.filter(line => isDigit(line.text[0])).length >= MIN_NUMBERED_LINES
+  ) {
+    takeNumbers(lines, true);
+  }
   if (isPrinted) {
     takeNumbers(lines, false);
   }

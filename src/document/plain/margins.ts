@@ -35,7 +35,8 @@ const MAX_FEEDS = 16;
 const PAGE_LABEL =
   /^(?:(?:page|seite|página|pagina) \d+(?: (?:of|von|de|sur|di) \d+)?|[-–—] ?\d{1,4} ?[-–—]|第 ?\d+ ?页)$|\[Page \d+\]$/i;
 /** These count up with the pages when each has one. */
-const TITLE_OF_PART = /^(?:chapter|question|section|step|exercise|problem|lesson|day|week|table|figure) \d/i;
+const TITLE_OF_PART =
+  /^(?:chapter|question|section|step|exercise|problem|lesson|day|week|table|figure) \d/i;
 /** What is left of "7", "7/20", "3-7" or "B-7" without its digits. */
 const NUMBER_ONLY = /^(?:\/|[A-Z]{0,2}-)?$/;
 const ROMAN_NUMBER = 'a Roman number';
@@ -63,8 +64,16 @@ function marginOf(text: string, ranges: TextRange[]): MarginLine[] {
     const line = text.slice(start, end);
     if (line) {
       const numbers = line.match(/\d+/g) ?? [];
-      const words = numbers.length > 0 || line.includes('  ') ? line.replace(/[\d\s]+/g, ' ').trim() : line;
-      margin.push({ start, line, words: ROMAN.test(line) ? ROMAN_NUMBER : words, numbers: numbers.map(Number) });
+      const words =
+        numbers.length > 0 || line.includes('  ')
+          ? line.replace(/[\d\s]+/g, ' ').trim()
+          : line;
+      margin.push({
+        start,
+        line,
+        words: ROMAN.test(line) ? ROMAN_NUMBER : words,
+        numbers: numbers.map(Number),
+      });
     }
   }
   return margin;
@@ -73,9 +82,21 @@ function marginOf(text: string, ranges: TextRange[]): MarginLine[] {
 const sheetFrom = remembered((source, offset): Sheet => {
   const { text } = source;
   const { start, end } = rangeOfSheet(source, offset);
-  const top = splitRange(text, { start, end: Math.min(end, start + MARGIN_LENGTH) }, '\n');
-  const foot = splitRange(text, { start: Math.max(start, end - MARGIN_LENGTH), end }, '\n');
-  return { start, end, margins: [marginOf(text, top), marginOf(text, foot.reverse())] };
+  const top = splitRange(
+    text,
+    { start, end: Math.min(end, start + MARGIN_LENGTH) },
+    '\n',
+  );
+  const foot = splitRange(
+    text,
+    { start: Math.max(start, end - MARGIN_LENGTH), end },
+    '\n',
+  );
+  return {
+    start,
+    end,
+    margins: [marginOf(text, top), marginOf(text, foot.reverse())],
+  };
 });
 
 function sheetAt(source: SourceText, offset: number): Sheet {
@@ -120,7 +141,8 @@ function recurrences(
           numbers.every(
             number =>
               other.numbers.includes(number + distance) ||
-              (numbers.length + words.length > 1 && other.numbers.includes(number)),
+              (numbers.length + words.length > 1 &&
+                other.numbers.includes(number)),
           ),
       ),
     ),
@@ -128,42 +150,68 @@ function recurrences(
 }
 
 function recurs(entry: MarginLine, near: [Sheet, number][]): boolean {
-  const isNumber = entry.words === ROMAN_NUMBER || NUMBER_ONLY.test(entry.words);
+  const isNumber =
+    entry.words === ROMAN_NUMBER || NUMBER_ONLY.test(entry.words);
   return recurrences(entry, near) >= (isNumber || near.length < 2 ? 1 : 2);
 }
 
 function isPageNumber(entry: MarginLine, near: [Sheet, number][]): boolean {
   const { line, words, numbers } = entry;
-  const isNumber = words === ROMAN_NUMBER || (NUMBER_ONLY.test(words) && numbers.length > 0 && !/\d\s+\d/.test(line));
+  const isNumber =
+    words === ROMAN_NUMBER ||
+    (NUMBER_ONLY.test(words) && numbers.length > 0 && !/\d\s+\d/.test(line));
   return PAGE_LABEL.test(line) || (isNumber && recurs(entry, near));
 }
 
-function runsThroughSlides(source: SourceText, sheet: Sheet, entry: MarginLine): boolean {
+function runsThroughSlides(
+  source: SourceText,
+  sheet: Sheet,
+  entry: MarginLine,
+): boolean {
   const far = sheetsAround(source, sheet, FAR);
   // A stamp is the same on every page, or is one code. A page's only words are otherwise its text.
   const isOnlyText =
     sheet.margins[0].length === 1 &&
     entry.line.includes(' ') &&
-    recurrences(entry, far.map(([other]) => [other, 0])) === 0;
-  return !endsInStop(entry.line) && !isOnlyText && recurrences(entry, far) > far.length * MOST;
+    recurrences(
+      entry,
+      far.map(([other]) => [other, 0]),
+    ) === 0;
+  return (
+    !endsInStop(entry.line) &&
+    !isOnlyText &&
+    recurrences(entry, far) > far.length * MOST
+  );
 }
 
 /** Where the running lines of the sheet at an offset start. */
 const runningLinesAt = remembered((source, offset): number[] => {
- const sheet = sheetAt(source, offset);
+  const sheet = sheetAt(source, offset);
   const near = sheetsAround(source, sheet, NEAR);
-  const isAmongSlides = [sheet, ...near.map(([other]) => other)].every(({ start, end }) => end - start < SLIDE_LENGTH);
+  const isAmongSlides = [sheet, ...near.map(([other]) => other)].every(
+    ({ start, end }) => end - start < SLIDE_LENGTH,
+  );
   const isRunning = (entry: MarginLine) =>
     entry.words.length > 2 &&
     recurs(entry, near) &&
     !isBulleted(entry.line) &&
     !TITLE_OF_PART.test(entry.line) &&
-    (isAmongSlides ? runsThroughSlides(source, sheet, entry) : !entry.line.endsWith(':'));
+    (isAmongSlides
+      ? runsThroughSlides(source, sheet, entry)
+      : !entry.line.endsWith(':'));
   return sheet.margins.flatMap(margin => {
     const isRepeatedPage =
-      margin.length >= (isAmongSlides ? 3 : MARGIN_LINES) && margin.every(entry => recurs(entry, near));
-    const count = margin.findIndex(entry => !isPageNumber(entry, near) && (isRepeatedPage || !isRunning(entry)));
-    return margin.slice(0, count < 0 ? margin.length : count).map(({ start }) => start); }); });
+      margin.length >= (isAmongSlides ? 3 : MARGIN_LINES) &&
+      margin.every(entry => recurs(entry, near));
+    const count = margin.findIndex(
+      entry =>
+        !isPageNumber(entry, near) && (isRepeatedPage || !isRunning(entry)),
+    );
+    return margin
+      .slice(0, count < 0 ? margin.length : count)
+      .map(({ start }) => start);
+  });
+});
 
 /** Sets aside page numbers, and the lines that recur at the edges of the pages nearby. */
 export function markRunningLines(
@@ -178,8 +226,7 @@ export function markRunningLines(
       : offsetsOfToken(source.text.slice(from, range.end + MARGIN_LENGTH), '\f')
           .slice(0, MAX_FEEDS)
           .flatMap(feed => [from + feed, from + feed + 1]);
-  const running = places
-    .flatMap(offset => runningLinesAt(source, offset));
+  const running = places.flatMap(offset => runningLinesAt(source, offset));
   lines.forEach((line, i) => {
     const isAlone =
       line.standsApart &&

@@ -206,7 +206,8 @@ export function plainDrafts(source: SourceText, range: TextRange): Draft[] {
   const wholeLines = unwrap(lines, isPrinted);
   markHeadings(wholeLines, isPrinted);
   const blocks = runsOf(wholeLines, sharesBlock);
-  return withListItems(text,
+  return withListItems(
+    text,
     blocks.map(block => withNoteMarks(draftOfLines(text, block), noteMarks)),
     blocks.map(([line]) => line.indent.replaceAll('\t', '    ').length),
   );

@@ -47,9 +47,13 @@ function markDelimitedRows(text: string, rows: Line[]): void {
       });
     }
   });
-  const hasTab = (line: Line) => line.text.includes('\t') && TAB.test(line.text);
+  const hasTab = (line: Line) =>
+    line.text.includes('\t') && TAB.test(line.text);
   const isTable = rows.filter(hasTab).length > 1;
-  const tabbed = rows.filter(line => hasTab(line) || (isTable && (line.text + text[line.end]).includes('\t')));
+  const tabbed = rows.filter(
+    line =>
+      hasTab(line) || (isTable && (line.text + text[line.end]).includes('\t')),
+  );
   const margin = Math.min(...tabbed.map(line => line.indent.length));
   tabbed.forEach(line => {
     let { end } = line;

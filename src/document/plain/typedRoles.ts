@@ -1,5 +1,11 @@
 import { runsOf } from '../offsets';
-import { endsWith, type Line, setRole, shorten, UNWRAPPED_WIDTH } from './lines';
+import {
+  endsWith,
+  type Line,
+  setRole,
+  shorten,
+  UNWRAPPED_WIDTH,
+} from './lines';
 import { hasWideGap, isDrawn, markTables, RULE } from './tables';
 
 const UNDERLINE = /^(?:={3,}|-{3,}|~{3,})$/;
@@ -20,8 +26,10 @@ const FIGURES = /(?: [-–]?[\d.,]*\d%?| [-–]){3}$/;
 export function markMailQuotes(lines: Line[]): void {
   const isMarked = (line: Line) =>
     line.text[0] === '>' && QUOTE_MARKS.test(line.text);
-  if (!lines.some(isMarked)) {return;}
- let above: Line | undefined;
+  if (!lines.some(isMarked)) {
+    return;
+  }
+  let above: Line | undefined;
   runsOf(
     lines,
     (line, last) => isMarked(line) && isMarked(last) && !line.standsApart,
@@ -54,10 +62,12 @@ export function markMailQuotes(lines: Line[]): void {
 /** Prose is indented too, in specifications and under list items, but it has sentences. */
 function isIndentedCode(group: Line[]): boolean {
   const [first] = group;
-    if (first.opensItem || !group.every(line => CODE_INDENT.test(line.indent))) {
+  if (first.opensItem || !group.every(line => CODE_INDENT.test(line.indent))) {
     return false;
   }
-  const isNested = new Set(group.map(line => line.indent)).size > 2 && group.every(line => line.startsLow || !line.opensItem);
+  const isNested =
+    new Set(group.map(line => line.indent)).size > 2 &&
+    group.every(line => line.startsLow || !line.opensItem);
   return (
     (first.startsLow || OPENS_LIKE_CODE.test(first.text)) &&
     !/^(?:https?:|www\.)/.test(first.text) &&
@@ -85,7 +95,8 @@ function isDiagram(group: Line[]): boolean {
 function isBoxDrawing(group: Line[]): boolean {
   return (
     group.some(line => line.role === 'rule' && line.text.includes('+')) &&
-    group.filter(line => line.role !== 'rule' && /\w.*\|.*\w/.test(line.text)).length < 2
+    group.filter(line => line.role !== 'rule' && /\w.*\|.*\w/.test(line.text))
+      .length < 2
   );
 }
 
@@ -157,8 +168,8 @@ function markGroup(text: string, group: Line[]): void {
       ? group
       : untimed;
   if (!isBoxDrawing(group)) {
- markTables(text, candidates);
-}
+    markTables(text, candidates);
+  }
   if (
     candidates.length > 0 &&
     candidates.every(
@@ -193,7 +204,12 @@ export function markTypedRoles(text: string, lines: Line[]): void {
     }
   }
   runsOf(lines, (line, above) => !line.standsApart && line.role === above.role)
-    .filter(group => group[0].role === 'paragraph' && (!group.every(isPlainProse) || (group[0].indent !== '' && isIndentedCode(group))))
+    .filter(
+      group =>
+        group[0].role === 'paragraph' &&
+        (!group.every(isPlainProse) ||
+          (group[0].indent !== '' && isIndentedCode(group))),
+    )
     .forEach(group => markGroup(text, group));
 }
 

@@ -38,7 +38,9 @@ function startsNextItem(line: Line, next: Line, nearby: Line[]): boolean {
     return true;
   }
   // A dash or a minus that wrapping put first has no others like it in its paragraph.
-  const paragraph = runsOf(nearby, other => !other.standsApart).find(run => run.includes(next));
+  const paragraph = runsOf(nearby, other => !other.standsApart).find(run =>
+    run.includes(next),
+  );
   const isLoneSign =
     /^[-+–*]/.test(next.text) &&
     (line.width >= WIDE_LINE || mayBeSigned(next.text)) &&
@@ -118,7 +120,13 @@ function fillsColumn(
     nextWraps || isPunctuated(next.text) || (isPrinted && full > 1);
   // In print, a line that follows an unfinished one is no heading, and capitals make its width hard to judge.
   const above = nearby[nearby.indexOf(line) - 1];
-  const isInSentence = line.role === 'footnote' || (isPrinted && !line.standsApart && !above.isFinished && above.width >= NARROWEST_COLUMN && showWrapping(nearby));
+  const isInSentence =
+    line.role === 'footnote' ||
+    (isPrinted &&
+      !line.standsApart &&
+      !above.isFinished &&
+      above.width >= NARROWEST_COLUMN &&
+      showWrapping(nearby));
   if (isSentence && (next.startsLow || leadsOn(line.text) || isInSentence)) {
     return full > FULL.midSentence;
   }
@@ -134,7 +142,8 @@ function isWholeNote({ text, width }: Line): boolean {
 function maySharePassage(line: Line, next: Line): boolean {
   const isSameProse =
     next.role === 'paragraph'
-      ? line.role === 'paragraph' || (line.role === 'footnote' && !isWholeNote(line))
+      ? line.role === 'paragraph' ||
+        (line.role === 'footnote' && !isWholeNote(line))
       : next.role === 'quote' &&
         line.role === 'quote' &&
         next.level === line.level;
