@@ -58,10 +58,21 @@ export const LENIENT: Strictness = {
 };
 
 /** What belongs to the character before: marks, the rest of a Hangul syllable or of a surrogate pair. */
-const JOINED = `[${SELDOM_TYPED}\\u0338\\u09BE\\u09D7\\u0B3E\\u0B56\\u0B57\\u0BBE\\u0BD7\\u0D3E\\u0D57\\u1160-\\u11FF\\u3099\\u309A\\uDC00-\\uDFFF\\uFF9E\\uFF9F]`;
+const JOINED = `${SELDOM_TYPED}\\u0338\\u09BE\\u09D7\\u0B3E\\u0B56\\u0B57\\u0BBE\\u0BD7\\u0D3E\\u0D57\\u1160-\\u11FF\\u3099\\u309A\\uDC00-\\uDFFF\\uFF9E\\uFF9F`;
 const QUOTE_PAIR = `[${SINGLE_QUOTES}]{2}`;
-const CHARACTER = new RegExp(`${QUOTE_PAIR}|[^]${JOINED}*`, 'g');
-const MAY_SHRINK = new RegExp(`${QUOTE_PAIR}|${JOINED}`);
+const CHARACTER = new RegExp(`${QUOTE_PAIR}|[^][${JOINED}]*`, 'g');
+const NEVER_DROPPED = new RegExp(`^[^${JOINED}${INVISIBLES}${SOFT_HYPHEN}]*`);
+const HAS_QUOTE_PAIR = new RegExp(QUOTE_PAIR);
+
+/** Whether each character is spelled as one. Equal lengths could hide a ligature beside an accent. */
+function isSpelledEvenly(text: string, spelled: string): boolean {
+  return (
+    spelled === text ||
+    (spelled.length === NEVER_DROPPED.exec(text)?.[0].length &&
+      spelled.length === text.length &&
+      !(spelled.includes('"') && HAS_QUOTE_PAIR.test(text)))
+  );
+}
 
 export function fold(
   text: string,
@@ -71,31 +82,42 @@ export function fold(
   const starts: number[] = [];
   const ends: number[] = [];
   const parts: string[] = [];
+  const part = text.slice(range.start, range.end);
+  const spelledPart = spell(part);
+  const isEven = isSpelledEvenly(part, spelledPart);
   let offset = range.start;
-  for (const run of text.slice(offset, range.end).match(glyphRun) ?? []) {
-    offset = text.indexOf(run, offset);
-    const spelled = spell(run);
-    if (
-      spelled === run ||
-      (spelled.length === run.length && !MAY_SHRINK.test(run))
-    ) {
-      parts.push(spelled);
-      for (const end = offset + run.length; offset < end;) {
-        starts.push(offset);
-        ends.push(++offset);
-      }
-      continue;
-    }
-    for (const character of run.match(CHARACTER) ?? []) {
-      const letters = spell(character);
-      parts.push(letters);
-      for (let i = 0; i < letters.length; i++) {
-        starts.push(offset);
-        ends.push(offset + character.length);
-      }
-      offset += character.length;
+  let count = 0;
+
+  function addEvenly(spelled: string): void {
+    parts.push(spelled);
+    for (const end = offset + spelled.length; offset < end; count++) {
+      starts[count] = offset;
+      ends[count] = ++offset;
     }
   }
+
+  function addCharacter(character: string): void {
+    const spelled = spell(character);
+    parts.push(spelled);
+    for (const end = count + spelled.length; count < end; count++) {
+      starts[count] = offset;
+      ends[count] = offset + character.length;
+    }
+    offset += character.length;
+  }
+
+  part.match(glyphRun)?.forEach(run => {
+    offset = text.indexOf(run, offset);
+    const at = offset - range.start;
+    const spelled = isEven
+      ? spelledPart.slice(at, at + run.length)
+      : spell(run);
+    if (isEven || isSpelledEvenly(run, spelled)) {
+      addEvenly(spelled);
+    } else {
+      run.match(CHARACTER)?.forEach(addCharacter);
+    }
+  });
   const glyphs = parts.join('');
   return { text, range, glyphs, key: foldCase(glyphs), starts, ends };
 }

@@ -5,7 +5,9 @@ import {
   SOFT_HYPHEN,
 } from '../typography';
 
-const BEYOND_ASCII = /[^\0-~]/;
+/** ASCII, dashes and curly quotes, which neither spelling changes. */
+const PLAIN = /^[\0-~\u2010-\u2022]*/;
+const isPlain = (text: string) => PLAIN.exec(text)?.[0].length === text.length;
 
 /** Accents (not the stroke of ≠), Hebrew and Arabic vowel marks, the line that stretches Arabic, and an emoji's colour switch. */
 export const SELDOM_TYPED =
@@ -64,9 +66,9 @@ function retypeOnce(character: string): string {
 /** Letters as people type them: no case, ligatures, accents or vowel marks. */
 export function lenientSpelling(text: string): string {
   const lower = text.toLowerCase();
-  return BEYOND_ASCII.test(lower)
-    ? lower.normalize('NFD').replace(RETYPED, retypeOnce).normalize('NFC')
-    : lower;
+  return isPlain(lower)
+    ? lower
+    : lower.normalize('NFD').replace(RETYPED, retypeOnce).normalize('NFC');
 }
 
 /**
@@ -74,7 +76,7 @@ export function lenientSpelling(text: string): string {
  * letters. İ stays whole, because its dot is no accent: it is the capital of i.
  */
 export function strictSpelling(text: string): string {
-  return BEYOND_ASCII.test(text)
-    ? plainForms(text).normalize('NFD').replaceAll('I\u0307', 'İ')
-    : text;
+  return isPlain(text)
+    ? text
+    : plainForms(text).normalize('NFD').replaceAll('I\u0307', 'İ');
 }

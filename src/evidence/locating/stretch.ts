@@ -8,6 +8,7 @@ import {
   readRangeOf,
   sourceRangeOf,
 } from '../../document/reading';
+import { HYPHENS } from '../../document/typography';
 import type { SourceText, TextRange } from '../../types/document';
 import type { Reading } from '../../types/reading';
 import type { View } from './gaps';
@@ -19,8 +20,10 @@ export type Stretch = (quote: Folded) => TextRange[];
 
 /** Text beside a stretch shows whether a word goes on past its edge. */
 const CONTEXT_LENGTH = 200;
-/** A longer gap holds an aside, which no quote may repeat. */
-const LONGEST_GAP = 200;
+/** A gap can hold a whole picture. */
+const LONGEST_GAP = 2000;
+const LINE_END_HYPHEN = new RegExp(`^[${HYPHENS}] *\\n`);
+const LINK_TARGET = /\](?:\(.+\)|\[.{3,}\])/;
 /** The Markdown marks that the strict fold leaves in its gaps. */
 const MARK = /[*_`>[\]]/g;
 /** An invisible character takes a mark's place, so that offsets still hold. */
@@ -44,7 +47,10 @@ function prepare(
     storedGap(gap) {
       const start = gap.start ? storedAt(gap.start - 1).end : storedAt(0).start;
       const end = storedAt(gap.end).start;
-      return end - start > LONGEST_GAP ? '' : text.slice(start, end);
+      const stored = text.slice(start, Math.min(end, start + LONGEST_GAP));
+      // An aside can stand between the halves of a word.
+      const broken = gap.end - gap.start <= 1 && LINE_END_HYPHEN.exec(stored);
+      return broken ? broken[0] : stored.replace(LINK_TARGET, ']');
     },
   };
   return quote =>

@@ -21,8 +21,7 @@ const NEVER_INFLECTED = /^.{1,2}$|\d/;
 const COMPOUND_PART_LENGTH = 5;
 /** The stemmer knows few endings, so a long stem is sought by its opening. */
 const OPENING_SHARE = 0.85;
-const WORD_CHARACTER =
-  /[a-z0-9\u00DF-\u05FF\u0620-\u0963\u0966-\u0DFF\u10A0-\u1FFF]/;
+const WORD_CHARACTER = /[\u00DF-\u05FF\u0620-\u0963\u0966-\u0DFF\u10A0-\u1FFF]/;
 /** "May" and "US" inside a sentence are no stop words. */
 const NAME = /(?<=[a-z] )[A-Z][A-Za-z]+/g;
 
@@ -56,47 +55,57 @@ export function keywordsOf(question: string, sample: string): Keyword[] {
   return [...new Map(keywords.map(each => [each.letters, each])).values()];
 }
 
-function countIn(text: string, { letters, place }: Keyword): number {
-  let count = 0;
+function isInWord(text: string, at: number): boolean {
+  const character = text.charAt(at);
+  return character > 'z'
+    ? WORD_CHARACTER.test(character)
+    : character >= 'a' || (character >= '0' && character <= '9');
+}
+
+function placesIn(text: string, { letters, place }: Keyword): number[] {
+  const places: number[] = [];
   let start = text.indexOf(letters);
   while (start !== -1) {
     const end = start + letters.length;
-    const startFits =
-      place === 'anywhere' || !WORD_CHARACTER.test(text.charAt(start - 1));
     if (
-      startFits &&
-      (place !== 'whole' || !WORD_CHARACTER.test(text.charAt(end)))
+      place === 'anywhere' ||
+      (!isInWord(text, start - 1) &&
+        (place === 'start' || !isInWord(text, end)))
     ) {
-      count += 1;
+      places.push(start);
     }
     start = text.indexOf(letters, end);
   }
-  return count;
+  return places;
 }
 
-/** How much of a hyphenated word is taken on each side of its hyphen. */
+/** How much of a word is taken on each side of its hyphen. */
 const HALF_WORD = 16;
 
 /** The words that have a hyphen, without it. */
 function joinedWords(text: string): string {
   let joined = '';
-  for (let at = text.indexOf('-'); at > 0; at = text.indexOf('-', at + 1)) {
+  for (let at = text.indexOf('-'); at >= 0; at = text.indexOf('-', at + 2)) {
     if (text[at - 1] >= 'a') {
-      const after = text.slice(at + 1, at + 2 * HALF_WORD).trimStart();
+      const after = text.slice(at + 1, at + 1 + HALF_WORD).trimStart();
       // The digit keeps a cut from passing for a word's edge.
-      joined += `0${text.substring(at - HALF_WORD, at)}${after}0 `;
+      joined += `${at > HALF_WORD ? '0' : ' '}${text.substring(at - HALF_WORD, at)}${after}0`;
     }
   }
   return joined;
 }
 
-/** How often each keyword occurs in a text. */
-export function countKeywords(text: string, keywords: Keyword[]): number[] {
+/**
+ * For each keyword, about where it stands in a text: offsets into the text's
+ * lenient spelling, with 0 for a word that has a hyphen inside.
+ */
+export function keywordPlaces(text: string, keywords: Keyword[]): number[][] {
   const spelled = lenientSpelling(text);
-  const joined = joinedWords(` ${spelled}`);
-  return keywords.map(
-    keyword =>
-      countIn(spelled, keyword) ||
-      (keyword.place === 'whole' ? 0 : countIn(joined, keyword)),
-  );
+  const joined = joinedWords(spelled);
+  return keywords.map(keyword => {
+    const places = placesIn(spelled, keyword);
+    return places.length > 0 || joined === ''
+      ? places
+      : placesIn(joined, keyword).fill(0);
+  });
 }

@@ -9,7 +9,7 @@ import {
   type Chunk,
 } from '../chunking/chunks';
 import { findAll } from '../search/findAll';
-import { countKeywords, keywordsOf, type Keyword } from './keywords';
+import { keywordPlaces, keywordsOf, type Keyword } from './keywords';
 
 type Pause = () => Promise<void>;
 
@@ -17,43 +17,76 @@ const TOP_CHUNKS = 6;
 /** Reading can only lower a chunk's score by much, so twice as many as are needed is enough. */
 const CHUNKS_COMPARED = 2 * TOP_CHUNKS;
 const CHUNKS_PER_PAUSE = 16;
+const LONGEST_KEYWORD = 30;
 const SAMPLE_LENGTH = 1000;
 /** BM25's customary k1. Chunks are about equally long, so their length is not weighed. */
 const SATURATION = 1.2;
 
 const weightOf = (count: number) => count / (count + SATURATION);
 
+function indexesAboveZero(values: ArrayLike<number>): number[] {
+  const indexes: number[] = [];
+  for (let index = 0, { length } = values; index < length; index++) {
+    if (values[index] > 0) {
+      indexes.push(index);
+    }
+  }
+  return indexes;
+}
+
 /**
- * BM25 on the stored text. Only the question's words are counted, which is many
- * times faster than indexing every word first.
+ * About how often each keyword stands in each chunk's stored text. Counting
+ * these alone is many times faster than indexing every word first.
  */
-async function scoreRoughly(
+async function countRoughly(
   source: SourceText,
   keywords: Keyword[],
   pause?: Pause,
 ) {
   const total = passageCount(source);
   const counts = keywords.map(() => new Uint8ClampedArray(total));
-  const holders = keywords.map(() => 0);
+  // Each stretch is read once, and counts for the chunk before too where they overlap.
+  let earlierEnd = 0;
+  let range = roughRangeOf(source, 0);
   for (let index = 0; index < total; index++) {
-    const { start, end } = roughRangeOf(source, index);
-    const text = source.text.slice(start, end);
-    countKeywords(text, keywords).forEach((count, at) => {
-      counts[at][index] = count;
-      holders[at] += Math.sign(count);
+    const { start, end } = range;
+    range = roughRangeOf(source, Math.min(index + 1, total - 1));
+    const length =
+      (index + 1 < total ? Math.min(end, range.start) : end) - start;
+    const text = source.text.slice(start, start + length + LONGEST_KEYWORD);
+    keywordPlaces(text, keywords).forEach((places, at) => {
+      for (let i = 0; places[i] < length; i++) {
+        counts[at][index] += 1;
+        if (start + places[i] < earlierEnd) {
+          counts[at][index - 1] += 1;
+        }
+      }
     });
+    earlierEnd = end;
     if (index % CHUNKS_PER_PAUSE === 0) {
       await pause?.();
     }
   }
-  const rarities = holders.map(held =>
-    Math.log(1 + (total - held + 0.5) / (held + 0.5)),
-  );
+  return counts;
+}
+
+/** BM25 of each chunk, and how rare each keyword is. */
+async function scoreCounts(
+  countsByKeyword: Uint8ClampedArray[],
+  total: number,
+  pause?: Pause,
+) {
   const scores = new Float64Array(total);
-  for (const [at, rarity] of rarities.entries()) {
-    counts[at].forEach((count, index) => {
-      scores[index] += rarity * weightOf(count);
-    });
+  const rarities: number[] = [];
+  for (const counts of countsByKeyword) {
+    const holders = indexesAboveZero(counts);
+    const rarity = Math.log(
+      1 + (total - holders.length + 0.5) / (holders.length + 0.5),
+    );
+    holders.forEach(
+      index => (scores[index] += rarity * weightOf(counts[index])),
+    );
+    rarities.push(rarity);
     await pause?.();
   }
   return { scores, rarities };
@@ -94,7 +127,12 @@ export async function rankChunks(
   const middle = Math.max(0, (source.text.length - SAMPLE_LENGTH) / 2);
   const sample = source.text.slice(middle, middle + SAMPLE_LENGTH);
   const keywords = keywordsOf(question, sample);
-  const { scores, rarities } = await scoreRoughly(source, keywords, pause);
+  const counts = await countRoughly(source, keywords, pause);
+  const { scores, rarities } = await scoreCounts(
+    counts,
+    passageCount(source),
+    pause,
+  );
 
   async function bestAsRead(indexes: number[]): Promise<Chunk[]> {
     const scored: { chunk: Chunk; score: number }[] = [];
@@ -104,8 +142,8 @@ export async function rankChunks(
         break;
       }
       const chunk = chunkAt(source, index);
-      const score = countKeywords(liveText(source, chunk), keywords).reduce(
-        (sum, count, at) => sum + rarities[at] * weightOf(count),
+      const score = keywordPlaces(liveText(source, chunk), keywords).reduce(
+        (sum, places, at) => sum + rarities[at] * weightOf(places.length),
         0,
       );
       if (score > 0) {
@@ -120,9 +158,7 @@ export async function rankChunks(
   }
 
   const best = await bestAsRead(
-    [...scores.keys()]
-      .filter(index => scores[index] > 0)
-      .sort((a, b) => scores[b] - scores[a] || a - b),
+    indexesAboveZero(scores).sort((a, b) => scores[b] - scores[a] || a - b),
   );
   return best.length > 0
     ? best

@@ -16,50 +16,57 @@ export type TextFilter = Uint8Array;
 /** The first byte. Raise it when texts come to read or fold differently, and stored filters are made again. */
 const VERSION = 1;
 
-const RUN_LENGTHS = [1, 2, 3, 4, 6];
-const UNSPACED_RUN_LENGTHS = [1, 2];
-const BITS_PER_RUN = 4;
-const BYTES_PER_LETTER = 0.75;
-const SLICE_LENGTH = 8000;
+/** With these, about one in a hundred documents that lack a word lets it pass. */
+const LONGEST_RUN = 6;
+const LONGEST_UNSPACED_RUN = 2;
+const BITS_PER_RUN = 5;
+const PROBES_PER_RUN = 3;
 
-/** The gaps that a query may leave out of a word. */
+/** Reading a longer text whole would keep a phone busy for too long, so its filter lets everything pass. */
+const LONGEST_FILTERED = 4_000_000;
+const SLICE_LENGTH = 8000;
+const RUNS_PER_PAUSE = 5000;
+
+/** The gaps that a query may leave out: a hyphen, and any in a script without spaces. */
 const JOINTS = new RegExp(
-  `[${HYPHENS}]|[${LENIENT_GAPS}](?<=[^\\0-\\u0DFF][^])[${LENIENT_GAPS}]*`,
+  `[${HYPHENS}]|([\\u0E00-\\u17FF\\u3005-\\uFAFF])[${LENIENT_GAPS}]+`,
   'g',
 );
 
-/* eslint-disable no-bitwise -- Hashes and a bit set. */
+/* eslint-disable no-bitwise -- Hashes and a set of bits. */
 
-/** Visits the FNV-1a hash of each run. */
-function forEachRun(word: string, visit: (hash: number) => void): void {
-  const lengths = isUnspaced(word) ? UNSPACED_RUN_LENGTHS : RUN_LENGTHS;
+/** Adds the FNV-1a hash of each of a word's runs. */
+function addRuns(runs: Set<number>, word: string): void {
+  const longest = isUnspaced(word) ? LONGEST_UNSPACED_RUN : LONGEST_RUN;
   for (let start = 0; start < word.length; start++) {
-    let hash = 0x811c9dc5;
-    let end = start;
-    for (let next = 0; next < lengths.length && end < word.length;) {
-      hash = Math.imul(hash ^ word.charCodeAt(end++), 0x01000193);
-      if (end - start === lengths[next]) {
-        visit(hash >>> 0);
-        next++;
-      }
+    const end = Math.min(word.length, start + longest);
+    for (let at = start, hash = 0x811c9dc5; at < end; at++) {
+      hash = Math.imul(hash ^ word.charCodeAt(at), 0x01000193);
+      runs.add(hash);
     }
   }
 }
 
-/** Sets or tests the bits of a run. Returns whether all of them were set before. */
-function touch(filter: TextFilter, hash: number, set: boolean): boolean {
-  const bitCount = 8 * (filter.length - 1);
-  const step = Math.imul(hash ^ (hash >>> 15), 0x2c1b3c6d) >>> 0;
-  let wereSet = true;
-  for (let i = 0; i < BITS_PER_RUN; i++) {
-    const bit = 8 + ((hash + i * step) % bitCount);
-    const mask = 1 << (bit & 7);
-    wereSet &&= (filter[bit >> 3] & mask) !== 0;
-    if (set) {
-      filter[bit >> 3] |= mask;
+function bitOf(filter: TextFilter, run: number, probe: number): number {
+  const step = Math.imul(run ^ (run >>> 15), 0x2c1b3c6d) >>> 0;
+  return 8 + (((run >>> 0) + probe * step) % (8 * (filter.length - 1)));
+}
+
+function add(filter: TextFilter, run: number): void {
+  for (let probe = 0; probe < PROBES_PER_RUN; probe++) {
+    const bit = bitOf(filter, run, probe);
+    filter[bit >> 3] |= 1 << (bit & 7);
+  }
+}
+
+function mayHave(filter: TextFilter, run: number): boolean {
+  for (let probe = 0; probe < PROBES_PER_RUN; probe++) {
+    const bit = bitOf(filter, run, probe);
+    if ((filter[bit >> 3] & (1 << (bit & 7))) === 0) {
+      return false;
     }
   }
-  return wereSet;
+  return true;
 }
 
 /* eslint-enable no-bitwise */
@@ -68,25 +75,32 @@ export async function buildFilter(
   source: SourceText,
   pause?: () => Promise<void>,
 ): Promise<TextFilter> {
+  if (source.text.length > LONGEST_FILTERED) {
+    return Uint8Array.of(VERSION, 0xff);
+  }
   const words = new Set<string>();
+  const runs = new Set<number>();
   const whole = { start: 0, end: source.text.length };
   for (const slice of cutUp(whole, SLICE_LENGTH)) {
-    const range = withRoomFor(source, slice, Math.max(...RUN_LENGTHS));
+    const range = withRoomFor(source, slice, LONGEST_RUN);
     for (const flow of flowsIn(source, range, { withAsides: true })) {
       const { start, end } = readRangeOf(flow, range);
       const text = LENIENT.spell(flow.text.slice(start, end));
-      wordsOf(text.replace(JOINTS, '')).forEach(word => words.add(word));
+      wordsOf(text.replace(JOINTS, '$1')).forEach(word => {
+        if (!words.has(word)) {
+          words.add(word);
+          addRuns(runs, word);
+        }
+      });
     }
     await pause?.();
   }
-  let letters = 0;
-  words.forEach(word => (letters += word.length));
-  const filter = new Uint8Array(64 + Math.ceil(letters * BYTES_PER_LETTER));
+  const filter = new Uint8Array(64 + Math.ceil((runs.size * BITS_PER_RUN) / 8));
   filter[0] = VERSION;
   let count = 0;
-  for (const word of words) {
-    forEachRun(word, hash => touch(filter, hash, true));
-    if (++count % 200 === 0) {
+  for (const run of runs) {
+    add(filter, run);
+    if (++count % RUNS_PER_PAUSE === 0) {
       await pause?.();
     }
   }
@@ -97,9 +111,8 @@ export const isCurrent = (filter: TextFilter): boolean => filter[0] === VERSION;
 
 /** Gives a test that is false only for a document without a hit. */
 export function filterTest(typed: string): (filter: TextFilter) => boolean {
-  const hashes: number[] = [];
-  for (const word of parseQuery(typed).words) {
-    forEachRun(word, hash => hashes.push(hash));
-  }
-  return filter => hashes.every(hash => touch(filter, hash, false));
+  const runs = new Set<number>();
+  parseQuery(typed).words.forEach(word => addRuns(runs, word));
+  const sought = [...runs];
+  return filter => sought.every(run => mayHave(filter, run));
 }
