@@ -18,6 +18,12 @@ import { SourceView } from './SourceView';
 import { VisitBar } from './VisitBar';
 
 const NOTHING_YET: TextRange = { start: 0, end: 0 };
+const LONGEST_SPOKEN = 1500;
+
+function spokenHighlight(source: SourceDocument, { start, end }: TextRange) {
+  const range = { start, end: Math.min(end, start + LONGEST_SPOKEN) };
+  return `Highlighted: ${snippetAt(source, range).words}`;
+}
 
 interface Props {
   source: SourceDocument;
@@ -52,15 +58,14 @@ export function Reader({
     visited?.excerpt !== undefined && visited.excerpt !== sliceOf(visited);
   const intact = isRewritten ? undefined : visited;
   const highlight = isFinding ? find.match : intact;
-  const { marks, spoken } = useMemo(
-    () => ({
-      marks: highlight ? rangesToMark(source, highlight) : [],
-      spoken: highlight && `Highlighted: ${snippetAt(source, highlight).words}`,
-    }),
+  const marks = useMemo(
+    () => (highlight ? rangesToMark(source, highlight) : []),
     [source, highlight],
   );
 
-  useAnnouncement(isFinding ? undefined : spoken);
+  useAnnouncement(
+    useMemo(() => intact && spokenHighlight(source, intact), [source, intact]),
+  );
 
   return (
     <View className="flex-1 bg-page">

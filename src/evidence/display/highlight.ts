@@ -4,6 +4,9 @@ import { extentOf, readRangeOf, sliceReading } from '../../document/reading';
 import type { SourceText, TextRange } from '../../types/document';
 import type { Reading, Span } from '../../types/reading';
 
+/** Only a pasted clip is longer. Reading it through would hold up the screen, so all of it is marked. */
+const LONGEST_READ = 20_000;
+
 export interface Run {
   spans: Span[];
   isMarked: boolean;
@@ -18,6 +21,9 @@ export function rangesToMark(
   source: SourceText,
   range: TextRange,
 ): TextRange[] {
+  if (range.end - range.start > LONGEST_READ) {
+    return [range];
+  }
   const flows = flowsIn(source, range, { withAsides: true })
     .map(flow => sliceReading(flow, readRangeOf(flow, range)))
     .filter(words => words.text.trim() !== '')
