@@ -35,7 +35,7 @@ interface Props {
 export function Header({ title, subtitle, action, children }: Props) {
   return (
     <TopBar>
-      <View className="flex-row items-center gap-1 p-1">
+      <View className="flex-row items-center p-1">
         <BackButton />
         <View className="flex-1">
           <Label

@@ -95,7 +95,7 @@ function Entry({ heading, page, isCurrent, onPress }: EntryProps) {
       <Label
         variant={heading.level === 1 ? 'contentsPart' : 'contents'}
         numberOfLines={3}
-        className="flex-1"
+        className="min-w-0 flex-1"
       >
         {heading.text}
       </Label>

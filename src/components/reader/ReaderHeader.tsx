@@ -39,7 +39,7 @@ export function ReaderHeader({
       title={source.title}
       subtitle={place}
       action={
-        <View className="flex-row">
+        <View className="-ml-1 flex-row">
           <IconButton
             label="Find"
             icon="search-outline"
