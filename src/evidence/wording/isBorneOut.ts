@@ -1,26 +1,12 @@
-import { arrangementsOf, descriptionsStated } from './arrangements';
-import type { Lexicon } from './lexicons/lexicon';
+import { arrangementsOf } from './arrangements';
+import { lexiconOf } from './language';
 import { hasVerb, isContent, isVerb, withPause } from './phrases';
-import { isShortening } from './shortening';
-import { withStandIns } from './standIns';
-import { afterSpeaker, antecedent, subjectOf } from './subjects';
-import { has, is, keysOf, lexiconOf, wordsOf, type Word } from './words';
+import { createShorteningTest, type ShorteningTest } from './shortening';
+import { sourceOf, type CitedSentence, type Source } from './sources';
+import { afterSpeaker, subjectOf } from './subjects';
+import { has, is, keysOf, wordsOf, type Word } from './words';
 
-export interface CitedSentence {
-  /** The whole sentence, as it reads. */
-  sentence: string;
-  speaker: string | null;
-}
-
-interface Source {
-  words: Word[];
-  /** The same words, for a claim that opens with who said them. */
-  reported: Word[];
-  speaker: Word[];
-  /** The cited sentence that stands right before it in the passage. */
-  follows: string | null;
-  sentence: string;
-}
+export type { CitedSentence };
 
 /** A stretch of a claim that one sentence bears out. */
 interface Statement {
@@ -29,53 +15,10 @@ interface Statement {
   isReported: boolean;
 }
 
-/** Far past any claim or sentence, and it bounds the search. */
+/** Far past any claim or sentence. */
 const MOST_WORDS = 300;
 const MOST_STATEMENTS = 3;
 const JOINING_WORDS = /^(?:and|but|while|whereas|und|et|y)$/;
-
-function sourceOf(
-  { sentence, speaker: name }: CitedSentence,
-  cited: CitedSentence[],
-  passage: string,
-  lexicon: Lexicon,
-): Source {
-  const speaker = wordsOf(name ?? '', lexicon);
-  const labelled = wordsOf(sentence, lexicon);
-  const isLabelled = name !== null && labelled[speaker.length]?.pause === ':';
-  const words = (isLabelled && afterSpeaker(labelled, speaker)) || labelled;
-  const before = passage.slice(0, Math.max(0, passage.indexOf(sentence)));
-  const follows =
-    cited.find(other => before.trimEnd().endsWith(other.sentence))?.sentence ??
-    null;
-  if (lexicon.grammar !== 'english') {
-    return { words, reported: words, speaker, follows, sentence };
-  }
-  const paragraph = before.slice(before.lastIndexOf('\n') + 1);
-  const isRepeated = passage.lastIndexOf(sentence) > before.length;
-  const people = {
-    speaker: name === null ? null : keysOf(speaker),
-    subject: isRepeated ? null : antecedent(words, before),
-    isQuoted:
-      /["“][^"”]*\b(?:[Ww]e|[Oo]ur|I)\b/.test(sentence) ||
-      (paragraph.match(/["“”]/g)?.length ?? 0) % 2 === 1,
-  };
-  // "Ann said" already tells that it is only what she thinks.
-  const opinion = words.findIndex(word => !is(word, 'spare', 'and'));
-  const isOpinion = /^i (?:think|believe)$/.test(
-    keysOf(words.slice(opinion, opinion + 2)).join(' '),
-  );
-  const stated = isOpinion
-    ? words.slice(opinion + (words[opinion + 2]?.key === 'that' ? 3 : 2))
-    : words;
-  return {
-    words: withStandIns(words, { ...people, isReported: false }),
-    reported: withStandIns(stated, { ...people, isReported: true }),
-    speaker,
-    follows,
-    sentence,
-  };
-}
 
 /** A later statement with what it shares with the one before put back: its subject, or the words around a figure. */
 function completions(words: Word[], earlier: Word[]): Word[][] {
@@ -107,7 +50,7 @@ function canFollow(next: Statement, earlier: Statement): boolean {
   const own = keysOf(next.source.words);
   return (
     (said === saidBefore || next.isReported || !earlier.isReported) &&
-    (next.source.follows === earlier.source.sentence ||
+    (next.source.before.trimEnd().endsWith(earlier.source.sentence) ||
       !pronouns.some(pronoun => own.includes(pronoun))) &&
     // "If it rains, the fair moves and the fee is $5" puts both under the "if".
     !has(earlier.words, 'condition')
@@ -124,25 +67,20 @@ function statementsFor(
   words: Word[],
   sources: Source[],
   earlier: Statement | undefined,
-  lexicon: Lexicon,
+  isShortening: ShorteningTest,
 ): Statement[] {
-  const shortens = (claim: Word[], sentence: Word[]) =>
-    arrangementsOf(claim).some(ours =>
-      [...arrangementsOf(sentence), ...descriptionsStated(sentence)].some(
-        theirs => isShortening(ours, theirs, lexicon),
-      ),
-    );
   return sources.flatMap(source => {
     const said = afterSpeaker(words, source.speaker);
     const goesOn =
       earlier?.isReported === true &&
       keysOf(earlier.source.speaker).join() === keysOf(source.speaker).join();
     const isReported = said !== null || goesOn;
+    const forms = isReported ? source.reportedForms : source.forms;
     const readings = earlier ? completions(words, earlier.words) : [words];
-    const borne = (said ? [said] : readings).find(
-      reading =>
-        shortens(reading, source.words) ||
-        (isReported && shortens(reading, source.reported)),
+    const borne = (said ? [said] : readings).find(reading =>
+      arrangementsOf(reading).some(claim =>
+        forms.some(form => isShortening(claim, form)),
+      ),
     );
     return borne ? [{ words: borne, source, isReported }] : [];
   });
@@ -152,7 +90,7 @@ function statementsFor(
 function splitsIntoStatements(
   words: Word[],
   sources: Source[],
-  lexicon: Lexicon,
+  isShortening: ShorteningTest,
   made: Statement[] = [],
 ): boolean {
   const earlier = made.at(-1);
@@ -169,10 +107,15 @@ function splitsIntoStatements(
       ((isLast && !earlier) || standsAlone(statement)) &&
       (!earlier || canFollow(statement, earlier)) &&
       (isLast ||
-        splitsIntoStatements(rest, sources, lexicon, [...made, statement]));
+        splitsIntoStatements(rest, sources, isShortening, [
+          ...made,
+          statement,
+        ]));
     if (
       canEnd &&
-      statementsFor(words.slice(0, end), sources, earlier, lexicon).some(holds)
+      statementsFor(words.slice(0, end), sources, earlier, isShortening).some(
+        holds,
+      )
     ) {
       return true;
     }
@@ -193,9 +136,10 @@ export function isBorneOut(
   const lexicon = own.grammar === 'unknown' ? lexiconOf(passage) : own;
   const words = wordsOf(claim, lexicon);
   const sources = cited
-    .map(sentence => sourceOf(sentence, cited, passage, lexicon))
+    .map(sentence => sourceOf(sentence, passage, lexicon))
     .filter(source => source.words.length <= MOST_WORDS);
   return (
-    words.length <= MOST_WORDS && splitsIntoStatements(words, sources, lexicon)
+    words.length <= MOST_WORDS &&
+    splitsIntoStatements(words, sources, createShorteningTest(lexicon))
   );
 }

@@ -1,7 +1,7 @@
 import { is, type Word } from './words';
 
 const IRREGULAR_PAST =
-  /^(?:rose|fell|grew|took|gave|made|came|went|won|lost|met|held|paid|sold|bought|built|ran|saw|sent|spent|left|led|began|became|broke|brought|chose|drew|drove|got|kept|knew|felt|stood|sat|struck|threw)$/;
+  /^(?:rose|fell|grew|took|gave|made|came|went|won|lost|met|held|paid|sold|bought|built|ran|saw|sent|spent|left|led|began|became|broke|brought|chose|drew|drove|got|kept|knew|felt|stood|sat|struck|threw|lent|repaid|flew|caught|taught|shot|sank|shrank|wore|ate|drank|heard|read|hid|dug|cut|put|hit|set|shut)$/;
 const SUBJECT = /^(?:i|we|you|he|she|it|they)$/;
 
 /** A word that says something, as opposed to one that holds the sentence together. */
@@ -30,7 +30,7 @@ export function isVerb(words: Word[], at: number): boolean {
   return (
     SUBJECT.test(before.key) ||
     IRREGULAR_PAST.test(word.key) ||
-    is(word, 'finding') ||
+    is(word, 'finding', 'saying') ||
     (is(word, 'participle') && word.key.endsWith('ed')) ||
     (after?.pause === '' &&
       !is(word, 'time', 'figure', 'symbol') &&
@@ -40,6 +40,24 @@ export function isVerb(words: Word[], at: number): boolean {
 
 export function hasVerb(words: Word[]): boolean {
   return words.some((_, at) => isVerb(words, at));
+}
+
+/** Whether the words have a verb that tells what happened or will happen, and not what holds in general. */
+export function isEvent(words: Word[]): boolean {
+  return words.some(
+    ({ key }, at) =>
+      (/ed$|^(?:will|found)$/.test(key) || IRREGULAR_PAST.test(key)) &&
+      isVerb(words, at),
+  );
+}
+
+/** "Last month", "on Friday" or "in 2021". */
+export function isDate(words: Word[]): boolean {
+  const isTime = (word: Word) => is(word, 'time') || /^\d{4}$/.test(word.key);
+  return (
+    words.some(isTime) &&
+    words.every((word, at) => isTime(word) || (at === 0 && is(word, 'scoping')))
+  );
 }
 
 /** A full stop inside one sentence only ends an abbreviation. */

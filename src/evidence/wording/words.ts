@@ -1,4 +1,3 @@
-import { stopWordsFor } from '../../document/fold/terms';
 import { CJK_LETTERS } from '../../document/scripts';
 import {
   foldCase,
@@ -8,9 +7,6 @@ import {
   SOFT_HYPHEN,
   SPACED_LETTERS,
 } from '../../document/typography';
-import { CHINESE, JAPANESE } from './lexicons/eastAsian';
-import { ENGLISH } from './lexicons/english';
-import { FRENCH, GERMAN, SPANISH } from './lexicons/european';
 import type { Lexicon, Role } from './lexicons/lexicon';
 
 /** A word, a set phrase, a figure or a sign. */
@@ -25,15 +21,6 @@ export interface Word {
   standIns: string[][];
 }
 
-const LEXICONS = [ENGLISH, GERMAN, FRENCH, SPANISH, JAPANESE, CHINESE];
-const UNKNOWN: Lexicon = {
-  grammar: 'unknown',
-  respell: text => text,
-  endings: [],
-  roles: new Map(),
-};
-/** At least one word in so many is a telltale, which a title quoted from another language is not enough for. */
-const WORDS_PER_TELLTALE = 25;
 const LONGEST_PHRASE = 4;
 
 const UNSEEN = new RegExp(`[${INVISIBLES}${SOFT_HYPHEN}]`, 'g');
@@ -51,22 +38,8 @@ function tokensOf(text: string, { respell }: Lexicon): string[] {
     .replace(/\s+/g, ' ')
     .replace(LONG_DASH, ' , ')
     .replaceAll('。', '. ');
-  return respell(plainPunctuation(plain)).match(TOKEN) ?? [];
-}
-
-/** In doubt it is one that knows no word, so that nothing can be left out. */
-export function lexiconOf(text: string): Lexicon {
-  const keys = tokensOf(foldCase(text), UNKNOWN);
-  const counts = LEXICONS.map(
-    ({ roles }) =>
-      keys.filter(key => roles.get(key)?.includes('telltale')).length,
-  );
-  const most = Math.max(...counts);
-  const lexicon = LEXICONS[counts.indexOf(most)];
-  // Dutch and Danish share many small words with English.
-  const isNeighbour = lexicon === ENGLISH && !stopWordsFor(text).has('the');
-  const isClear = most > 0 && most * WORDS_PER_TELLTALE >= keys.length;
-  return isClear && !isNeighbour ? lexicon : UNKNOWN;
+  const typed = plainPunctuation(plain);
+  return (respell?.(typed) ?? typed).match(TOKEN) ?? [];
 }
 
 /** How many tokens the word or set phrase at `at` has, and its key. */
@@ -90,12 +63,12 @@ function rolesFor(token: string, key: string, lexicon: Lexicon): Role[] {
     ? undefined
     : lexicon.roles.get(key);
   if (listed) {
-    return listed;
+    return /..[^e]ed$/.test(key) ? [...listed, 'participle'] : listed;
   }
   if (!LETTER.test(key)) {
     return [/\d/.test(key) ? 'figure' : 'symbol'];
   }
-  const roles = lexicon.endings
+  const roles = (lexicon.endings ?? [])
     .filter(([ending]) => ending.test(key))
     .map(([, role]) => role);
   return token[0] === key[0] ? roles : [...roles, 'name'];

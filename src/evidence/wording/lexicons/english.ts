@@ -25,9 +25,7 @@ export const ENGLISH: Lexicon = {
     [/^(?!inter|for|requ|prot|harv|sugg|inv|arr|cont).{3,}est$/, 'narrowing'],
   ],
   roles: rolesOf({
-    telltale: `the and with that from were which this these not you they their
-      she it been would should could must than each after there of by in is was
-      are has have will its our for`,
+    telltale: `the and not you she it of by in is was are has had its our for`,
     article: 'the a an',
     indefinite: 'a an',
     determiner: `this these those its his her their our my your each every all
@@ -41,7 +39,7 @@ export const ENGLISH: Lexicon = {
       uh um er hmm mm oh ah okay ok yeah anyway you_know i_mean of_course
       in_addition in_fact in_particular in_conclusion in_summary in_short
       in_contrast by_contrast in_turn in_order as_a_result for_example
-      for_instance on_the_other_hand taken_together in_this_paper in_this_study
+      for_instance on_the_other_hand taken_together as_expected in_this_paper in_this_study
       in_this_work in_this_article in_this_report in_the_present_study`,
     degree: `very really simply obviously clearly certainly definitely highly
       specifically greatly significantly substantially considerably markedly
@@ -51,7 +49,8 @@ export const ENGLISH: Lexicon = {
     preposition: `in on at by for from to of with within into onto over under
       above below across along around among between through throughout during
       near beside behind inside outside toward towards via upon about up down
-      than like using after before since despite as due_to because_of`,
+      than like using after before since despite as due_to because_of thanks_to
+      owing_to amid following ahead_of alongside`,
     scoping: 'in on at for of with among during under',
     threshold: 'over under above below than',
     terms: 'with under on upon for during after before while where as',
@@ -62,10 +61,11 @@ export const ENGLISH: Lexicon = {
     time: `today yesterday tomorrow overnight later earlier last next now here
       first second third overall afterwards eventually subsequently twice daily
       this year month week morning afternoon evening night spring summer autumn
-      winter monday tuesday wednesday thursday friday saturday sunday`,
+      winter monday tuesday wednesday thursday friday saturday sunday days
+      weeks months years ago`,
     and: 'and but yet so as_well_as',
     contrast: 'but yet while whereas although though',
-    figure: 'half quarter majority minority many some much',
+    figure: 'half quarter majority minority many some much more less fewer',
     auxiliary: 'is are was were am be been has have had do does did will',
     modal: `may might can could must shall should would ought required allowed
       permitted entitled eligible`,
@@ -82,11 +82,11 @@ export const ENGLISH: Lexicon = {
     condition: `if unless until when whenever once whether provided providing
       assuming suppose supposing imagine depending otherwise except excluding
       as_long_as so_long_as in_case in_the_event on_condition subject_to
-      to_the_extent insofar barring pending contingent conditional`,
+      to_the_extent insofar barring pending permitting contingent conditional`,
     hedge: `only solely or either per instead rather apart_from other_than
       at_least at_most at_best at_worst at_first up_to on_average in_part
       in_some for_some in_most in_many in_certain in_rare in_general a_few
-      a_little on_paper at_times so_far for_now combined together jointly
+      a_little almost nearly on_paper at_times so_far for_now combined together jointly
       perhaps maybe possibly probably likely potentially ideally partly
       partially mostly mainly usually typically generally often sometimes
       occasionally temporarily initially originally formerly previously

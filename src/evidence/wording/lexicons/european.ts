@@ -4,17 +4,16 @@ import { rolesOf, type Lexicon } from './lexicon';
 export const GERMAN: Lexicon = {
   grammar: 'european',
   respell: continentalFigures,
-  endings: [[/..(?:s|ß)te[mnrs]?$/, 'narrowing']],
+  endings: [[/^(?!nächs).{2,}[sß]te[mnrs]?$/, 'narrowing']],
   roles: rolesOf({
-    telltale: `und das dem ist nicht mit von für auf ein eine einen einer im zum
-      zur wird wurde sich nach der`,
+    telltale: 'und das dem der ist mit von für auf ein im zum zur sich',
     determiner: `der die das den dem des ein eine einen einem einer eines dieser
       diese dieses diesem diesen seiner seinem seinen ihrer ihrem ihren`,
     pronoun:
       'er sie es ihm ihn ihr ihre seine dies diese dieser dort dabei dafür',
     spare: 'auch außerdem zudem jedoch daher deshalb schließlich zum_beispiel',
     degree: 'bereits schon sehr deutlich einstimmig',
-    preposition: `in im an am auf aus bei beim mit nach seit von vom vor zum zur
+    preposition: `ab in im an am auf aus bei beim mit nach seit von vom vor zum zur
       für durch über unter um entlang während wegen trotz innerhalb gegenüber`,
     scoping: 'bei beim für mit unter',
     threshold: 'über unter',
@@ -47,8 +46,7 @@ export const FRENCH: Lexicon = {
   respell: continentalFigures,
   endings: [[/..raie?n?t$/, 'hedge']],
   roles: rolesOf({
-    telltale: `et est une du dans pour pas aux sont avec qui été ont sur après
-      cette`,
+    telltale: 'et est une du pas au aux qui été ont sur',
     determiner: 'le la les l un une ce cet cette ces son sa ses leur leurs',
     pronoun: 'il elle ils elles lui son sa ses leur leurs cela ce cette y',
     spare:
@@ -85,7 +83,7 @@ export const SPANISH: Lexicon = {
   respell: continentalFigures,
   endings: [[/..[aei]rían?$|drían?$/, 'hedge']],
   roles: rolesOf({
-    telltale: 'el los las y fue fueron pero según más año años tras',
+    telltale: 'el los las y fue más año años',
     determiner: 'el la los las un una unos unas este esta estos estas su sus',
     pronoun: 'él ella ellos ellas su sus esto este esta eso allí',
     spare: 'también además finalmente sin_embargo por_ejemplo por_tanto',

@@ -1,6 +1,6 @@
 /** What a small word does in a sentence. A word with no role carries meaning of its own. */
 export type Role =
-  /** Common in this language and hardly met in its neighbours. */
+  /** A short word that tells its language, as any longer word in these lists does. */
   | 'telltale'
   | 'article'
   | 'indefinite'
@@ -50,11 +50,11 @@ export type Role =
 export interface Lexicon {
   roles: Map<string, Role[]>;
   /** Roles that a word has by its ending. */
-  endings: [RegExp, Role][];
+  endings?: [RegExp, Role][];
   /** How its phrases can be told apart. */
   grammar: 'english' | 'european' | 'clauses' | 'unknown';
   /** Gives a text one spelling for each figure and contraction. */
-  respell: (text: string) => string;
+  respell?: (text: string) => string;
 }
 
 /** Lists are split at white space, and "_" joins the words of a set phrase. */

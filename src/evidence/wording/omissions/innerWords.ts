@@ -1,53 +1,89 @@
 import { leansBack, type Cut } from './cuts';
-import { canOmitClose } from './omittedPhrases';
+import { canOmitClose } from './wholePhrases';
 import {
   followsPause,
   hasVerb,
   isContent,
+  isDate,
+  isEvent,
   isVerb,
   lastPhrase,
   phrasesOf,
-} from './phrases';
-import { has, is, keysOf, type Word } from './words';
+} from '../phrases';
+import { has, is, keysOf, type Word } from '../words';
 
 /** "[The size of] the catch" falls when the catch does, and a vote of "[8 to 1]" is a vote. */
 const DETAIL = /^(?:(?:size|amount|level|number|use|total) of|\d+ to \d+)$/;
+
+/** What raises one kind of cost need not raise costs. */
+const CHANGE =
+  /^(?:(?:reduc|increas|decreas|rais|lower|improv|boost|halv|doubl|worsen)ed|cut)$/;
+
+/** In "rejected the bill [by a wide margin]", these cannot be about the bill. */
+const OF_THE_VERB = /^(?:by|after|because|despite)$/;
+
+const isPlural = ({ key }: Word) =>
+  /[^su]s$|^(?:mice|men|women|children|people)$/.test(key);
+
+function restOfClause(words: Word[]): Word[] {
+  const end = words.findIndex(
+    word => followsPause(word) || is(word, 'condition', 'opener', 'and'),
+  );
+  return end === -1 ? words : words.slice(0, end);
+}
 
 function isDetail({ gap, after: [next] }: Cut): boolean {
   const words = keysOf(gap).join(' ');
   const isPerfect =
     /^ha(?:s|ve|d)$/.test(words) && next?.key.endsWith('ed') === true;
   const endsPhrase = !next || followsPause(next) || !isContent(next);
-  const isDate = endsPhrase && gap.every(word => is(word, 'time'));
+
   return (
     isPerfect ||
-    isDate ||
+    (endsPhrase && isDate(gap) && !is(gap[0], 'preposition')) ||
     (DETAIL.test(words) && (endsPhrase || !is(gap[0], 'figure')))
   );
 }
 
-/** "A [wooden] pier", but not "the [treated] mice" or "[elderly] patients". */
-function isAdjective({ before, gap, after: [noun, ...rest] }: Cut): boolean {
+/** "They built a [wooden] pier", but not "the [treated] mice lived" or "[elderly] patients should rest". */
+function isAdjective({
+  before,
+  gap,
+  after: [noun, ...rest],
+  grammar,
+}: Cut): boolean {
+  const clause = lastPhrase(before);
   const opening = before.at(-1);
   const isPlain = (word: Word) =>
     word.roles.every(role => role === 'name' || role === 'participle');
   if (
+    grammar !== 'english' ||
     !noun ||
-    !is(opening, 'article', 'determiner') ||
     gap.length > 3 ||
     ![...gap, noun].every(isPlain) ||
-    gap.some(word => /[^su]s$/.test(word.key)) ||
+    gap.some(isPlural) ||
     hasVerb([...gap, noun])
   ) {
     return false;
   }
-  // After "the", an adjective can be what tells one part of a whole from another.
+  if (is(opening, 'indefinite')) {
+    return true;
+  }
+  // Elsewhere an adjective can be what tells one part of a whole from another.
   const picksOut =
     gap.length > 1 ||
-    /[^su]s$|^(?:mice|men|women|children|people)$/.test(noun.key) ||
     keysOf([...before, ...rest]).includes(noun.key) ||
-    has(before.slice(-4), 'figure');
-  return is(opening, 'indefinite') || !picksOut;
+    (has(clause.slice(-4), 'figure') && has(clause.slice(-2), 'binding'));
+  const isObject =
+    isEvent(clause) && !clause.some(({ key }) => CHANGE.test(key));
+  return (
+    !picksOut &&
+    (is(opening, 'article', 'determiner')
+      ? isObject || !isPlural(noun)
+      : isObject &&
+        !is(gap[0], 'participle') &&
+        isVerb(clause, clause.length - 1))
+  );
 }
 
 /** "They built a pump [that runs on wind]" is still a pump that they built. */
@@ -87,18 +123,21 @@ function isConjunct({ before, gap, after }: Cut): boolean {
 
 /** A phrase that opens with a preposition, or a closing clause such as "because it rained". */
 function isAdjunct(cut: Cut): boolean {
-  const { before, gap, after } = cut;
+  const { before, gap, after, grammar } = cut;
   const [first] = gap;
   const isShare = is(first, 'binding') && is(before.at(-1), 'figure', 'symbol');
   // A rule names whom it binds, and on what terms.
   const limitsRule = has(lastPhrase(before), 'modal')
     ? is(first, 'terms')
-    : has(after, 'modal') && !hasVerb(before);
+    : has(restOfClause(after), 'modal') && !hasVerb(before);
   const isContrasted =
     is(first, 'preposition') && has([...gap, ...after], 'contrast');
   if (
     gap.length < 2 ||
-    !isContent(before.at(-1)) ||
+    !(
+      isContent(before.at(-1)) ||
+      (grammar !== 'english' && after.length > 0)
+    ) ||
     isShare ||
     limitsRule ||
     isContrasted
@@ -120,7 +159,9 @@ function isAdjunct(cut: Cut): boolean {
   return (
     is(first, 'preposition') &&
     (first.key !== 'to' || !leansBack(gap)) &&
-    phrasesOf(gap).length === 1 &&
+    !gap.some(followsPause) &&
+    // In "to 5% [from 3%] in 2019", the year may be that of either figure.
+    !(has(gap, 'figure') && is(after[0], 'scoping')) &&
     !has(gap, 'opener', 'and') &&
     !hasVerb(gap) &&
     isContent(gap.at(-1)) &&
@@ -133,12 +174,18 @@ function isAdjunct(cut: Cut): boolean {
 export function canOmitWords(cut: Cut): boolean {
   const { before, gap, after } = cut;
   const phrase = lastPhrase(before);
-  const rest = after[0] && !followsPause(after[0]) ? phrasesOf(after)[0] : [];
+
   const verb = phrase.findIndex((_, at) => isVerb(phrase, at));
   // "No effect on the heart" does not bear out "No effect".
   const claimsMore =
-    has(phrase.slice(Math.max(0, verb)), 'narrowing') ||
-    has([...phrase, ...rest], 'negation');
+    phrase.some(
+      (word, at) =>
+        at >= verb &&
+        is(word, 'narrowing') &&
+        !is(phrase[at - 1], 'indefinite') &&
+        !is(phrase[at + 1], 'time') &&
+        !(at === verb && isEvent(phrase) && OF_THE_VERB.test(gap[0].key)),
+    ) || has([...phrase, ...restOfClause(after)], 'negation');
   return (
     (!claimsMore || gap[0].key === 'during') &&
     [isDetail, isAdjective, isDescription, isConjunct, isAdjunct].some(test =>

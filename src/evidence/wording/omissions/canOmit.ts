@@ -1,15 +1,15 @@
 import { cutOf, isScope, type Cut } from './cuts';
-import type { Lexicon } from './lexicons/lexicon';
+import type { Lexicon } from '../lexicons/lexicon';
 import { holdsLimit } from './limits';
 import {
   canOmitClauses,
   canOmitClose,
   canOmitInsertion,
   canOmitOpening,
-} from './omittedPhrases';
-import { canOmitWords } from './omittedWords';
-import { followsPause } from './phrases';
-import { has, is, keysOf, type Word } from './words';
+} from './wholePhrases';
+import { canOmitWords } from './innerWords';
+import { followsPause, lastPhrase } from '../phrases';
+import { has, is, keysOf, type Word } from '../words';
 
 function isStutter({ gap, after }: Cut): boolean {
   return gap.every(
@@ -17,24 +17,31 @@ function isStutter({ gap, after }: Cut): boolean {
   );
 }
 
-function onlyAdds(cut: Cut, grammar: Lexicon['grammar']): boolean {
-  const { before, gap, after } = cut;
+/** What follows an "if" may be part of it, unless it opens a clause of another kind. */
+function mayExtendCondition({ before, gap: [first] }: Cut): boolean {
+  return (
+    has(before, 'condition') && !(followsPause(first) && is(first, 'opener'))
+  );
+}
+
+function onlyAdds(cut: Cut): boolean {
+  const { before, gap, after, grammar } = cut;
   if (gap.length === 0 || isStutter(cut)) {
     return true;
   }
   if (keysOf(gap).join() === 'that') {
     return is(before.at(-1), 'finding', 'saying', 'doubt', 'hedge');
   }
-  if (has(before, 'condition') || before.length + after.length === 0) {
+  if (mayExtendCondition(cut) || before.length + after.length === 0) {
     return false;
   }
   if (grammar === 'clauses') {
     return canOmitClauses(cut);
   }
   if (before.length === 0) {
-    return canOmitOpening(cut, grammar);
+    return canOmitOpening(cut);
   }
-  if (isScope(gap, grammar)) {
+  if (isScope(gap, lastPhrase(before), grammar)) {
     return false;
   }
   if (followsPause(gap[0]) && after.length === 0) {
@@ -57,10 +64,9 @@ export function canOmit(
 ): boolean {
   const bracketed = words.slice(from, to).filter(word => word.isBracketed);
   return (
-    from === to ||
-    (grammar !== 'unknown' &&
-      !holdsLimit(words, [from, to], grammar) &&
-      !isScope(bracketed, grammar) &&
-      onlyAdds(cutOf(words, from, to), grammar))
+    grammar !== 'unknown' &&
+    !holdsLimit(words, [from, to], grammar) &&
+    !isScope(bracketed, [], grammar) &&
+    onlyAdds(cutOf(words, [from, to], grammar))
   );
 }

@@ -1,14 +1,15 @@
 import { isAddition, isScope, leansBack, type Cut } from './cuts';
-import type { Lexicon } from './lexicons/lexicon';
+
 import {
   followsPause,
   hasVerb,
+  isDate,
   isContent,
   isVerb,
   lastPhrase,
   phrasesOf,
-} from './phrases';
-import { has, is, keysOf, type Word } from './words';
+} from '../phrases';
+import { has, is, keysOf, type Word } from '../words';
 
 /** "The trial found that", but not "The trial aims to show that". */
 function isFinding(phrase: Word[]): boolean {
@@ -22,25 +23,28 @@ function isFinding(phrase: Word[]): boolean {
 }
 
 /** What comes before the words that a claim starts with: a setting, a label, a finding's frame or a whole clause. */
-export function canOmitOpening(
-  { gap, after }: Cut,
-  grammar: Lexicon['grammar'],
-): boolean {
+export function canOmitOpening({ gap, after, grammar }: Cut): boolean {
   const [next] = after;
-  if (next.pause === ';' || (is(gap.at(-1), 'and') && gap.length > 1)) {
-    return hasVerb(gap) && !keysOf(gap).includes('that');
+  const joint = gap[gap.length - 1];
+  if (next.pause === ';' || (is(joint, 'and', 'contrast') && gap.length > 1)) {
+    const mayBeInner =
+      has(gap.slice(0, -1), 'opener') &&
+      !followsPause(joint) &&
+      next.pause === '';
+    return hasVerb(gap) && !keysOf(gap).includes('that') && !mayBeInner;
   }
   const isSetting = (phrase: Word[]) =>
     phrase.length === 1
       ? is(phrase[0], 'time', 'label', 'and')
       : !is(phrase[0], 'indefinite') &&
-        (isAddition(phrase) || is(phrase[0], 'time')) &&
-        !isScope(phrase, grammar) &&
+        (isAddition(phrase) || (has(phrase, 'time') && !hasVerb(phrase))) &&
+        !isScope(phrase, [], grammar) &&
         !(is(phrase[0], 'scoping') && has(after, 'modal', 'negation'));
   const phrases = phrasesOf(gap);
   const last = phrases.pop() ?? [];
   const endsThere =
     next.pause === ',' ||
+    (isDate(last) && is(last[0], 'preposition')) ||
     (last.length === 1 &&
       (is(last[0], 'label')
         ? next.pause !== ''
@@ -51,22 +55,41 @@ export function canOmitOpening(
   );
 }
 
+/** As "its owner boasts" is, which would make the rest of its sentence hearsay. Only English shows its verbs well enough to rule that out. */
+function mayBeClause(words: Word[], grammar: Cut['grammar']): boolean {
+  const last = words.length - 1;
+  return (
+    grammar !== 'english' ||
+    has(words, 'auxiliary', 'modal', 'saying') ||
+    isVerb(words, last) ||
+    (isContent(words[0]) &&
+      !is(words[0], 'time', 'figure') &&
+      (is(words[0], 'participle') || is(words[1], 'article'))) ||
+    (last > 0 &&
+      !has(words, 'preposition') &&
+      (hasVerb(words) || words[last].key.endsWith('s')))
+  );
+}
+
 /** A sentence's last phrase is where it says whose words it gives, so that one must be a plain addition. */
-export function canOmitClose({ gap }: Cut): boolean {
+export function canOmitClose({ gap, grammar }: Cut): boolean {
   const last = lastPhrase(gap);
-  return isAddition(last) || has(last, 'and') || /[;:]/.test(gap[0].pause);
+  return (
+    isAddition(last) ||
+    has(last, 'and') ||
+    /[;:]/.test(gap[0].pause) ||
+    !mayBeClause(last, grammar)
+  );
 }
 
 /** Whole phrases between commas. */
-export function canOmitInsertion({ before, gap, after }: Cut): boolean {
+export function canOmitInsertion({
+  before,
+  gap,
+  after,
+  grammar,
+}: Cut): boolean {
   const [next] = after;
-  // As in "The dam, its owner boasts, is safe".
-  const mayBeClause =
-    has(gap, 'auxiliary', 'modal') ||
-    isVerb(gap, gap.length - 1) ||
-    (gap.length > 1 &&
-      !has(gap, 'preposition') &&
-      (hasVerb(gap) || gap[gap.length - 1].key.endsWith('s')));
   if (is(next, 'and')) {
     const sharesFigure =
       !isAddition(gap) && has([...before, ...after], 'figure');
@@ -76,7 +99,7 @@ export function canOmitInsertion({ before, gap, after }: Cut): boolean {
     is(next, 'auxiliary', 'modal') ||
     (isContent(next) && !next.key.endsWith('ing'));
   return (
-    (isAddition(gap) || !(mayBeClause || is(gap[0], 'participle'))) &&
+    (isAddition(gap) || !mayBeClause(gap, grammar)) &&
     !leansBack(after) &&
     (resumes || (is(gap[0], 'preposition') && !hasVerb(gap)))
   );

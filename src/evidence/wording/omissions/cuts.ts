@@ -1,16 +1,21 @@
-import type { Lexicon } from './lexicons/lexicon';
-import { followsPause, isIdle, without } from './phrases';
-import { is, type Word } from './words';
+import type { Lexicon } from '../lexicons/lexicon';
+import { followsPause, isEvent, isIdle, without } from '../phrases';
+import { is, type Word } from '../words';
 
 /** A sentence in three parts, around the words that a claim leaves out. */
 export interface Cut {
   before: Word[];
   gap: Word[];
   after: Word[];
+  grammar: Lexicon['grammar'];
 }
 
 /** Idle words, and articles at the gap's edges, do not bear on its shape. */
-export function cutOf(words: Word[], from: number, to: number): Cut {
+export function cutOf(
+  words: Word[],
+  [from, to]: [number, number],
+  grammar: Lexicon['grammar'],
+): Cut {
   const liveBefore = (end: number) =>
     words.slice(0, end).filter(word => !isIdle(word)).length;
   const live = without(words, isIdle);
@@ -25,21 +30,32 @@ export function cutOf(words: Word[], from: number, to: number): Cut {
     before: live.slice(0, start),
     gap: live.slice(start, end),
     after: live.slice(end),
+    grammar,
   };
 }
 
-/** "In mice" and "under 12" say whom a statement holds for. "In the valley" and "in June" only place it. */
+/**
+ * "In mice" and "under 12" say whom a statement holds for, while "in the valley" and
+ * "in June" only place it. `clause` is what stands before the phrase.
+ */
 export function isScope(
   [first, second]: Word[],
+  clause: Word[],
   grammar: Lexicon['grammar'],
 ): boolean {
+  // A state can hold at one time or place alone: "Entry is free on Sunday".
+  if (/^(?:is|are)$/.test(clause.at(-2)?.key ?? '')) {
+    return is(first, 'scoping', 'threshold');
+  }
   if (is(second, 'figure', 'symbol')) {
-    return is(first, 'threshold');
+    return is(first, 'threshold') && !is(clause.at(-1), 'figure', 'symbol');
   }
   const isPlaced =
-    is(second, 'article', 'determiner', 'pronoun') ||
+    is(second, 'article', 'determiner', 'pronoun', 'time') ||
     (grammar === 'english' && is(second, 'name'));
-  return is(first, 'scoping') && !isPlaced;
+  const isCircumstance =
+    isEvent(clause) && /^(?:at|of|on|with|during)$/.test(first?.key);
+  return is(first, 'scoping') && !isPlaced && !isCircumstance;
 }
 
 /** Whether a phrase opens as one that only adds to its sentence. */

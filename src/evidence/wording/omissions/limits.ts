@@ -1,6 +1,6 @@
-import type { Lexicon } from './lexicons/lexicon';
-import { followsPause, isVerb, lastPhrase } from './phrases';
-import { has, is, type Word } from './words';
+import type { Lexicon } from '../lexicons/lexicon';
+import { followsPause, isVerb, lastPhrase } from '../phrases';
+import { has, is, type Word } from '../words';
 
 /** ", but not in winter" and ", which is unlikely" take back what came before. */
 function speaksOfRest(omitted: Word[]): boolean {
