@@ -3,6 +3,7 @@ import {
   hasVerb,
   isContent,
   isIdle,
+  isPlain,
   isVerb,
   phrasesOf,
   without,
@@ -23,14 +24,69 @@ function isOneClause(words: Word[]): boolean {
 
 /** "In June, the bridge closed" as "The bridge closed, in June". With a second clause, the phrase would change owners. */
 function openingMovedBack(words: Word[]): Word[] | null {
-  const [opening = [], main, ...rest] = phrasesOf(words);
-  const coversAll = opening[0]?.key === 'according to';
-  if (coversAll && main) {
+  const [opening, main, ...rest] = phrasesOf(words);
+  if (!main) {
+    return null;
+  }
+  if (opening[0].key === 'according to') {
     return [...main, ...rest.flat(), ...withPause(opening, ',')];
   }
-  return main && is(opening[0], 'preposition', 'condition') && isOneClause(main)
-    ? [...main, ...withPause(opening, ','), ...rest.flat()]
+  // As a condition it must be matched, since a closing phrase is more easily left out.
+  const [first, ...others] = opening;
+  const moved: Word = {
+    ...first,
+    pause: ',',
+    roles: [...first.roles, 'condition'],
+  };
+  return is(first, 'preposition', 'condition', 'time') && isOneClause(main)
+    ? [...main, moved, ...others, ...rest.flat()]
     : null;
+}
+
+/** "The owner of the mill" as "the mill's owner". */
+function ownerMovedForward(words: Word[]): Word[] | null {
+  const at = words.findIndex(
+    (word, of) =>
+      word.key === 'of' &&
+      words[of - 2]?.key === 'the' &&
+      words[of + 1]?.key === 'the',
+  );
+  const owner = words[at + 2];
+  const endsThere =
+    !words[at + 3] || !isPlain(words[at + 3]) || isVerb(words, at + 3);
+  return at !== -1 && owner && isPlain(owner) && endsThere
+    ? [
+        ...words.slice(0, at - 1),
+        owner,
+        { ...owner, key: 's', roles: ['symbol'] },
+        words[at - 1],
+        ...words.slice(at + 3),
+      ]
+    : null;
+}
+
+/** "Im Mai öffnet das Bad" as "Das Bad öffnet im Mai". German nouns show by their capitals. */
+export function subjectMovedForward(words: Word[]): Word[][] {
+  const verb = words.findIndex(
+    (word, at) =>
+      is(words[at - 1], 'name', 'figure') &&
+      (word.roles.length === 0 || is(word, 'auxiliary')) &&
+      /^d(?:er|ie|as)$/.test(words[at + 1]?.key) &&
+      is(words[at + 2], 'name') &&
+      !is(words[at + 3], 'binding'),
+  );
+  return verb > 0 &&
+    is(words[0], 'preposition') &&
+    !words.slice(0, verb + 1).some(followsPause)
+    ? [
+        [
+          ...words.slice(verb + 1, verb + 3),
+          words[verb],
+          ...words.slice(0, verb),
+          ...words.slice(verb + 3),
+        ],
+      ]
+    : [];
 }
 
 /** '"It is late," Ann said' as "Ann said it is late". */
@@ -109,5 +165,6 @@ export function arrangementsOf(words: Word[]): Word[][] {
     openingMovedBack(words),
     sayerMovedForward(words),
     madeActive(words),
+    ownerMovedForward(words),
   ].filter(arrangement => arrangement !== null);
 }

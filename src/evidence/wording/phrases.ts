@@ -33,7 +33,7 @@ export function isVerb(words: Word[], at: number): boolean {
     is(word, 'finding', 'saying') ||
     (is(word, 'participle') && word.key.endsWith('ed')) ||
     (after?.pause === '' &&
-      !is(word, 'time', 'figure', 'symbol') &&
+      !is(word, 'time', 'period', 'figure', 'symbol') &&
       takesObject)
   );
 }
@@ -53,11 +53,21 @@ export function isEvent(words: Word[]): boolean {
 
 /** "Last month", "on Friday" or "in 2021". */
 export function isDate(words: Word[]): boolean {
-  const isTime = (word: Word) => is(word, 'time') || /^\d{4}$/.test(word.key);
+  const rest = words.slice(is(words[0], 'scoping') ? 1 : 0);
   return (
-    words.some(isTime) &&
-    words.every((word, at) => isTime(word) || (at === 0 && is(word, 'scoping')))
+    rest.length > 0 &&
+    is(words[0], 'scoping', 'time') &&
+    rest.every(word => is(word, 'time', 'period') || /^\d{4}$/.test(word.key))
   );
+}
+
+/** A noun or an adjective, for all that can be told. */
+export function isPlain(word: Word): boolean {
+  return word.roles.every(role => role === 'name' || role === 'participle');
+}
+
+export function isPlural({ key }: Word): boolean {
+  return /[^su]s$|^(?:mice|men|women|children|people|police|staff)$/.test(key);
 }
 
 /** A full stop inside one sentence only ends an abbreviation. */

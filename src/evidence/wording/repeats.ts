@@ -1,6 +1,9 @@
+import { stem } from '../../document/fold/stem';
 import { stopWordsFor, termsOf } from '../../document/fold/terms';
 import type { Claim } from '../../types/run';
 import { isBorneOut } from './isBorneOut';
+import { lexiconOf } from './language';
+import { has, keysOf, wordsOf } from './words';
 
 type Said = Pick<Claim, 'text' | 'supported'>;
 
@@ -9,6 +12,23 @@ const MOST_ADDED = 2;
 
 function follows(claim: string, sentence: string): boolean {
   return isBorneOut(claim, [{ sentence, speaker: null }], sentence);
+}
+
+/** "Lamps cut groundings" does not follow from "Amber lamps cut bird groundings", but is no news after it. */
+function isVaguer(claim: string, earlier: string): boolean {
+  const lexicon = lexiconOf(earlier);
+  const stems = keysOf(wordsOf(claim, lexicon)).map(stem);
+  let shared = 0;
+  const dropped = wordsOf(earlier, lexicon).filter(({ key }) => {
+    const isShared = stem(key) === stems[shared];
+    shared += isShared ? 1 : 0;
+    return !isShared;
+  });
+  return (
+    lexicon.grammar === 'english' &&
+    shared === stems.length &&
+    !has(dropped, 'negation', 'condition', 'doubt', 'narrowing', 'symbol')
+  );
 }
 
 /** Whether the claim adds nothing to an earlier one. Any word put in another's place makes it new. */
@@ -23,6 +43,8 @@ export function repeats(claim: Said, earlier: Said): boolean {
     claim.text === earlier.text ||
     (added.length <= MOST_ADDED &&
       !added.some(term => /\d/.test(term)) &&
-      (follows(claim.text, earlier.text) || follows(earlier.text, claim.text)))
+      (isVaguer(claim.text, earlier.text) ||
+        follows(claim.text, earlier.text) ||
+        follows(earlier.text, claim.text)))
   );
 }

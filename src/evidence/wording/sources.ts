@@ -1,4 +1,8 @@
-import { arrangementsOf, descriptionsStated } from './arrangements';
+import {
+  arrangementsOf,
+  descriptionsStated,
+  subjectMovedForward,
+} from './arrangements';
 import type { Lexicon } from './lexicons/lexicon';
 import { withStandIns } from './standIns';
 import { afterSpeaker, antecedent } from './subjects';
@@ -52,7 +56,8 @@ export function sourceOf(
   const before = isPlaced ? passage.slice(0, at) : '';
   const source = { sentence, before, speaker, words };
   if (lexicon.grammar !== 'english') {
-    return { ...source, forms: [words], reportedForms: [words] };
+    const forms = [words, ...subjectMovedForward(words)];
+    return { ...source, forms, reportedForms: forms };
   }
   const paragraph = before.slice(before.lastIndexOf('\n') + 1);
   const people = {

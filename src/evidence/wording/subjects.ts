@@ -1,5 +1,12 @@
 import { ENGLISH } from './lexicons/english';
-import { isContent, isIdle, isVerb, phrasesOf, without } from './phrases';
+import {
+  isContent,
+  isIdle,
+  isPlural,
+  isVerb,
+  phrasesOf,
+  without,
+} from './phrases';
 import { has, is, keysOf, wordsOf, type Word } from './words';
 
 /** Only for looking back at a few sentences: a wrong break there names nobody. */
@@ -14,7 +21,7 @@ const RIVALS = new Map<string, (word: Word) => boolean>([
   ['he', word => isName(word) || PERSON.test(word.key)],
   ['she', word => isName(word) || PERSON.test(word.key)],
   ['it', word => is(word, 'article', 'determiner') || word.roles.length === 0],
-  ['they', word => /[^s]s$|^(?:people|children|police|staff)$/.test(word.key)],
+  ['they', isPlural],
 ]);
 
 const plainWords = (words: Word[]) => without(words, isIdle);

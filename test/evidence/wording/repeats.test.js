@@ -53,6 +53,7 @@ test.each([
     'The pier reopens to the public in May after repairs.',
   ],
   ['In May, the pier also reopens.', 'The pier reopens in May.'],
+  ['Lamps cut groundings by half.', 'Amber lamps cut bird groundings by half.'],
   ['The fine is $5 million.', 'The fine is $5,000,000.'],
   [
     'The study found that the lamps cut groundings by half.',

@@ -45,24 +45,26 @@ export const ENGLISH: Lexicon = {
       specifically greatly significantly substantially considerably markedly
       dramatically sharply strongly successfully unanimously quickly slowly
       suddenly carefully quietly immediately already recently currently again
-      entire whole various novel both`,
+      entire whole various novel both now later afterwards eventually subsequently`,
     preposition: `in on at by for from to of with within into onto over under
       above below across along around among between through throughout during
       near beside behind inside outside toward towards via upon about up down
       than like using after before since despite as due_to because_of thanks_to
+      contrary_to together_with along_with unlike
       owing_to amid following ahead_of alongside`,
     scoping: 'in on at for of with among during under',
+    among: 'in among for',
     threshold: 'over under above below than',
-    terms: 'with under on upon for during after before while where as',
+    terms: 'with under on upon for during after before while where as between',
     binding: 'of that which who whom whose where than',
     opener: `because since after before while whereas although though as so
       so_that which who whom whose where including such_as especially
       particularly namely as_well_as compared_with compared_to`,
-    time: `today yesterday tomorrow overnight later earlier last next now here
-      first second third overall afterwards eventually subsequently twice daily
-      this year month week morning afternoon evening night spring summer autumn
-      winter monday tuesday wednesday thursday friday saturday sunday days
-      weeks months years ago`,
+    time: `today yesterday tomorrow overnight earlier last next this here first
+      second third overall monday tuesday wednesday thursday friday saturday
+      sunday`,
+    period: `year years month months week weeks day days morning afternoon evening
+      night spring summer autumn winter ago twice times daily`,
     and: 'and but yet so as_well_as',
     contrast: 'but yet while whereas although though',
     figure: 'half quarter majority minority many some much more less fewer',
@@ -77,13 +79,13 @@ export const ENGLISH: Lexicon = {
       thought believes believed`,
     label: `abstract summary background objective objectives methods results
       findings conclusion conclusions note decision`,
-    negation: `not no never none nobody nothing nowhere neither nor without
+    negation: `not no never none nobody nothing nowhere neither nor
       hardly barely scarcely rarely seldom few unable unlikely impossible`,
     condition: `if unless until when whenever once whether provided providing
       assuming suppose supposing imagine depending otherwise except excluding
       as_long_as so_long_as in_case in_the_event on_condition subject_to
       to_the_extent insofar barring pending permitting contingent conditional`,
-    hedge: `only solely or either per instead rather apart_from other_than
+    hedge: `without only solely or either per instead rather apart_from other_than
       at_least at_most at_best at_worst at_first up_to on_average in_part
       in_some for_some in_most in_many in_certain in_rare in_general a_few
       a_little almost nearly on_paper at_times so_far for_now combined together jointly
@@ -110,7 +112,7 @@ export const ENGLISH: Lexicon = {
       insists insisted assert asserts asserted contend contends suspect fear
       fears feared hoped warn warns warned expects assume assumes assumed deny
       denies denied told wrote reckon reckons respectively ? |`,
-    narrowing: `all every any anyone anything everyone those only first second
+    narrowing: `without all every any anyone anything everyone those only first second
       third last most least best worst sole against too between combination
       mixture total sum difference ratio fail fails failed refuse refuses
       refused decline declined reject rejects rejected deny denies denied ban

@@ -4,7 +4,7 @@ import { rolesOf, type Lexicon } from './lexicon';
 export const GERMAN: Lexicon = {
   grammar: 'european',
   respell: continentalFigures,
-  endings: [[/^(?!nächs).{2,}[sß]te[mnrs]?$/, 'narrowing']],
+  endings: [[/^(?!nächs|letz).{2,}[sß]te[mnrs]?$/, 'narrowing']],
   roles: rolesOf({
     telltale: 'und das dem der ist mit von für auf ein im zum zur sich',
     determiner: `der die das den dem des ein eine einen einem einer eines dieser
@@ -16,12 +16,14 @@ export const GERMAN: Lexicon = {
     preposition: `ab in im an am auf aus bei beim mit nach seit von vom vor zum zur
       für durch über unter um entlang während wegen trotz innerhalb gegenüber`,
     scoping: 'bei beim für mit unter',
+    among: 'bei für unter',
     threshold: 'über unter',
     terms: 'bei mit unter für nach',
     binding: 'der des von dass als',
     opener: 'weil da nachdem obwohl während sodass darunter einschließlich',
     and: 'und aber sowie',
     contrast: 'aber doch während obwohl sondern',
+    figure: 'zwei drei vier fünf sechs sieben acht neun zehn hälfte',
     auxiliary: 'ist sind war waren hat haben hatte wird werden wurde wurden',
     modal: 'kann können darf dürfen muss müssen sollte sollten',
     saying: 'sagte sagt erklärte',
@@ -55,11 +57,13 @@ export const FRENCH: Lexicon = {
     preposition: `à au aux de d du des dans en sur sous avec par pour chez parmi
       pendant durant depuis après avant vers malgré lors grâce_à`,
     scoping: 'chez parmi pour avec en sous de d',
+    among: 'parmi pour',
     terms: 'avec sous pour après sur',
     binding: 'de d du des que qu qui dont',
     opener: 'car parce puisque qui dont notamment y_compris tandis alors_que',
     and: 'et mais',
     contrast: 'mais tandis alors_que',
+    figure: 'deux trois quatre cinq six sept huit dix moitié',
     auxiliary: 'est sont était a ont avait sera seront été',
     modal: 'peut peuvent doit doivent pourra devra',
     saying: 'dit a_dit a_déclaré',
@@ -91,11 +95,13 @@ export const SPANISH: Lexicon = {
     preposition: `a al de del en con por para entre sobre desde durante tras
       hacia mediante bajo después antes pese_a`,
     scoping: 'en con para entre bajo de por',
+    among: 'en para entre',
     terms: 'con bajo para tras después',
     binding: 'de del que quien cuyo',
     opener: 'porque ya_que aunque mientras que lo_que incluido incluidos',
     and: 'y pero',
     contrast: 'pero mientras aunque sino',
+    figure: 'dos tres cuatro cinco seis siete ocho nueve diez mitad',
     auxiliary: 'es son era fue fueron ha han había será está están',
     modal: 'puede pueden debe deben podrá deberá',
     saying: 'dijo dice explicó',

@@ -14,6 +14,8 @@ export type Role =
   | 'preposition'
   /** Before a bare noun, it says whom a statement holds for: "in mice". */
   | 'scoping'
+  /** It does so even after the verb. */
+  | 'among'
   /** Before a figure, it sets a bound: "under 12". */
   | 'threshold'
   /** After "may" or "must", it opens the terms of the rule: "with a permit". */
@@ -23,6 +25,8 @@ export type Role =
   /** Opens a clause that only adds to the main one: "because", "which". */
   | 'opener'
   | 'time'
+  /** A length of time, or how often. */
+  | 'period'
   | 'and'
   | 'contrast'
   | 'auxiliary'

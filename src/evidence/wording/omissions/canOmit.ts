@@ -8,7 +8,7 @@ import {
   canOmitOpening,
 } from './wholePhrases';
 import { canOmitWords } from './innerWords';
-import { followsPause, lastPhrase } from '../phrases';
+import { followsPause } from '../phrases';
 import { has, is, keysOf, type Word } from '../words';
 
 function isStutter({ gap, after }: Cut): boolean {
@@ -30,7 +30,10 @@ function onlyAdds(cut: Cut): boolean {
     return true;
   }
   if (keysOf(gap).join() === 'that') {
-    return is(before.at(-1), 'finding', 'saying', 'doubt', 'hedge');
+    return (
+      is(before.at(-1), 'finding', 'saying', 'doubt', 'hedge') ||
+      is(after[0], 'article', 'determiner', 'pronoun')
+    );
   }
   if (mayExtendCondition(cut) || before.length + after.length === 0) {
     return false;
@@ -41,7 +44,7 @@ function onlyAdds(cut: Cut): boolean {
   if (before.length === 0) {
     return canOmitOpening(cut);
   }
-  if (isScope(gap, lastPhrase(before), grammar)) {
+  if (isScope(cut)) {
     return false;
   }
   if (followsPause(gap[0]) && after.length === 0) {
@@ -66,7 +69,7 @@ export function canOmit(
   return (
     grammar !== 'unknown' &&
     !holdsLimit(words, [from, to], grammar) &&
-    !isScope(bracketed, [], grammar) &&
+    !isScope({ before: [], gap: bracketed, after: [], grammar }) &&
     onlyAdds(cutOf(words, [from, to], grammar))
   );
 }

@@ -1,5 +1,13 @@
 import type { Lexicon } from '../lexicons/lexicon';
-import { followsPause, isEvent, isIdle, without } from '../phrases';
+import {
+  followsPause,
+  hasVerb,
+  isEvent,
+  isIdle,
+  isPlural,
+  lastPhrase,
+  without,
+} from '../phrases';
 import { is, type Word } from '../words';
 
 /** A sentence in three parts, around the words that a claim leaves out. */
@@ -34,28 +42,33 @@ export function cutOf(
   };
 }
 
-/**
- * "In mice" and "under 12" say whom a statement holds for, while "in the valley" and
- * "in June" only place it. `clause` is what stands before the phrase.
- */
-export function isScope(
-  [first, second]: Word[],
-  clause: Word[],
-  grammar: Lexicon['grammar'],
-): boolean {
+/** "In mice" and "under 12" say whom a statement holds for, while "in the valley" and "in June" only place it. */
+export function isScope({ before, gap, after, grammar }: Cut): boolean {
+  const [first, second] = gap;
+  const clause = lastPhrase(before);
+  const last = clause.at(-1);
+  const followsVerb =
+    last !== undefined && (after.length === 0 || hasVerb(clause));
   // A state can hold at one time or place alone: "Entry is free on Sunday".
   if (/^(?:is|are)$/.test(clause.at(-2)?.key ?? '')) {
     return is(first, 'scoping', 'threshold');
   }
   if (is(second, 'figure', 'symbol')) {
-    return is(first, 'threshold') && !is(clause.at(-1), 'figure', 'symbol');
+    return (
+      is(first, 'threshold') &&
+      (!followsVerb || isPlural(last) || is(last, 'name'))
+    );
   }
   const isPlaced =
-    is(second, 'article', 'determiner', 'pronoun', 'time') ||
+    is(second, 'article', 'determiner', 'pronoun', 'time', 'period') ||
     (grammar === 'english' && is(second, 'name'));
-  const isCircumstance =
-    isEvent(clause) && /^(?:at|of|on|with|during)$/.test(first?.key);
-  return is(first, 'scoping') && !isPlaced && !isCircumstance;
+  if (isPlaced || !followsVerb) {
+    return is(first, 'scoping') && !isPlaced;
+  }
+  const isGeneral = grammar === 'english' && !isEvent(clause);
+  return is(first, 'among')
+    ? isGeneral || !second?.key.endsWith('ing')
+    : isGeneral && /^(?:at|with|under|during)$/.test(first.key);
 }
 
 /** Whether a phrase opens as one that only adds to its sentence. */

@@ -6,6 +6,8 @@ import {
   isContent,
   isDate,
   isEvent,
+  isPlain,
+  isPlural,
   isVerb,
   lastPhrase,
   phrasesOf,
@@ -21,9 +23,6 @@ const CHANGE =
 
 /** In "rejected the bill [by a wide margin]", these cannot be about the bill. */
 const OF_THE_VERB = /^(?:by|after|because|despite)$/;
-
-const isPlural = ({ key }: Word) =>
-  /[^su]s$|^(?:mice|men|women|children|people)$/.test(key);
 
 function restOfClause(words: Word[]): Word[] {
   const end = words.findIndex(
@@ -53,9 +52,11 @@ function isAdjective({
   grammar,
 }: Cut): boolean {
   const clause = lastPhrase(before);
-  const opening = before.at(-1);
-  const isPlain = (word: Word) =>
-    word.roles.every(role => role === 'name' || role === 'participle');
+  const opening = clause
+    .slice(-3)
+    .filter(word => !isPlain(word) || isVerb(clause, clause.indexOf(word)))
+    .at(-1);
+
   if (
     grammar !== 'english' ||
     !noun ||
@@ -110,6 +111,16 @@ function isConjunct({ before, gap, after }: Cut): boolean {
   if (is(gap[0], 'and') && after.length === 0) {
     return hasVerb(gap) || !has(lastPhrase(before), 'figure');
   }
+  if (
+    gap.every(word => is(word, 'and') || isPlain(word)) &&
+    !hasVerb([...before.slice(-1), ...gap])
+  ) {
+    return (
+      has([gap[0], gap[gap.length - 1]], 'and') &&
+      hasVerb(before) &&
+      !has(words, 'figure')
+    );
+  }
   return (
     is(gap.at(-1), 'and') &&
     isVerb(words, before.length) &&
@@ -150,12 +161,10 @@ function isAdjunct(cut: Cut): boolean {
       (is(first, 'opener') && !is(first, 'binding'));
     return opens && canOmitClose(cut);
   }
+  // "Rose [to a record] 73%" would be another rise.
   const endsPhrase =
-    followsPause(after[0]) ||
-    !isContent(after[0]) ||
-    is(after[0], 'time') ||
-    isVerb([...gap, ...after], gap.length) ||
-    !hasVerb(before);
+    !is(after[0], 'figure', 'symbol') ||
+    is(gap.at(-1), 'name', 'time', 'period');
   return (
     is(first, 'preposition') &&
     (first.key !== 'to' || !leansBack(gap)) &&

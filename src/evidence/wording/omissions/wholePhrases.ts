@@ -37,14 +37,17 @@ export function canOmitOpening({ gap, after, grammar }: Cut): boolean {
     phrase.length === 1
       ? is(phrase[0], 'time', 'label', 'and')
       : !is(phrase[0], 'indefinite') &&
-        (isAddition(phrase) || (has(phrase, 'time') && !hasVerb(phrase))) &&
-        !isScope(phrase, [], grammar) &&
+        (isAddition(phrase) ||
+          (has(phrase, 'time', 'period') && !hasVerb(phrase))) &&
+        !isScope({ before: [], gap: phrase, after, grammar }) &&
         !(is(phrase[0], 'scoping') && has(after, 'modal', 'negation'));
   const phrases = phrasesOf(gap);
   const last = phrases.pop() ?? [];
+  const startsSubject =
+    is(next, 'article', 'pronoun') && isContent(joint) && !hasVerb(last);
   const endsThere =
     next.pause === ',' ||
-    (isDate(last) && is(last[0], 'preposition')) ||
+    (is(last[0], 'preposition') && (isDate(last) || startsSubject)) ||
     (last.length === 1 &&
       (is(last[0], 'label')
         ? next.pause !== ''
