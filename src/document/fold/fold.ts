@@ -44,7 +44,7 @@ export const STRICT: Strictness = {
 };
 
 /** What people type a space for. The bar parts a table's cells, and the caret a number from its exponent. */
-export const LENIENT_GAPS = `${SPACING}_|^`;
+export const LENIENT_GAPS = `${SPACING}_|^⁻`;
 const OFF_KEYBOARD = new RegExp(
   `[${SINGLE_QUOTES}${DOUBLE_QUOTES}${RAISED_DIGITS}]+`,
   'g',

@@ -61,18 +61,20 @@ export function lettersOf(typed: string): Letter[] {
 }
 
 /**
- * Matches, where it is told to, all the letters or some and then a seam. In
- * that case the number of the group that took part is how many are missing.
+ * Matches, where it is told to, the letters that start at `from`, or some of them
+ * and a seam. Then the number of the group that took part is how many are missing.
  */
-export function exactPattern(letters: Letter[], afterSeam: boolean): RegExp {
-  const [first, ...others] = letters;
+export function exactPattern(letters: Letter[], from: number): RegExp {
+  const [first, ...others] = letters.slice(from);
   const rest = others.reduceRight((after, { forms, ligatures, isJoined }) => {
     const ligatureOr = ligatures && `(?<=[${ligatures}])|`;
     const gap = isJoined ? `(?:${ligatureOr}(?![${WORD_ENDS}]))` : '';
     const seam = `[${SEAMS}${isJoined ? '' : '\\d'}]`;
     return `${gap}${SIGNS}(?:(?:${ligatureOr}[${forms}])${after}|${seam}())`;
   }, '');
-  const edge = afterSeam ? `(?<!${MID_PROSE}(?!\\d))` : '';
+  // After a ligature, as in "ﬀ-" and "f", the count of letters may be one too high.
+  const midWord = letters[from - 1]?.ligatures ? '' : `|[${LETTERS}]`;
+  const edge = from > 0 ? `(?<!(?:${MID_PROSE}${midWord})(?!\\d))` : '';
   return new RegExp(`${edge}[${first.forms}]${rest}`, 'y');
 }
 

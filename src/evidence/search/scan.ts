@@ -82,6 +82,15 @@ export function cutUp({ start, end }: TextRange, length: number): TextRange[] {
   }));
 }
 
+/** Parts lie on a grid, so that a sieve meets the same ones wherever a scan starts. */
+function partsFrom(length: number, from: number): TextRange[] {
+  const parts = cutUp({ start: 0, end: length }, PART_LENGTH);
+  return [
+    ...parts.map(({ start, end }) => ({ start: Math.max(start, from), end })),
+    ...parts.map(({ start, end }) => ({ start, end: Math.min(end, from) })),
+  ].filter(({ start, end }) => start < end);
+}
+
 /** Every place in a document, in order. Only what passes a sieve is read. */
 export async function scan(
   source: SourceText,
@@ -97,12 +106,7 @@ export async function scan(
     report(found.size);
   }
 
-  const turn = Math.min(from, source.text.length);
-  const parts = [
-    { start: turn, end: source.text.length },
-    { start: 0, end: turn },
-  ].flatMap(range => cutUp(range, PART_LENGTH));
-  for (const part of parts) {
+  for (const part of partsFrom(source.text.length, from)) {
     await rest();
     const likely = mergeRanges(sieves.flatMap(sieve => sieve(source, part)));
     for (const range of likely.flatMap(each => cutUp(each, WINDOW))) {

@@ -1,5 +1,6 @@
 import { decodeHTML } from 'entities';
 import { firstWhere } from '../../document/offsets';
+import { remembered } from '../../document/remembered';
 import type { SourceText, TextRange } from '../../types/document';
 import {
   exactPattern,
@@ -33,8 +34,9 @@ function letterEntities(text: string): number[] {
   const places: number[] = [];
   for (let at = text.indexOf('&'); at >= 0; at = text.indexOf('&', at + 1)) {
     ENTITY.lastIndex = at;
-    const entity = ENTITY.exec(text)?.[0];
-    if (entity && baseLetters(decodeHTML(entity)).length > 0) {
+    const entity = ENTITY.exec(text)?.[0] ?? '';
+    const read = entity && decodeHTML(entity);
+    if (read !== entity && baseLetters(read).length > 0) {
       places.push(at);
     }
   }
@@ -77,7 +79,7 @@ function finderFor(letters: Letter[]) {
       }
       patterns[first] ??= {
         scout: scoutPattern(letters.slice(first)),
-        exact: exactPattern(letters.slice(first), first > 0),
+        exact: exactPattern(letters, first),
       };
       const { scout, exact } = patterns[first];
       let at = from - 1;
@@ -102,6 +104,9 @@ function finderFor(letters: Letter[]) {
   };
 }
 
+/** What a part was last found to lack. As the user types on, the part need not be sieved again. */
+const ruledOutAt = remembered(() => ({ typed: '', end: 0 }));
+
 export function createSieve(typed: string): Sieve {
   const letters = lettersOf(typed);
   if (letters.length === 0) {
@@ -111,7 +116,7 @@ export function createSieve(typed: string): Sieve {
   const findAllIn = finderFor(letters);
   const findRarestIn = finderFor(letters.slice(rarest));
 
-  return (source, part) => {
+  const sieve: Sieve = (source, part) => {
     const reached = { start: part.start, end: part.end + REACH };
     const text = source.text.slice(reached.start, reached.end);
     const ranges = unsurePlaces(source, reached).map(at => ({
@@ -126,6 +131,18 @@ export function createSieve(typed: string): Sieve {
     while (start < part.end) {
       ranges.push({ start, end: Math.min(part.end, start + WINDOW) });
       start = part.start + find(start + WINDOW - part.start);
+    }
+    return ranges;
+  };
+
+  return (source, part) => {
+    const earlier = ruledOutAt(source, part.start);
+    if (earlier.end === part.end && typed.startsWith(earlier.typed)) {
+      return [];
+    }
+    const ranges = sieve(source, part);
+    if (ranges.length === 0 && HAS_LETTER.test(typed)) {
+      Object.assign(earlier, { typed, end: part.end });
     }
     return ranges;
   };

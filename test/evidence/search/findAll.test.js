@@ -30,6 +30,8 @@ describe('search finds what the user sees', () => {
     ['co2', 'CO₂'],
     ['km2', 'km²'],
     ['10^6', '10⁶'],
+    ['10^-3', '10⁻³'],
+    ['schifffahrt', 'Schiﬀ-\nfahrt'],
     ['cafe in zurich', 'Café in Zürich'],
     ['lodz', 'Łódź'],
     ['كتاب', 'كِتَاب'],
@@ -134,6 +136,14 @@ describe('in a long text', () => {
       starts[59],
     ]);
     expect(await findAll(source, 'l')).toHaveLength(10_000);
+  });
+
+  test('hits come back when a mistyped letter is taken away', async () => {
+    const counts = [];
+    for (const typed of ['ott', 'ottx', 'ottxe', 'ott', 'otter']) {
+      counts.push((await findAll(source, typed)).length);
+    }
+    expect(counts).toEqual([60, 0, 0, 60, 60]);
   });
 
   test('the first hit is reported before the rest is searched', async () => {
