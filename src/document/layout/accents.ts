@@ -8,8 +8,8 @@ const COMBINING =
   '\u0300\u0301\u0302\u0302\u0303\u0303\u0304\u0304\u0306\u0307\u0308\u030A\u030B\u030C\u0327\u0328';
 const AT_AN_END = new RegExp(`^[${SPACING}]|[${SPACING}]$`);
 const DOTTED: Record<string, string> = { ı: 'i', ȷ: 'j' };
-/** How many pieces away in the file an accent's letter may be. */
-const REACH = 2000;
+/** An accent's letter is mostly next to it in the file, but can be anywhere. */
+const MOST_TRIES = 10_000;
 
 function splitOffAccents(piece: Word): Word[] {
   const { text } = piece;
@@ -50,12 +50,14 @@ function putOn(host: Word | undefined, accent: Word): boolean {
 
 /** TeX and others draw an accent as a glyph of its own, over its letter. */
 export function withAccentsJoined(pieces: Word[]): Word[] {
-  if (!pieces.some(piece => AT_AN_END.test(piece.text))) {
+  const count = pieces.filter(piece => AT_AN_END.test(piece.text)).length;
+  if (count === 0) {
     return pieces;
   }
+  const reach = Math.ceil(MOST_TRIES / count) + 1;
   return pieces.flatMap(splitOffAccents).filter((piece, index, all) => {
     if (piece.text.length === 1 && SPACING.includes(piece.text)) {
-      for (let away = 1; away < Math.min(all.length, REACH); away++) {
+      for (let away = 1; away < Math.min(all.length, reach); away++) {
         if (
           putOn(all[index + away], piece) ||
           putOn(all[index - away], piece)

@@ -1,6 +1,7 @@
 import type { SourceText } from '../../types/document';
 import type { PdfPage } from '../../types/pdf';
 import { createTypeCount } from './bodyType';
+import { inFileOrder, isCrowded } from './crowdedPages';
 import { edgesOfPage, type EdgeRow, type Edges } from './edgeRows';
 import { takeLineNumbers } from './lineNumbers';
 import { blocksOfPage } from './pageBlocks';
@@ -72,9 +73,9 @@ export function createLayout() {
 
   return {
     addPage(given: PdfPage) {
-      if (typeof given === 'string') {
+      if (typeof given === 'string' || isCrowded(given)) {
         held.push({
-          page: given,
+          page: typeof given === 'string' ? given : inFileOrder(given),
           edges: edgesOfPage({ sheets: [], isPictured: false }),
         });
       } else {
@@ -84,6 +85,14 @@ export function createLayout() {
       }
       if (held.length - next > REACH) {
         writeNext();
+      }
+    },
+
+    /** After the last page, this spreads the work that `finish` would do at once. */
+    async writeHeld(pause: () => Promise<void>) {
+      while (next < held.length) {
+        writeNext();
+        await pause();
       }
     },
 

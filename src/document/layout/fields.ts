@@ -30,11 +30,11 @@ function nearest(words: Word[], distance: (word: Word) => number) {
   );
 }
 
-function textOf({ value }: PdfField): string {
+export function fieldText({ value }: PdfField): string {
   if (typeof value === 'boolean') {
     return value ? '☑' : '☐';
   }
-  return asPrinted(cleanRun(value).replace(/ +/g, ' ').trim());
+  return cleanRun(value).replace(/ +/g, ' ').trim();
 }
 
 function valueAsWords(text: string, box: Box, words: Word[], size: number) {
@@ -92,7 +92,7 @@ export function withFields(
   const words = printed.flatMap(word => withoutBlank(word, boxes));
   const size = median(words.map(word => word.size)) ?? USUAL_SIZE;
   const values = fields.flatMap((field, index) =>
-    valueAsWords(textOf(field), boxes[index], words, size),
+    valueAsWords(asPrinted(fieldText(field)), boxes[index], words, size),
   );
   return [...words, ...values]
     .sort((a, b) => a.order - b.order)

@@ -82,7 +82,7 @@ function tableIn(box: Box, uprights: Box[], inside: Line[], rules: Box[]) {
     .map((right, at) => ({ left: edges[at] + 1, right: right - 1 }))
     .filter(column => widthOf(column) > MEETING);
   const rows = rowsOf(inside);
-  const isCrowded = (row: Line[]) =>
+  const sharesCells = (row: Line[]) =>
     columns.some(
       column =>
         row.filter(phrase => sharedWidth(phrase, column) > 0).length > 1,
@@ -91,7 +91,7 @@ function tableIn(box: Box, uprights: Box[], inside: Line[], rules: Box[]) {
     columns.some(column => sharedWidth(phrase, column) >= 0);
   // Rules may part only groups of columns.
   const partsEveryColumn =
-    inside.every(isHoused) && rows.filter(isCrowded).length < rows.length / 2;
+    inside.every(isHoused) && rows.filter(sharesCells).length < rows.length / 2;
   return tableOf(rows, rules, partsEveryColumn ? columns : undefined);
 }
 

@@ -46,9 +46,11 @@ export function isHeading(lines: Line[], bodySize: number): boolean {
 }
 
 /** The higher, the more a heading stands out. */
-export function prominenceOf([{ text, size, face }]: Line[]): number {
+export function prominenceOf([{ text, words, face }]: Line[]): number {
   const depth = SECTION_NUMBER.exec(text)?.[1].split('.').length ?? 1;
-  return 100 * Math.round(size) - 10 * depth + (face.isBold ? 1 : 0);
+  const size = Math.round(most(words, word => word.size));
+  const weight = (isCapitals(text) ? 2 : 0) + (face.isBold ? 1 : 0);
+  return 100 * size - 10 * depth + weight;
 }
 
 export interface RankedHeading {

@@ -22,11 +22,13 @@ const STEPS = [1, 5, 10];
 /** The share of lines that a sentence must run into. */
 const RUNNING = 0.3;
 
-type Side = 'left' | 'right';
+const SIDES = ['left', 'right'] as const;
 
-function outerNumbers(phrases: Line[], side: Side): Word[][] {
+function outerNumbers(phrases: Line[]): Word[][] {
   const numbers = phrases
-    .map(({ words }) => words[side === 'left' ? 0 : words.length - 1])
+    .flatMap(({ words }) =>
+      words.length > 2 ? [words[0], words[words.length - 1]] : words,
+    )
     .filter(word => NUMBER.test(word.text))
     .sort((a, b) => a.left - b.left);
   return cutWhere(numbers, (a, b) => sharedWidth(a, b) <= 0).map(column =>
@@ -37,7 +39,7 @@ function outerNumbers(phrases: Line[], side: Side): Word[][] {
 /** A table's rows and a list's items are counted too, but no sentence runs through their numbers. */
 function countsLines(
   column: Word[],
-  side: Side,
+  side: (typeof SIDES)[number],
   phrases: Line[],
   earlier: Word[],
 ): boolean {
@@ -124,12 +126,10 @@ function without(phrases: Line[], numbers: Word[]): Line[] {
 export function takeLineNumbers(phrases: Line[], earlier: Word[]) {
   let rest = phrases;
   let numbers: Word[] = [];
-  for (const side of ['left', 'right'] as const) {
-    for (const column of outerNumbers(rest, side)) {
-      if (countsLines(column, side, rest, earlier)) {
-        numbers = numbers.concat(column);
-        rest = without(rest, column);
-      }
+  for (const column of outerNumbers(phrases)) {
+    if (SIDES.some(side => countsLines(column, side, rest, earlier))) {
+      numbers = numbers.concat(column);
+      rest = without(rest, column);
     }
   }
   return { numbers, rest };

@@ -6,7 +6,7 @@ import { groupBy, isNear, least, lengthOf, most } from './geometry';
 import type { Face, Line, Word } from './types';
 
 /** In ems. Kerning stays below it, and the narrowest word space above. */
-const WORD_GAP = 0.15;
+export const WORD_GAP = 0.15;
 const ALPHANUMERIC = new RegExp(`[${SPACED_LETTERS}${DIGITS}${CJK}]`);
 const UNSPACED_PAIR = new RegExp(`^[${CJK}]{2}$`);
 

@@ -1,5 +1,6 @@
 import type { TextRange } from '../../types/document';
-import { RAISED_DIGITS } from '../typography';
+import { CLOSERS } from '../sentenceBreaks';
+import { CJK, RAISED_DIGITS, SPACED_LETTERS } from '../typography';
 import { isNear, isSameSize, sharedWidth, widthOf } from './geometry';
 import { hasLetters } from './textClues';
 import type { Box, PageBlock, Sheet } from './types';
@@ -12,9 +13,13 @@ const RAISED_LABEL = new RegExp(`^(?:[${RAISED_DIGITS}]+|[*∗†‡§¶]+|[ᵃ�
 const PLAIN_LABEL = /^[[(]?(\d{1,3})(?:[.)\]]? |(?=[A-Z][a-z ]))/;
 
 const UNIT =
-  /(?:^|[^A-Za-zÀ-ÿ'’])(?:[A-Za-zα-ωΑ-Ω]|[kcdmnµμ]m|[mµμ]s|ft|yd|mi|kg|Hz|sec|mol|sin|cos|tan|log|mc|[abd][xyzt]|(?:inch|mile|met(?:re|er))e?s?|\d ?in)$/;
+  /(?:^|[^A-Za-zÀ-ÿ'’])(?:[A-Za-zα-ωΑ-Ω∆∇∂]|[kcdmnµμ]m|[mµμ]s|ft|yd|mi|kg|Hz|sec|mol|sin|cos|tan|log|mc|[abd][xyzt]|(?:inch|mile|met(?:re|er))e?s?|\d ?in)$/;
 const AMOUNT_OR_YEAR = /(?:[$€£¥] ?[\d.,]*|\d[\d,]{2})\d$/;
-const BRACKETED_FORMULA = /\([^()]*[-+−/=·×][^()]*\)$/;
+const BRACKETED_FORMULA = /\((?!.*[a-z]{4})[^()]*[-+−/=·×ᵃ-ᶻ][^()]*\)$/;
+
+const AFTER_WORDS = new RegExp(
+  `(?:[${SPACED_LETTERS}]{3}|[${CJK}]|\\d{4}\\)|\\S[.,;:%!?”’])[${CLOSERS}]* ?$`,
+);
 
 /** The label that a footnote starts with, in plain digits. */
 function labelOf({ lines: [{ text }] }: PageBlock): string | undefined {
@@ -118,7 +123,7 @@ function isNoteMark(before: string, after: string, hasNote: boolean): boolean {
   if (UNIT.test(before) || BRACKETED_FORMULA.test(before)) {
     return false;
   }
-  return hasNote || /(?:[^\s\d⁰¹²³⁴-⁹]{3}|[\d)][.,;:%]) ?$/.test(before);
+  return hasNote || AFTER_WORDS.test(before);
 }
 
 /** The raised numbers of a block that point to a note, as against exponents. */

@@ -116,7 +116,7 @@ function isStretchedSpace(line: Word[], at: number): boolean {
   const isLoose = (other: number) =>
     isNear(other, around[0], 0.03) && other > NARROW_GAP && other < WIDE_GAP;
   if (isAfterStop && gap < 4 * around[0] && around.every(isLoose)) {
-    return !line[at].face.isMonospace;
+    return !line[at].face.isMonospace && hasLetters(line[at].text);
   }
   const alike = others.filter(other =>
     isNear(gapBefore(other), gap, line[at].isSpaced ? 0.15 : 0.03),

@@ -44,7 +44,12 @@ function hasSameWords(a: EdgeRow, b: EdgeRow, step: number): boolean {
   const repeated = a.phrases.filter(phrase =>
     b.phrases.some(other => isSame(phrase, other)),
   );
-  return lengthOf(repeated) >= 0.6 * lengthOf(a.phrases);
+  const isProse = (phrase: Line) =>
+    startsInLowerCase(phrase.text) && wordCount(phrase.text) > 3;
+  return (
+    lengthOf(repeated) >= 0.6 * lengthOf(a.phrases) &&
+    a.phrases.every(phrase => repeated.includes(phrase) || !isProse(phrase))
+  );
 }
 
 /** Such as the steps of one slide, whose every row repeats. */

@@ -1,6 +1,14 @@
 import { countUpTo } from '../offsets';
 import { edgesOf, sliceWord } from './characters';
-import { byBaseline, least, most, sharedWidth, sum, widthOf } from './geometry';
+import {
+  byBaseline,
+  least,
+  lengthOf,
+  most,
+  sharedWidth,
+  sum,
+  widthOf,
+} from './geometry';
 import type { Box, Word } from './types';
 
 /** In ems above the baseline: higher than an underline and lower than a bar over a letter. */
@@ -42,6 +50,7 @@ function strike(piece: Word, strokes: Box[]): Word[] {
 function fitsWords(rule: Box, crossed: Word[]): boolean {
   const em = most(crossed, piece => piece.size);
   return (
+    (lengthOf(crossed) > 1 || widthOf(rule) < em) &&
     rule.left > least(crossed, piece => piece.left) - em &&
     rule.right < most(crossed, piece => piece.right) + 1.5 * em &&
     sum(crossed, piece => sharedWidth(piece, rule)) > 0.5 * widthOf(rule)

@@ -1,23 +1,13 @@
 import { MAX_PDF_CHARACTERS, MAX_PDF_PAGES } from '../../constants/limits';
 import { createLayout } from '../../document/layout/createLayout';
+import { characterCount } from '../../document/layout/crowdedPages';
 import { pagesWithoutText } from '../../document/outline';
 import type { SourceText } from '../../types/document';
-import type { OpenPdf, PdfPage, PdfText } from '../../types/pdf';
+import type { OpenPdf, PdfText } from '../../types/pdf';
 import { createPause } from '../pacing';
 import type { OnProgress } from '../storage/slices';
 import { ImportRefusal } from './ImportRefusal';
 import { dropByteOrderMarks, normalizeLineEndings } from './normalize';
-
-function characterCount(page: PdfPage): number {
-  if (typeof page === 'string') {
-    return page.length;
-  }
-  const { runs, fields = [] } = page;
-  return (
-    runs.reduce((count, { text }) => count + text.length, 0) +
-    fields.reduce((count, { value }) => count + String(value).length, 0)
-  );
-}
 
 async function readPages(
   pdf: OpenPdf,
@@ -30,12 +20,7 @@ async function readPages(
   const layout = createLayout();
   let characters = 0;
 
-  for (let index = 0; index < pdf.pageCount; index++) {
-    const page = await pdf.readPage(index);
-    characters += characterCount(page);
-    if (characters > MAX_PDF_CHARACTERS) {
-      throw new ImportRefusal('tooMuchText');
-    }
+  async function add(page: PdfPage, index: number) {
     layout.addPage(
       typeof page === 'string'
         ? normalizeLineEndings(dropByteOrderMarks(page))
@@ -45,6 +30,19 @@ async function readPages(
     await pause();
   }
 
+  const read = (index: number) =>
+    index < pdf.pageCount ? pdf.readPage(index) : null;
+  let page = await read(0);
+  for (let index = 0; page !== null; index++) {
+    characters += characterCount(page);
+    if (characters > MAX_PDF_CHARACTERS) {
+      throw new ImportRefusal('tooMuchText');
+    }
+    // The engine has a thread of its own, so it reads on during the layout.
+    [page] = await Promise.all([read(index + 1), add(page, index)]);
+  }
+
+  await layout.writeHeld(pause);
   const source = layout.finish();
   if (pagesWithoutText(source).length === pdf.pageCount) {
     throw new ImportRefusal('textlessPdf');
