@@ -1,3 +1,4 @@
+import { RIGHT_TO_LEFT } from '../../document/layout/direction';
 import type { PdfBox, PdfField, PdfPage, PdfRun } from '../../types/pdf';
 
 /** Letters in one font between two spaces, as a range of the page's text. */
@@ -27,8 +28,6 @@ const LEAST_PLACED = 0.9;
 /** In common fonts: the height of a word's box in ems, and its share below the baseline. */
 const BOX_EMS = 1.15;
 const BELOW_BASELINE = 0.2;
-
-const RIGHT_TO_LEFT = /(?=\p{L})[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
 
 /** By where the word lies from its first letter. A single letter does not tell. */
 function angleOf(
@@ -94,9 +93,13 @@ function runOf(
 /** A word without a box joins the run before it, so that none is lost. */
 function runsOf(words: PlacedWord[], text: string): PdfRun[] {
   const angles = anglesOf(words, text);
-  return words.map((word, index) => {
+  return words.flatMap((word, index) => {
     const letters = text.slice(index && word.start, words[index + 1]?.start);
-    return runOf(word, letters.trimStart().replace(/\s+/g, ' '), angles[index]);
+    const run = runOf(word, letters.trim().replace(/\s+/g, ' '), angles[index]);
+    // A space lies outside the word's box. A line's end is only PDFKit's guess, and is left out.
+    return /[^\S\n\r]$/.test(letters)
+      ? [run, { ...run, text: ' ', width: 0 }]
+      : run;
   });
 }
 

@@ -1,3 +1,4 @@
+import { createLayout } from '../../../src/document/layout/createLayout';
 import { fromPdfKit } from '../../../src/services/device/pdfKitPage';
 
 const box = (x, y, width, height) => ({ x, y, width, height });
@@ -57,7 +58,7 @@ test('a word of one letter turns with its own line', () => {
       [LEVEL, box(100, 200, 10, 10)],
     ]),
   );
-  expect(runs.map(run => run.angle)).toEqual([270, 270, 0, 0]);
+  expect(runs.map(run => run.angle)).toEqual([270, 270, 270, 0, 0, 0]);
 });
 
 test("a font size that does not fit the box gives way to the box's", () => {
@@ -70,6 +71,15 @@ test.each([0, 7, 19])('word %i is kept although it has no box', missing => {
   const places = words.map((_, index) => (index === missing ? [] : [LEVEL]));
   const { runs } = fromPdfKit(pageOf(words.join(' '), places));
   expect(runs.map(run => run.text).join('')).toBe(words.join(' '));
+});
+
+test('the layout reads loosely set words as one line, and a raised digit as raised', async () => {
+  const places = [0, 25, 50].map(x => [box(100 + x, 200, 20, 10)]);
+  const page = pageOf('Up to 10\n6', [...places, [box(170, 199, 4, 7)]]);
+  page.words[3].size = 6;
+  const layout = createLayout();
+  layout.addPage(fromPdfKit(page));
+  expect((await layout.finish()).text).toBe('Up to 10⁶\n\n');
 });
 
 const FIELDS = [
