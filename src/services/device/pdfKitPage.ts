@@ -46,24 +46,24 @@ function angleOf(
   return undefined;
 }
 
-/** Each word takes the angle of the longest word of its line, or else that of the line before. */
+/** Each word takes the angle of the longest word of its line, or else that of a line nearby. */
 function anglesOf(words: PlacedWord[], text: string): number[] {
-  const angles: number[] = [];
-  let longest = words[0];
+  const lines: PlacedWord[][] = [];
   words.forEach((word, index) => {
-    if (word.end - word.start > longest.end - longest.start) {
-      longest = word;
+    const before = words[index - 1];
+    if (!before || /[\n\r]/.test(text.slice(before.end, word.start))) {
+      lines.push([]);
     }
-    const next = words[index + 1];
-    if (!next || /[\n\r]/.test(text.slice(word.end, next.start))) {
-      const angle = angleOf(longest, text) ?? angles.at(-1) ?? 0;
-      while (angles.length <= index) {
-        angles.push(angle);
-      }
-      longest = next;
-    }
+    lines[lines.length - 1].push(word);
   });
-  return angles;
+  const longer = (a: PlacedWord, b: PlacedWord) =>
+    b.end - b.start > a.end - a.start ? b : a;
+  const known = lines.map(line => angleOf(line.reduce(longer), text));
+  let angle = known.find(found => found !== undefined) ?? 0;
+  return lines.flatMap((line, index) => {
+    angle = known[index] ?? angle;
+    return line.map(() => angle);
+  });
 }
 
 function runOf(
