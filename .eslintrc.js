@@ -12,7 +12,7 @@ const LAYERS = [
   'types',
 ].map(name => `./src/${name}`);
 
-const SHIPPED = ['App.tsx', 'index.js', 'src/**', 'specs/**', 'assets/**'];
+const SHIPPED = ['./App.tsx', './index.js', 'src/**', 'specs/**', 'assets/**'];
 
 const importZones = [
   ...LAYERS.map((target, index) => ({

@@ -7,15 +7,16 @@ export function createServices(device: Device): Services {
   const data = createDataServices(device);
   return {
     ...data,
-    generate: createRunner(device, data),
+    runner: createRunner(device, data),
     copyText: device.copyText,
     shareText: device.shareSheet.shareText,
     rememberLaunchAppearance: device.rememberLaunchAppearance,
     requestDownload: device.modelSupport.requestDownload,
+    warmUp: device.modelSupport.warmUp,
     async modelState() {
       const availability = await device.model.isAvailable();
       return availability === 'off'
-        ? ((await device.modelSupport.offReason()) ?? 'disabled')
+        ? ((await device.modelSupport.offReason()) ?? 'unanswered')
         : availability;
     },
   };

@@ -1,12 +1,7 @@
 import type { Device, ShareSheet } from './device';
 import type { ModelState, ModelSupport } from './model';
-import type { RunProgress, RunRequest } from './run';
+import type { Runner } from './runner';
 import type { DataServices } from './services';
-
-export interface RunControls {
-  signal: AbortSignal;
-  onProgress(progress: RunProgress): void;
-}
 
 /** All that the screens can ask for. */
 export interface Services
@@ -14,8 +9,7 @@ export interface Services
     DataServices,
     Pick<Device, 'copyText' | 'rememberLaunchAppearance'>,
     Pick<ShareSheet, 'shareText'>,
-    Pick<ModelSupport, 'requestDownload'> {
+    Pick<ModelSupport, 'requestDownload' | 'warmUp'> {
   modelState(): Promise<ModelState>;
-  /** Saves the run as done or failed, or discards it when cancelled. */
-  generate(request: RunRequest, controls: RunControls): Promise<void>;
+  runner: Runner;
 }

@@ -15,13 +15,13 @@ export interface Claim {
   citations: Citation[];
   supported: boolean;
   wording: Wording;
-  /** What a glossary entry defines, in the document's spelling. */
+  /** What a glossary entry defines, or the heading of an outline's entry. */
   term: string | null;
   /** The user has taken it out of the result, and can put it back. */
   leftOut: boolean;
 }
 
-/** Which parts of a document the model was given. */
+/** Which parts of a document the model read. */
 export interface Coverage {
   contextChunkIndexes: number[];
   /** The ranges of those chunks, so that a run outlives a change of chunking. */
@@ -34,10 +34,7 @@ export type Ending = 'complete' | 'stopped' | 'capped' | 'cutOff';
 
 export interface RunOutcome extends Coverage {
   ending: Ending;
-  /**
-   * In the order shown: a first summary's lead or the most direct answer, the
-   * other supported claims in document order, then the unverified ones.
-   */
+  /** In the order shown: a summary's lead or the most direct answer first, unverified claims last. */
   items: Claim[];
 }
 
@@ -45,7 +42,7 @@ export interface RunRequest {
   documentId: string;
   kind: RunKind;
   question: string | null;
-  /** For "Read more": the summary that this run adds to. */
+  /** For "Read more": the run to go on from. The new run is whole without it. */
   continuesRunId: string | null;
 }
 
@@ -58,6 +55,9 @@ export interface AiRun extends RunRequest, RunOutcome {
 }
 
 export interface RunProgress {
-  stage: 'waiting' | 'reading' | 'checking' | 'repairing';
-  coverage: Coverage;
+  stage: 'waiting' | 'reading' | 'writing';
+  /** From 0 to 1. */
+  fraction: number;
+  /** What has been read and checked so far. Claims are only ever added at the end. */
+  outcome: RunOutcome;
 }

@@ -4,6 +4,8 @@ import type { AiRun, RunProgress, RunRequest } from './run';
 export type RunSlot = Pick<RunRequest, 'documentId' | 'kind'>;
 
 export interface ActiveRun extends RunProgress {
+  /** The id that it is saved under. */
+  id: string;
   request: RunRequest;
   /** Ends the run and keeps the claims checked so far. */
   stop(): void;

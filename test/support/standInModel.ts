@@ -9,17 +9,20 @@ import type {
   ModelSupport,
   OffReason,
 } from '../../src/types/model';
-import { standInReply } from './standInReply';
+import { asksToPoint, standInReply } from './standInReply';
 
 const LIMITS: ModelLimits = { contextTokens: 4096, replyTokens: 500 };
+const PIECES = 4;
 const DOWNLOAD_STEPS = [0.25, 0.5, 0.75, 1];
 
 interface StandInOptions {
   mode?: 'stand-in' | 'off' | 'unsupported' | 'slow' | 'declined';
-  /** Used up in order. After them, replies are built from the prompt. */
+  /** For the requests that write claims, used up in order. After them, replies are built from the prompt. */
   replies?: string[];
   delayMs?: number;
   offReason?: OffReason;
+  /** Awaited before each line of claims and before their end, in place of a delay. */
+  pace?(): Promise<void>;
 }
 
 /** Sets no timer for no delay, and leaves none behind when aborted. */
@@ -37,20 +40,44 @@ export function createStandInModel({
   replies = [],
   delayMs = 0,
   offReason = 'disabled',
+  pace,
 }: StandInOptions = {}): { model: LocalModel; modelSupport: ModelSupport } {
   const canned = [...replies];
   let availability: Availability =
     mode === 'off' || mode === 'unsupported' ? mode : 'available';
 
-  async function request(prompt: string, { signal }: GenerateOptions) {
+  async function stream(
+    reply: string,
+    { signal, onText }: Required<GenerateOptions>,
+  ) {
+    const lines = reply.split('\n');
+    const count = pace ? lines.length : PIECES;
+    for (let done = 1; done <= count; done++) {
+      await (pace?.() ?? wait(delayMs / count, signal));
+      onText(
+        pace
+          ? lines.slice(0, done).join('\n')
+          : reply.slice(0, (reply.length * done) / count),
+      );
+    }
+    await pace?.();
+    return reply;
+  }
+
+  async function request(prompt: string, options: Required<GenerateOptions>) {
     if (availability !== 'available') {
       throw new ModelError('unavailable');
     }
-    await wait(mode === 'slow' ? 2 * RUN_TIME_LIMIT_MS : delayMs, signal);
+    if (mode === 'slow') {
+      await wait(2 * RUN_TIME_LIMIT_MS, options.signal);
+    }
     if (mode === 'declined') {
+      await wait(delayMs, options.signal);
       throw new ModelError('declined');
     }
-    return canned.shift() ?? standInReply(prompt);
+    return asksToPoint(prompt)
+      ? standInReply(prompt)
+      : stream(canned.shift() ?? standInReply(prompt), options);
   }
 
   async function requestDownload(onProgress: (fraction: number) => void) {
@@ -68,6 +95,8 @@ export function createStandInModel({
     model: createLocalModel({ isAvailable: async () => availability, request }),
     modelSupport: {
       limits: async () => LIMITS,
+      warmUp() {},
+      countTokens: async () => null,
       offReason: async () => (availability === 'off' ? offReason : null),
       requestDownload,
     },

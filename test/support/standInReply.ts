@@ -1,9 +1,8 @@
-import { TASKS, type TaskName } from '../../src/evidence/runs/tasks';
-import {
-  countWords,
-  keyTerms,
-  sharedShare,
-} from '../../src/evidence/runs/wording';
+import { termsOf } from '../../src/document/fold/terms';
+import { pointingRequest } from '../../src/evidence/runs/reading/pointing';
+import { TASKS } from '../../src/evidence/runs/writing/tasks';
+import { countWords } from '../../src/evidence/wording/countWords';
+import type { RunKind } from '../../src/types/run';
 import {
   importanceAmong,
   sentencesOf,
@@ -18,6 +17,8 @@ type Picker = (
   question: string,
 ) => Sentence[];
 
+const COUNTS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+const TERM = /^[^:,.]{2,30}(?=: | is an? | means )/;
 const FIRM_ACTION =
   /\b(?:must|should|needs? to|agreed to|action item|to-?do|will (?!be |not |have )\w+|muss|müssen|sollte?n?|doit|doivent|deben?)\b|должн|必须|应该|需要|必要|해야/i;
 const DEFINITION =
@@ -38,7 +39,7 @@ function evenParts(sentences: Sentence[], count: number): Sentence[][] {
   ).filter(part => part.length > 0);
 }
 
-/** The best statement of each part. A document's opening usually holds its lead. */
+/** The best statement of each part. */
 const mainPoints: Picker = (sentences, count) => {
   const importance = importanceAmong(sentences);
   return evenParts(statementsOf(sentences, count), count).map(
@@ -58,7 +59,7 @@ const sectionOpenings: Picker = (sentences, count, question) => {
 
 /** The sentences with most of the question's rarer words. */
 const answers: Picker = (sentences, count, question) => {
-  const asked = keyTerms(question);
+  const asked = new Set(termsOf(question));
   const rarity = (term: string) =>
     Math.log(
       1 +
@@ -70,8 +71,8 @@ const answers: Picker = (sentences, count, question) => {
       (sum, term) => sum + (terms.has(term) ? rarity(term) : 0),
       0,
     );
-  const related = sentences.filter(
-    ({ terms }) => sharedShare(asked, terms) > 0,
+  const related = sentences.filter(({ terms }) =>
+    [...asked].some(term => terms.has(term)),
   );
   const ranked = bestFirst(statementsOf(related, 1), score);
   return ranked
@@ -91,52 +92,48 @@ function matching(pattern: RegExp): Picker {
       .slice(0, count);
 }
 
-const PICKERS: Record<TaskName, Picker> = {
-  summary: mainPoints,
-  readMore: mainPoints,
-  keyPoints: mainPoints,
+const PICKERS: Record<RunKind, Picker> = {
+  summary: sentences => sentences,
+  keyPoints: sentences => sentences,
   answer: answers,
   outline: sectionOpenings,
   actionItems: matching(FIRM_ACTION),
   glossary: matching(DEFINITION),
 };
 
-function dataAfter<Data>(label: RegExp, lines: string[]): Data[] {
-  return lines
-    .filter(line => label.test(line))
-    .map(line => JSON.parse(line.replace(label, '')));
+/** The count for which the prompt holds this request, if it does. */
+function countAsked(prompt: string, request: (count: number) => string) {
+  return COUNTS.find(count => prompt.includes(`\n\n${request(count)}`));
 }
 
-function requestIn(lines: string[]) {
-  return (Object.keys(TASKS) as TaskName[])
-    .flatMap(name =>
-      Array.from({ length: TASKS[name].maxClaims }, (_, index) => ({
-        name,
-        count: index + 1,
-      })),
-    )
-    .find(({ name, count }) => lines.includes(TASKS[name].request(count)));
-}
+export const asksToPoint = (prompt: string) =>
+  countAsked(prompt, pointingRequest) !== undefined;
 
-/** Answers one of the app's prompts with sentences picked from its passages. It repairs nothing. */
-export function standInReply(prompt: string): string {
-  const lines = prompt.split('\n');
-  const request = requestIn(lines);
-  if (!request) {
-    return '[]';
-  }
-  const sentences = dataAfter<string[]>(/^Passage \d+: /, lines).flatMap(
-    sentencesOf,
-  );
-  const [question = ''] = dataAfter<string>(/^Question: /, lines);
-  const picked = PICKERS[request.name](sentences, request.count, question);
+function pointingReply(sentences: Sentence[], count: number): string {
+  const picked = mainPoints(sentences, count, '');
   return JSON.stringify(
-    picked.map(({ text, heading }) => ({
-      quote: quoteFrom(text),
-      claim:
-        request.name === 'outline' && heading
-          ? `${heading}: ${mainClause(text)}`
-          : mainClause(text),
-    })),
+    bestFirst(picked, importanceAmong(sentences)).map(({ number }) => number),
   );
+}
+
+/** Answers one of the app's prompts with sentences picked from it. */
+export function standInReply(prompt: string): string {
+  const sentences = sentencesOf(prompt);
+  const toPoint = countAsked(prompt, pointingRequest);
+  if (toPoint) {
+    return pointingReply(sentences, toPoint);
+  }
+  const question = /^Question: (.*)$/m.exec(prompt)?.[1] ?? '';
+  const [picked = []] = (Object.keys(TASKS) as RunKind[]).flatMap(kind => {
+    const count = countAsked(prompt, TASKS[kind].request);
+    return count ? [PICKERS[kind](sentences, count, question)] : [];
+  });
+  const entries = picked.map(({ text }) =>
+    JSON.stringify({
+      term: TERM.exec(text)?.[0],
+      quote: quoteFrom(text),
+      claim: mainClause(text),
+    }),
+  );
+  return entries.join('\n') || 'None';
 }

@@ -1,15 +1,15 @@
-import { countWords, keyTerms } from '../../src/evidence/runs/wording';
+import { stopWordsFor, termsOf } from '../../src/document/fold/terms';
+import { countWords } from '../../src/evidence/wording/countWords';
 
 export interface Sentence {
+  number: number;
   text: string;
   terms: Set<string>;
-  /** The nearest heading above it in its passage. */
+  /** The nearest heading above it. */
   heading: string | null;
 }
 
-const LINE_MARK = /^(?:[-*+•>#]\s*|\[[ x]\] |\d{1,2}[.)] )+/;
 const FINISHED = /[.!。！।]["'”’»)」』]*$/;
-const HEADING = /^[#\d. ]*([\p{Lu}\p{Lo}][^.!?:;,。！？，]{1,50})$/u;
 const OPENS_A_STATEMENT = /^[\p{Lu}\p{Lo}]/u;
 const LEANS_ON_CONTEXT =
   /^(?:It|Its|This|That|These|Those|They|He|She|I|And|But|So|Then|Of|For example|Such|Yeah|Okay)\b/;
@@ -17,12 +17,16 @@ const STATES_A_FINDING =
   /\b(?:found|finds?|shows?|concluded?|recommends?|proposes?|voted|agreed|decided|purpose)\b/i;
 const NOT_PROSE = /[{}<>|=@[\]]|https?:/;
 
-export function sentencesOf(passage: string[]): Sentence[] {
+/** The numbered sentences of one of the app's prompts. */
+export function sentencesOf(prompt: string): Sentence[] {
+  const lines = Array.from(prompt.matchAll(/^(?:\[(\d+)\]|#) (.*)$/gm));
+  const stopWords = stopWordsFor(lines.map(line => line[2]).join(' '));
   let heading: string | null = null;
-  return passage.map(marked => {
-    heading = HEADING.exec(marked)?.[1] ?? heading;
-    const text = marked.replace(LINE_MARK, '');
-    return { text, terms: keyTerms(text), heading };
+  return lines.flatMap(([, number, escaped]) => {
+    const text = escaped.replaceAll('\\u003c', '<');
+    heading = number ? heading : text;
+    const terms = new Set(termsOf(text, stopWords));
+    return number ? { number: Number(number), text, terms, heading } : [];
   });
 }
 

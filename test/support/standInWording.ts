@@ -1,4 +1,4 @@
-import { countWords } from '../../src/evidence/runs/wording';
+import { countWords } from '../../src/evidence/wording/countWords';
 
 const PAUSE = /[,;:،] |[，；：、]/g;
 const SIDE_CLAUSE =

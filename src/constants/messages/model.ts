@@ -1,3 +1,4 @@
+import { ModelError } from '../../types/errors';
 import type { ModelErrorCode } from '../../types/model';
 import { MAX_QUESTION_LENGTH, RUN_TIME_LIMIT_MS } from '../limits';
 
@@ -13,6 +14,13 @@ export const MODEL_ERROR_MESSAGES: Record<ModelErrorCode, string> = {
   timeout: `The model did not finish within ${RUN_TIME_LIMIT_MS / 1000} seconds.`,
   failed: 'The model did not give a usable reply.',
 };
+
+/** A fault of ours is not blamed on the model. Only its name is given, as its message could hold a document's words. */
+export function runFailureMessage(error: Error): string {
+  return error instanceof ModelError
+    ? MODEL_ERROR_MESSAGES[error.code]
+    : `Citelamp ran into a fault of its own (${error.name}).`;
+}
 
 export const QUESTION_MESSAGES = {
   empty: 'Type a question.',

@@ -1,87 +1,88 @@
 import { Mutex } from 'async-mutex';
-import { DOCUMENT_GONE } from '../../constants/messages/general';
-import { MODEL_ERROR_MESSAGES } from '../../constants/messages/model';
-import { resultParts } from '../../evidence/results/selectResult';
-import { performRun } from '../../evidence/runs/performRun';
+import { NOTHING_READ } from '../../evidence/runs/runState';
 import type { Device } from '../../types/device';
-import type { SourceDocument } from '../../types/document';
-import { ExplainedError, ModelError } from '../../types/errors';
-import type { AiRun, RunRequest } from '../../types/run';
-import type { RunControls, Services } from '../../types/appServices';
+import type { RunProgress, RunRequest } from '../../types/run';
+import type { ActiveRun, Runner, RunSlot } from '../../types/runner';
 import type { DataServices } from '../../types/services';
-import { createPause } from '../pacing';
+import { runAndSave } from './runAndSave';
 
-export function createRunner(
-  device: Device,
-  { library, runs }: DataServices,
-): Services['generate'] {
+interface UnderWay {
+  view: ActiveRun;
+  isDiscarded: boolean;
+}
+
+const keyOf = ({ documentId, kind }: RunSlot) => `${documentId} ${kind}`;
+
+export function createRunner(device: Device, data: DataServices): Runner {
   // A phone's model takes one request at a time.
   const modelTurn = new Mutex();
+  const underWay = new Map<string, UnderWay>();
+  const listeners = new Set<() => void>();
+  const notify = () => listeners.forEach(listener => listener());
 
-  function pendingRun(request: RunRequest, source: SourceDocument): AiRun {
-    return {
-      ...request,
-      id: device.newId(),
-      createdAt: device.now().toISOString(),
-      sourceHash: source.textHash,
-      status: 'pending',
-      error: null,
-      items: [],
-      contextChunkIndexes: [],
-      contextRanges: [],
-      chunkCount: 0,
-      ending: 'complete',
+  /** A run that is stopped while it waits goes on at once, only to end. */
+  async function takeTurn(signal: AbortSignal): Promise<() => void> {
+    const turn = modelTurn.acquire();
+    if (!signal.aborted) {
+      await new Promise(resolve => {
+        signal.addEventListener('abort', resolve);
+        turn.then(resolve);
+      });
+    }
+    return () => turn.then(release => release());
+  }
+
+  function begin(request: RunRequest) {
+    const controller = new AbortController();
+    const entry: UnderWay = {
+      isDiscarded: false,
+      view: {
+        id: device.newId(),
+        request,
+        stage: underWay.size > 0 ? 'waiting' : 'reading',
+        fraction: 0,
+        outcome: NOTHING_READ,
+        stop: () => controller.abort(),
+      },
     };
-  }
-
-  async function settle(
-    run: AiRun,
-    source: SourceDocument,
-    controls: RunControls,
-  ): Promise<AiRun> {
-    try {
-      const earlier = run.continuesRunId
-        ? resultParts(await runs.list(source.id), run.continuesRunId)
-        : [];
-      const outcome = await performRun(
-        { kind: run.kind, question: run.question, source, earlier },
-        {
-          ...controls,
-          model: device.model,
-          limits: await device.modelSupport.limits(),
-          now: device.now,
-          pause: createPause(),
-        },
-      );
-      return { ...run, ...outcome, status: 'done' };
-    } catch (error) {
-      const code = error instanceof ModelError ? error.code : 'failed';
-      return { ...run, status: 'failed', error: MODEL_ERROR_MESSAGES[code] };
-    }
-  }
-
-  async function generate(request: RunRequest, controls: RunControls) {
-    const source = await library.read(request.documentId);
-    if (!source) {
-      throw new ExplainedError(DOCUMENT_GONE);
-    }
-    const pending = pendingRun(request, source);
-    await runs.save(pending);
-    if (modelTurn.isLocked()) {
-      controls.onProgress({ stage: 'waiting', coverage: pending });
-    }
-    const settled = await modelTurn.runExclusive(() =>
-      settle(pending, source, controls),
-    );
-    await (controls.signal.aborted
-      ? runs.remove(source.id, pending.id)
-      : runs.save(settled));
-  }
-
-  return (request, controls) =>
-    new Promise((resolve, reject) => {
-      // Cancel answers at once, also for a run that still waits its turn.
-      controls.signal.addEventListener('abort', () => resolve());
-      generate(request, controls).then(resolve, reject);
+    underWay.set(keyOf(request), entry);
+    notify();
+    return runAndSave(device, data, entry.view, {
+      signal: controller.signal,
+      takeTurn: () => takeTurn(controller.signal),
+      isDiscarded: () => entry.isDiscarded,
+      onProgress(progress: RunProgress) {
+        entry.view = { ...entry.view, ...progress };
+        notify();
+      },
     });
+  }
+
+  return {
+    async start(request, onEnd) {
+      if (underWay.has(keyOf(request))) {
+        return;
+      }
+      try {
+        const end = await begin(request).catch(error => ({ run: null, error }));
+        await onEnd?.(end);
+      } finally {
+        underWay.delete(keyOf(request));
+        notify();
+      }
+    },
+    activeIn: slot => underWay.get(keyOf(slot))?.view ?? null,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    discard(matches) {
+      for (const entry of underWay.values()) {
+        if (matches(entry.view.request)) {
+          entry.isDiscarded = true;
+          entry.view.stop();
+        }
+      }
+    },
+  };
 }

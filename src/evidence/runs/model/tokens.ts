@@ -15,3 +15,18 @@ export function estimateTokens(text: string): number {
   const ascii = text.length - alphabetic - dense;
   return Math.ceil(ascii / ASCII_PER_TOKEN + alphabetic / 2 + dense);
 }
+
+export type TokenCounter = (text: string) => Promise<number>;
+
+/** A platform may count the prompt without what it wraps around it. */
+const WRAPPING_TOKENS = 96;
+
+/** By the platform's own count where it has one. */
+export function createTokenCounter(
+  count: (text: string) => Promise<number | null>,
+): TokenCounter {
+  return async text => {
+    const counted = await count(text);
+    return counted === null ? estimateTokens(text) : counted + WRAPPING_TOKENS;
+  };
+}

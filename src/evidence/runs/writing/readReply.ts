@@ -3,17 +3,30 @@ import { z } from 'zod';
 
 /** A claim as the model wrote it, not yet checked. */
 export interface Draft {
-  quote: string;
+  quotes: string[];
   claim: string;
+  term: string | null;
 }
 
-const draftSchema = z.object({
-  quote: z.string().catch(''),
-  claim: z
-    .string()
-    .regex(/[\p{L}\p{N}]/u)
-    .transform(claim => claim.replace(/\s+/g, ' ').trim()),
-});
+const words = z
+  .string()
+  .regex(/[\p{L}\p{N}]/u)
+  .transform(text => text.replace(/\s+/g, ' ').trim());
+const quoteList = z
+  .union([z.array(z.string()), z.string().transform(quote => [quote])])
+  .catch([]);
+
+const draftSchema = z
+  .object({
+    quote: quoteList,
+    quotes: quoteList,
+    claim: words,
+    term: words.nullable().catch(null),
+  })
+  .transform(({ quote, quotes, ...rest }) => ({
+    ...rest,
+    quotes: [...quote, ...quotes],
+  }));
 
 /**
  * An innermost object that the model closed itself. Only these are repaired,
@@ -62,6 +75,12 @@ function draftsIn(json: string): Draft[] {
       return [];
     }
   });
+}
+
+/** Whether the reply ends inside an object. */
+export function breaksOff(reply: string): boolean {
+  const rest = escapeQuoteMarks(reply).split(CLOSED_OBJECT).at(-1) ?? '';
+  return /\{\s*(?:["'“]|$)/.test(rest);
 }
 
 /** The whole claims of a reply, whatever surrounds them and wherever it stops. */

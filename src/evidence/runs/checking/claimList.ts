@@ -1,0 +1,59 @@
+import { overlaps } from '../../../document/ranges';
+import type { Citation, Claim } from '../../../types/run';
+import { countWords } from '../../wording/countWords';
+import { repeats } from '../../wording/repeats';
+
+export interface Room {
+  claims: number;
+  words: number;
+}
+
+/** A lead and three claims. */
+export const FEWEST_CLAIMS = 4;
+/** Kept free for each of those still to come. */
+const SHORT_CLAIM_WORDS = 18;
+
+export const wordsIn = (claims: Claim[]) =>
+  claims.reduce((sum, { text }) => sum + countWords(text), 0);
+
+const sentenceOf = ({ before, words, after }: Citation) =>
+  before + words + after;
+
+function isSaidAlready(claim: Claim, earlier: Claim): boolean {
+  const sharesSentence = claim.citations.some(ours =>
+    earlier.citations.some(
+      theirs =>
+        overlaps(ours, theirs) || sentenceOf(ours) === sentenceOf(theirs),
+    ),
+  );
+  const isWhole = [claim, earlier].some(each => each.wording === 'document');
+  return (sharesSentence && isWhole) || repeats(claim, earlier);
+}
+
+function fits(claims: Claim[], room: Room): boolean {
+  return claims.length <= room.claims && wordsIn(claims) <= room.words;
+}
+
+/**
+ * The list with the claim, if it is new and there is room. Cited claims never
+ * move. Unverified ones stand after them, and give way to them.
+ */
+export function withClaim(list: Claim[], claim: Claim, room: Room): Claim[] {
+  if (list.some(earlier => isSaidAlready(claim, earlier))) {
+    return list;
+  }
+  const all = [...list, claim];
+  const cited = all.filter(each => each.supported);
+  const toCome = Math.min(FEWEST_CLAIMS, room.claims) - cited.length;
+  const words = room.words - Math.max(0, toCome) * SHORT_CLAIM_WORDS;
+  if (claim.supported && !fits(cited, { ...room, words })) {
+    return list;
+  }
+  return all
+    .filter(each => !each.supported)
+    .filter(each => each === claim || !repeats(each, claim))
+    .reduce(
+      (kept, each) => (fits([...kept, each], room) ? [...kept, each] : kept),
+      cited,
+    );
+}

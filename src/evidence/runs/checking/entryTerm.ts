@@ -1,0 +1,42 @@
+import { overlaps } from '../../../document/ranges';
+import { inSentence } from '../../../document/snippets';
+import type { SourceText } from '../../../types/document';
+import type { Claim } from '../../../types/run';
+import { locateQuote } from '../../locating/locateQuote';
+import type { Given } from './checkClaim';
+
+/** A term over the wrong definition would be a false claim, so the cited sentence or its heading must name it. */
+export function definedTerm(
+  source: SourceText,
+  { sentences }: Given,
+  { citations: [cited] }: Claim,
+  term: string | null,
+): string | null {
+  if (!cited || term === null) {
+    return term;
+  }
+  const naming = sentences.filter(
+    (sentence, at) =>
+      overlaps(sentence, cited) ||
+      (sentence.kind === 'heading' &&
+        overlaps(sentences[at + 1] ?? sentence, cited)),
+  );
+  const [place] = locateQuote(source, naming, term);
+  return place ? inSentence(source, place).words : null;
+}
+
+/** The heading that the cited words stand under, if no unread text lies between them. */
+export function headingAbove(
+  { ranges, sentences }: Given,
+  { citations: [cited] }: Claim,
+): string | null {
+  const stretch = cited && ranges.find(range => overlaps(range, cited));
+  const heading = sentences.findLast(
+    ({ kind, start, end }) =>
+      kind === 'heading' &&
+      stretch &&
+      stretch.start <= start &&
+      end <= cited.start,
+  );
+  return heading?.text ?? null;
+}

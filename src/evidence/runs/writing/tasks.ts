@@ -1,0 +1,58 @@
+import type { RunKind } from '../../../types/run';
+
+export interface Task {
+  /** What to ask for, given the number of entries that there is room for. */
+  request(count: number): string;
+  /** Invites an empty reply. It ends the prompt, or the model lists something regardless. */
+  ifNone?: string;
+  mostClaims: number;
+  /** The reply is stopped once it has the first, and never passes the second. */
+  words?: { enough: number; most: number };
+  /** The model first points at sentences, and then writes from those. */
+  readsInPasses?: boolean;
+  /** "Read more" adds to a list, and writes a summary anew. */
+  isList?: boolean;
+  /** Every entry is wanted, and not only the best, so a full list goes on in the same passages. */
+  wantsAll?: boolean;
+}
+
+const LIST = { mostClaims: 8, isList: true };
+const shortenEach = (count: number) =>
+  `Shorten each of the ${count} sentences to its main statement.`;
+
+export const TASKS: Record<RunKind, Task> = {
+  summary: {
+    request: shortenEach,
+    mostClaims: 7,
+    words: { enough: 115, most: 150 },
+    readsInPasses: true,
+  },
+  keyPoints: { ...LIST, request: shortenEach, readsInPasses: true },
+  answer: {
+    request: count =>
+      `Find the sentences that answer the question, at most ${count}, the most direct answer first.`,
+    ifNone:
+      'Leave out any sentence that does not answer the question. If none gives the answer, reply with only: None',
+    mostClaims: 3,
+  },
+  actionItems: {
+    ...LIST,
+    request: count =>
+      `Find the sentences that state action items, at most ${count}: tasks that someone is to do in the future.`,
+    ifNone:
+      'A past event is not a task. If no sentence assigns a task, reply with only: None',
+    wantsAll: true,
+  },
+  outline: {
+    ...LIST,
+    request: count =>
+      `Find ${count} different sentences that outline the document: one for each of its parts, from its start to its end.`,
+  },
+  glossary: {
+    ...LIST,
+    request: count =>
+      `Make a glossary of up to ${count} different technical terms that the sentences define. For each term, find the sentence that defines it.`,
+    ifNone: 'If no term is defined, reply with only: None',
+    wantsAll: true,
+  },
+};

@@ -1,0 +1,103 @@
+import { ModelError } from '../../../types/errors';
+import type { Claim, Ending } from '../../../types/run';
+import {
+  checkClaim,
+  unverifiedClaim,
+  type Given,
+} from '../checking/checkClaim';
+import { FEWEST_CLAIMS, withClaim, wordsIn } from '../checking/claimList';
+import { definedTerm, headingAbove } from '../checking/entryTerm';
+import { numberedAmong } from '../reading/sentenceList';
+import type { RunState } from '../runState';
+import { meaningOfProse } from './proseReply';
+import { breaksOff, readReply, type Draft } from './readReply';
+import { entriesAskedFor } from './writingPrompt';
+
+/** The share of a run's progress that reading takes. */
+export const READING_SHARE = 0.4;
+
+interface Writing extends Given {
+  prompt: string;
+  /** Called as soon as the model has answered. */
+  onAnswer?(): void;
+}
+
+function claimFrom({ kind, source }: RunState, given: Given, draft: Draft) {
+  const claim = checkClaim(source, given, draft);
+  if (kind === 'glossary') {
+    return { ...claim, term: definedTerm(source, given, claim, draft.term) };
+  }
+  return kind === 'outline'
+    ? { ...claim, term: headingAbove(given, claim) }
+    : claim;
+}
+
+/** Adds up to `count` claims to the run's result, and shows each. */
+export function createClaimCollector(run: RunState, count: number) {
+  const inherited = run.outcome().items;
+  const { enough = Infinity, most = Infinity } = run.task.words ?? {};
+  const room = { claims: inherited.length + count, words: most };
+  const cited = () =>
+    run.outcome().items.filter(it => it.supported && !inherited.includes(it));
+  const fullness = () =>
+    Math.max(
+      cited().length / count,
+      Math.min(cited().length / FEWEST_CLAIMS, wordsIn(cited()) / enough, 1),
+    );
+  return {
+    isFull: () => fullness() >= 1,
+    add(claim: Claim): void {
+      run.record({ items: withClaim(run.outcome().items, claim, room) });
+      run.show('writing', READING_SHARE + (1 - READING_SHARE) * fullness());
+    },
+  };
+}
+
+/** Has the model write, and checks each claim as it closes. */
+export async function writeClaims(
+  run: RunState,
+  { prompt, onAnswer, ...given }: Writing,
+): Promise<Ending> {
+  const count = entriesAskedFor(run, given.sentences);
+  const claims = createClaimCollector(run, count);
+  let written = 0;
+  let closedUpTo = -1;
+
+  const reply = await run.model.ask(prompt, {
+    replyTokens: run.limits.replyTokens,
+    isEnough(soFar) {
+      if (soFar.lastIndexOf('}') > closedUpTo) {
+        closedUpTo = soFar.lastIndexOf('}');
+        for (const draft of readReply(soFar).slice(written)) {
+          if (written++ === 0) {
+            onAnswer?.();
+          }
+          if (!claims.isFull()) {
+            claims.add(claimFrom(run, given, draft));
+          }
+        }
+      }
+      return claims.isFull();
+    },
+  });
+
+  if (written === 0) {
+    const meaning = meaningOfProse(reply, run.kind === 'answer');
+    const isResult =
+      meaning === 'answer' ||
+      (meaning === 'nothingFound' && run.kind !== 'summary');
+    if (!isResult) {
+      throw new ModelError(meaning === 'declined' ? 'declined' : 'failed');
+    }
+    onAnswer?.();
+    if (meaning === 'answer') {
+      claims.add(unverifiedClaim(reply.replace(/\s+/g, ' ').trim()));
+    }
+  }
+  if (!claims.isFull() && breaksOff(reply)) {
+    return 'cutOff';
+  }
+  const hasMore =
+    written >= count && numberedAmong(given.sentences).length > count;
+  return run.task.isList && hasMore ? 'capped' : 'complete';
+}
