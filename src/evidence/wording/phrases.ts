@@ -46,7 +46,7 @@ export function hasVerb(words: Word[]): boolean {
 export function isEvent(words: Word[]): boolean {
   return words.some(
     ({ key }, at) =>
-      (/ed$|^(?:will|found)$/.test(key) || IRREGULAR_PAST.test(key)) &&
+      (/ed$|^(?:will|found|had|been)$/.test(key) || IRREGULAR_PAST.test(key)) &&
       isVerb(words, at),
   );
 }

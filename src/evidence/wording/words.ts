@@ -26,7 +26,7 @@ const LONGEST_PHRASE = 4;
 const UNSEEN = new RegExp(`[${INVISIBLES}${SOFT_HYPHEN}]`, 'g');
 const LONG_DASH = /[—―、]|--|(?<!\d) [-–] /g;
 const TOKEN = new RegExp(
-  `(?:\\d+|(?<!\\S)\\.\\d+)(?:[.,:]\\d+)*|[${SPACED_LETTERS}](?:-?[${SPACED_LETTERS}\\d])*|!=|\\S`,
+  `(?:\\d+|(?<!\\S)\\.\\d+)(?:[.,:]\\d+)*(?:-[a-z]+)*|[${SPACED_LETTERS}](?:-?[${SPACED_LETTERS}\\d])*|!=|\\S`,
   'g',
 );
 const LETTER = new RegExp(`[${SPACED_LETTERS}${CJK_LETTERS}]`);
