@@ -8,8 +8,6 @@ import { cellCount, cellRange, roughCellRange } from './grid';
 /** A cell of the grid that holds some of a sentence. The screens call it a passage. */
 export type Chunk = PagedRange & { index: number; text: string };
 
-export const chunkCount = cellCount;
-
 const cellsOf = remembered(cellsWithSentences);
 
 export function passageCount(source: SourceText): number {
