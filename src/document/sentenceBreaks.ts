@@ -45,6 +45,9 @@ const SPEECH_TAG =
 const LEADS_ON =
   /(?<=[,，、،]|\s(?:the|an?|of|and|n?or|but|not|no|to|in|on|at|by|for|from|with|as|than|that|is|are|was|were|its|their))/y;
 
+const CAPTION =
+  /^(?:Fig(?:ure|ura|\.)?|Tab(?:le|elle|leau|la|\.)|Abb(?:ildung|\.)|Chart|Exhibit|Listing|Box|Source|图|図|表) ?(?:[A-Z]?[\d.–-]*\d|[IVX]+|(?=:))(?:[.:：]| [-–—|]| [^a-z]|$)/i;
+
 const BRACKETS = ['()', '“”', '（）', '「」'];
 const LONGEST_INSERTION = 200;
 
@@ -70,6 +73,11 @@ export function leadsOn(text: string): boolean {
 
 export function isPunctuated(text: string): boolean {
   return PUNCTUATED.test(text);
+}
+
+/** It starts as "Figure 2: The pier" does, and not as "Figure 2 shows". */
+export function isCaption(text: string): boolean {
+  return !startsInLowerCase(text) && CAPTION.test(text);
 }
 
 function isShortForm(text: string, dot: number): boolean {

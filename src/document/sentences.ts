@@ -2,7 +2,7 @@ import type { SourceText, TextRange } from '../types/document';
 import type { Reading, Sentence } from '../types/reading';
 import { blockAt, parsedBlocksIn } from './blocks';
 import { piecesOf } from './parsing/cuts';
-import { type ParsedBlock, readingFrom, trimmed } from './parsing/draft';
+import { type ParsedBlock, readingFrom, trimmedReading } from './parsing/draft';
 import { isOneSentence } from './parsing/liveText';
 import { overlaps } from './ranges';
 import { extentOf, readingOf, sliceReading } from './reading';
@@ -97,11 +97,7 @@ function sentencesOf({ kind, turn }: ParsedBlock, whole: Reading): Sentence[] {
     { start: 0, end: whole.text.length },
     LONGEST_SENTENCE,
   ).forEach(piece => {
-    const words = trimmed(whole.text, piece);
-    const { text, spans } =
-      words.end - words.start === whole.text.length
-        ? whole
-        : sliceReading(whole, words);
+const { text, spans } = trimmedReading(whole, piece);
     if (text && kind !== 'aside') {
       const { start, end } = extentOf(spans);
       sentences.push({

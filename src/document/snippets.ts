@@ -9,8 +9,9 @@ import type { Reading } from '../types/reading';
 import { blocksIn } from './blocks';
 import { flowsIn } from './flows';
 import { pageAt, unpaged } from './pages';
-import { CELL_BREAK, draftOf, KEPT_BREAK } from './parsing/draft';
+import { draftOf, KEPT_BREAK } from './parsing/draft';
 import { BULLET } from './parsing/listMarkers';
+import { printedRow } from './parsing/printed';
 import { typeset } from './parsing/typeset';
 import { overlaps, widen } from './ranges';
 import {
@@ -20,7 +21,6 @@ import {
   rewriteAll,
   sourceRangeOf,
   spanAt,
-  swapped,
 } from './reading';
 import { sentencesIn } from './sentences';
 import { CJK } from './typography';
@@ -182,7 +182,7 @@ export function readFragment(
   // The widths of a few cut lines tell nothing, so only a blank line, a bullet or a table keeps a break.
   const stored = readingOf([spanAt(text, { start: 0, end: text.length })]);
   const lines = rewriteAll(stored, MEANT_BREAK, { text: KEPT_BREAK });
-  const { spans } = kind === 'pdf' ? swapped(lines, '\t', CELL_BREAK) : lines;
+  const { spans } = kind === 'pdf' ? printedRow(lines) : lines;
   const reading = typeset(unpaged(kind, text), draftOf('paragraph', spans));
   return partsOf(reading, readRangeOf(reading, words), {
     start: 0,

@@ -41,12 +41,10 @@ export function isLink(source: SourceText, { start, end }: TextRange): boolean {
     return true;
   }
   const [, words, label] = reference;
-  return (
-    (label !== undefined &&
-      /[^\d\s,]/.test(words) &&
-      !/[\w\])]/.test(text.charAt(start - 1))) ||
-    isDefined(source, start, label || words)
-  );
+  // In a fragment, the definition is out of sight.
+  const isPlainlyLink =
+    /^[A-Za-z*_].* |^`/.test(words) && /^(?:[a-z\d][\w .#-]*)?$/.test(label ?? '?') && !/[\w\])]/.test(text.charAt(start - 1));
+  return isPlainlyLink || isDefined(source, start, label || words);
 }
 
 /** What a wiki link shows: its alias, or else its page. */

@@ -13,7 +13,7 @@ import {
   sourceRangeOf,
 } from '../reading';
 import { endsInStop, leadsOn, startsInLowerCase } from '../sentenceBreaks';
-import { readingFrom } from './draft';
+import { trimmedReading } from './draft';
 import { opensItem } from './listMarkers';
 import { gapAround, joinLines } from './typeset';
 
@@ -122,12 +122,12 @@ export function liveTextOf(
   if (kind === 'aside' || (kind === 'tableRow' && WORDLESS.test(shown.text))) {
     return NOTHING;
   }
-  const live = withoutPassedOver(source, shown);
+  const live = trimmedReading(withoutPassedOver(source, shown));
   if (kind !== 'code' && !live.text.includes('\n')) {
     return live;
   }
   return isOneSentence(kind)
-    ? rewriteAll(readingFrom(live, gapAround(live.text, 0).end), SPACING, {
+    ? rewriteAll(live, SPACING, {
         text: ' ',
       })
     : withSentencesUnbroken(source, live);

@@ -39,6 +39,11 @@ function styled(text: string, range: TextRange, marks: PrintMark[]): Reading {
     );
 }
 
+/** A stored row has a tab between its cells, and U+2028 where a line ends inside one. */
+export function printedRow(stored: Reading): Reading {
+  return swapped(swapped(stored, '\t', CELL_BREAK), '\u2028', '\n');
+}
+
 function footnoteOf(reading: Reading): Draft {
   const [first] = reading.spans;
   const label = first.styles.includes('noteMark')
@@ -64,7 +69,7 @@ function draftsOfBlock(
     return splitRange(text, block, '\n').map(row =>
       draftOf(
         'tableRow',
-        swapped(styled(text, row, marks), '\t', CELL_BREAK).spans,
+        printedRow(styled(text, row, marks)).spans,
       ),
     );
   }

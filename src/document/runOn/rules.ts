@@ -9,15 +9,12 @@ import { widthOf } from '../plain/lines';
 import { extentOf } from '../reading';
 import {
   endsInAbbreviation,
-  endsInStop,
-  isPunctuated,
+  endsInStop, isCaption, isPunctuated,
   leadsOn,
   sentenceBreaks,
   startsInLowerCase,
 } from '../sentenceBreaks';
 
-const CAPTION =
-  /^(?:Fig(?:ure|ura|\.)?|Tab(?:le|elle|leau|la|\.)|Abb(?:ildung|\.)|Chart|Exhibit|Listing|Box|Source|图|図|表) ?(?:[A-Z]?[\d.–-]*\d|[IVX]+|(?=:))(?:[.:：]| [-–—|]| [^a-z]|$)/i;
 const GREETING = /^.{1,40},$/;
 const SPLIT_WORD = /[^\s\d-][-\u2010]$/;
 /** Shorter text that reaches no full stop may be a label in a figure. */
@@ -51,7 +48,7 @@ export function mayContinue(block: ParsedBlock): boolean {
 export function isFloat({ kind, live }: ParsedBlock): boolean {
   return (
     kind === 'tableRow' ||
-    (!startsInLowerCase(live.text) && CAPTION.test(live.text))
+    isCaption(live.text)
   );
 }
 
