@@ -1,57 +1,57 @@
-import { useMemo } from 'react';
 import { requestOf, selectResult } from '../evidence/results/selectResult';
+import type { DocumentInfo } from '../types/document';
 import type { AiRun, RunKind, RunRequest } from '../types/run';
+import { presentSavedRun } from './resultRoutes';
 import { useActiveRun, useStartRun } from './useGeneration';
 import { useModelState } from './useModel';
+import { useRested } from './useRested';
+
+const DOUBLE_TAP_MS = 500;
 
 export type Result = ReturnType<typeof useResult>;
 
 interface Options {
-  documentId: string;
+  source: DocumentInfo;
   runs: AiRun[];
   kind: RunKind;
   chosenRunId?: string;
-  /** Called when a new result is on its way to take the chosen one's place. */
-  onSuperseded(): void;
+  /** Called when a question is asked, as its answer takes the chosen one's place at once. */
+  onAsk(): void;
 }
 
 /** What the panel shows for one kind of run, and the runs that can be started from there. */
-export function useResult({
-  documentId,
-  runs,
-  kind,
-  chosenRunId,
-  onSuperseded,
-}: Options) {
-  const shown = useMemo(
-    () => selectResult(runs, kind, chosenRunId),
-    [runs, kind, chosenRunId],
-  );
-  const active = useActiveRun({ documentId, kind });
+export function useResult({ source, runs, kind, chosenRunId, onAsk }: Options) {
+  const slot = { documentId: source.id, kind };
+  const active = useActiveRun(slot);
   const modelReady = useModelState() === 'available';
-  const startRun = useStartRun();
+  const startRun = useStartRun(presentSavedRun);
 
   function start(request: Partial<RunRequest> = {}) {
-    startRun({
-      documentId,
-      kind,
-      question: null,
-      continuesRunId: null,
-      ...request,
-    });
-    if (!request.continuesRunId) {
-      onSuperseded();
+    startRun({ ...slot, question: null, continuesRunId: null, ...request });
+    if (request.question) {
+      onAsk();
     }
   }
 
   return {
-    ...shown,
+    ...selectResult(
+      runs,
+      kind,
+      chosenRunId,
+      active && {
+        ...active.request,
+        ...active.outcome,
+        id: active.id,
+        sourceHash: source.textHash,
+        status: 'pending',
+      },
+    ),
     kind,
     active,
-    /** Whether the run under way, or else the failed one, is a "Read more". */
-    continuing: Boolean((active?.request ?? shown.failed)?.continuesRunId),
     canStart: modelReady && !active,
+    // Stop takes the place of the button that started the run, where a double tap would hit it.
+    canStop: useRested(Boolean(active), DOUBLE_TAP_MS) === true,
     start,
-    retry: (run: AiRun) => start(requestOf(run)),
+    retry: (run: RunRequest) => start(requestOf(run)),
   };
 }

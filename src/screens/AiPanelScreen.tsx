@@ -36,6 +36,7 @@ export function AiPanelScreen({
       <LoadedRuns documentId={documentId}>
         {(source, runs) => (
           <AiPanel
+            key={source.id}
             source={source}
             runs={runs}
             params={params}

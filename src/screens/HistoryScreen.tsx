@@ -7,25 +7,11 @@ import { EmptyState } from '../components/common/EmptyState';
 import { Header } from '../components/common/Header';
 import { Screen, ScrollColumn } from '../components/common/Screen';
 import { savedResults } from '../evidence/results/selectResult';
+import { panelShowing } from '../hooks/resultRoutes';
 import { useDeleteRun } from '../hooks/useRuns';
 import type { SourceDocument } from '../types/document';
-import type { Routes, ScreenProps } from '../types/navigation';
+import type { ScreenProps } from '../types/navigation';
 import type { AiRun } from '../types/run';
-
-function panelShowing({
-  id: runId,
-  documentId,
-  kind,
-}: AiRun): Routes['AiPanel'] {
-  switch (kind) {
-    case 'summary':
-      return { documentId, runId, tab: 'summary' };
-    case 'answer':
-      return { documentId, runId, tab: 'ask' };
-    default:
-      return { documentId, runId, tab: 'extract', extractKind: kind };
-  }
-}
 
 export function HistoryScreen({ navigation, route }: ScreenProps<'History'>) {
   const deleteRun = useDeleteRun();

@@ -4,7 +4,9 @@ import {
   useState,
   type ComponentProps,
 } from 'react';
-import { RUN_KIND_LABELS } from '../../constants/messages/results';
+import { resultNoun, RUN_KIND_LABELS } from '../../constants/messages/results';
+import { identityOf, isList } from '../../evidence/results/selectResult';
+import { kindShownBy } from '../../hooks/resultRoutes';
 import { useModelState } from '../../hooks/useModel';
 import { useQuestionForm } from '../../hooks/useQuestionForm';
 import { useResult } from '../../hooks/useResult';
@@ -14,12 +16,14 @@ import type { AiRun, ExtractKind } from '../../types/run';
 import { ClipSheet } from '../board/ClipSheet';
 import { Chips } from '../common/Chips';
 import { EmptyState } from '../common/EmptyState';
+import { Label } from '../common/Label';
 import { ScrollColumn } from '../common/Screen';
+import { SectionTitle } from '../common/SectionTitle';
 import { ModelExplainer } from './ModelExplainer';
 import { PanelBar } from './PanelBar';
 import { QuestionField } from './QuestionField';
 import { ResultView } from './ResultView';
-import { RunStatus } from './RunStatus';
+import { RunNotices } from './RunNotices';
 
 const EXTRACT_KINDS: ExtractKind[] = [
   'keyPoints',
@@ -56,19 +60,19 @@ interface Props {
 }
 
 export function AiPanel({ source, runs, params, setParams }: Props) {
-  const { tab, extractKind = 'keyPoints', runId, summarizeIfNone } = params;
-  const kind = (
-    { summary: 'summary', ask: 'answer', extract: extractKind } as const
-  )[tab];
+  const { tab, runId, summarizeIfNone } = params;
+  const kind = kindShownBy(params);
   const result = useResult({
-    documentId: source.id,
+    source,
     runs,
     kind,
     chosenRunId: runId,
-    onSuperseded: () => setParams({ runId: undefined }),
+    onAsk: () => setParams({ runId: undefined }),
   });
-  const { parts, active, failed, continuing } = result;
-  const blank = parts.length === 0 && !active && !failed;
+  const { shown, successor, failed } = result;
+  const identity = shown && identityOf(shown, runs);
+  const question = (shown ?? failed)?.question;
+  const blank = !shown && !failed;
   // Both are held here, so that what is typed outlives a change of result or tab.
   const [toClip, setToClip] = useState<TextRange | null>(null);
   const questionForm = useQuestionForm(source.id);
@@ -86,35 +90,37 @@ export function AiPanel({ source, runs, params, setParams }: Props) {
     }
   }, [summarizeIfNone, modelKnown]);
 
+  const shared = { source, result, onClip: setToClip };
   return (
     <>
-      <ScrollColumn
-        topWhenChanged={`${kind} ${parts[0]?.id} ${Boolean(active) && !continuing}`}
-      >
-        {tab === 'extract' && (
+      <ScrollColumn topWhenChanged={`${kind} ${identity} ${failed?.id}`}>
+        {isList(kind) && (
           <Chips
             label="What to extract"
             options={EXTRACT_KINDS.map(value => ({
               value,
               label: RUN_KIND_LABELS[value],
             }))}
-            chosen={extractKind}
-            onChoose={chosen => setParams({ extractKind: chosen })}
+            chosen={kind}
+            onChoose={extractKind => setParams({ extractKind })}
           />
         )}
         <ModelExplainer />
-        {!continuing && <RunStatus {...result} />}
-        {blank && <EmptyState {...BEFORE_FIRST_RUN[tab]} />}
-        {parts.length > 0 && (
-          <ResultView
-            key={parts[0].id}
-            source={source}
-            result={result}
-            onClip={setToClip}
-          />
+        {question ? (
+          <Label role="heading" variant="lead">
+            {question}
+          </Label>
+        ) : null}
+        <RunNotices result={result} textHash={source.textHash} />
+        {shown && <ResultView key={identity} run={shown} {...shared} />}
+        {successor && <SectionTitle>{`New ${resultNoun(kind)}`}</SectionTitle>}
+        {/* With this key it moves up as it is, once it replaces the one above. */}
+        {successor && (
+          <ResultView key={successor.id} run={successor} {...shared} />
         )}
+        {blank && <EmptyState {...BEFORE_FIRST_RUN[tab]} />}
       </ScrollColumn>
-      <PanelBar title={source.title} result={result}>
+      <PanelBar source={source} result={result}>
         {tab === 'ask' && <QuestionField form={questionForm} result={result} />}
       </PanelBar>
       {toClip && (

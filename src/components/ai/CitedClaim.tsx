@@ -1,103 +1,127 @@
+import { Fragment, memo } from 'react';
 import { View } from 'react-native';
-import { QUOTE_FOUND } from '../../constants/messages/results';
-import { placeLabel } from '../../evidence/display/labels';
-import { reflowSnippet } from '../../evidence/display/reflow';
-import type { Citation, Claim } from '../../types/run';
-import { Badge } from '../common/Badge';
+import { claimLabel, pageLabel } from '../../evidence/display/labels';
+import {
+  quotedRanges,
+  type NumberedClaim,
+} from '../../evidence/results/claimsInView';
+import type { Claim } from '../../types/run';
 import { CitationNumber } from '../common/CitationNumber';
 import { spoken } from '../common/format';
 import { Icon } from '../common/Icon';
-import { IconButton } from '../common/IconButton';
 import { Label } from '../common/Label';
-import { MarkedText, shownText } from '../common/MarkedText';
+import { Mark } from '../common/MarkedText';
 import { Touchable } from '../common/Touchable';
-import { WrapRow } from '../common/WrapRow';
+import { ClaimEvidence, type EvidenceActions } from './ClaimEvidence';
+import { SourceLink } from './SourceLink';
+import { spokenClaim } from './useSpokenArrivals';
 
-/** The citations of one result, numbered in the order shown. */
-export interface CitationLinks {
-  all: Citation[];
-  /** False once the text that they point into has been replaced. */
-  live: boolean;
-  open(citation: Citation): void;
-  clip(citation: Citation): void;
+interface ChipProps extends Pick<EvidenceActions, 'onOpen'> {
+  number: number;
+  page: number | null;
 }
 
-function Evidence({
-  citation,
-  links,
-}: {
-  citation: Citation;
-  links: CitationLinks;
-}) {
-  const number = links.all.indexOf(citation) + 1;
-  const place = placeLabel(citation);
-  const sentence = reflowSnippet(citation);
-  const content = (
-    <>
-      <MarkedText snippet={sentence} markTestID="excerpt" />
-      <WrapRow className="justify-between gap-y-1.5">
-        <View className="max-w-full flex-row items-center gap-1.5 rounded-card bg-accent-tint py-0.5 pl-0.5 pr-2">
-          <CitationNumber>{number}</CitationNumber>
-          <Label variant="badge" tone="accent" className="shrink">
-            {place}
-          </Label>
-          {links.live && (
-            <Icon name="chevron-forward" tone="accent" size={12} />
-          )}
-        </View>
-        <Badge
-          bare
-          tint="verified"
-          icon="checkmark-circle"
-          label={QUOTE_FOUND}
-        />
-      </WrapRow>
-    </>
-  );
-  return links.live ? (
-    <Touchable
-      testID="citation"
-      label={spoken(shownText(sentence), String(number), place, QUOTE_FOUND)}
-      accessibilityHint="Opens the document at these words"
-      onPress={() => links.open(citation)}
-      className="gap-2"
-    >
-      {content}
-    </Touchable>
-  ) : (
-    <View className="gap-2">{content}</View>
-  );
-}
-
-interface Props {
-  claim: Claim;
-  links: CitationLinks;
-  lead?: boolean;
-}
-
-export function CitedClaim({ claim, links, lead }: Props) {
+function CitationChip({ number, page, onOpen }: ChipProps) {
+  const place = page !== null && pageLabel(page);
   return (
-    <View testID="claim" className="gap-1.5 py-4">
-      <View className="flex-row items-start">
-        <Label variant={lead ? 'lead' : 'strong'} className="flex-1">
-          {claim.text}
+    <SourceLink
+      testID="citation"
+      label={spoken(`Citation ${number}`, place)}
+      onOpen={onOpen && (() => onOpen(number))}
+      className="min-h-touch min-w-touch items-center pt-1"
+    >
+      <CitationNumber>{number}</CitationNumber>
+      {place && (
+        <Label variant="detail" tone={onOpen ? 'accent' : 'inkSecondary'}>
+          {place}
         </Label>
-        {links.live &&
-          claim.citations.map(citation => (
-            <IconButton
-              key={citation.start}
-              label={`Clip citation ${links.all.indexOf(citation) + 1}`}
-              icon="bookmark-outline"
-              tone="accent"
-              size={18}
-              onPress={() => links.clip(citation)}
-              className="-mb-1.5 -mr-3 -mt-3"
-            />
-          ))}
-      </View>
-      {claim.citations.map(citation => (
-        <Evidence key={citation.start} citation={citation} links={links} />
-      ))}
-    </View>
+      )}
+    </SourceLink>
   );
 }
+
+/** The document's own sentences. Unfolding marks the quoted words in place. */
+function OwnWords({ claim, marked }: { claim: Claim; marked: boolean }) {
+  const { text } = claim;
+  const marks = marked ? quotedRanges(claim) : [];
+  return (
+    <Label variant="quote">
+      {marks.map(({ start, end }, i) => (
+        <Fragment key={start}>
+          {text.slice(marks[i - 1]?.end, start)}
+          <Mark testID="excerpt">{text.slice(start, end)}</Mark>
+        </Fragment>
+      ))}
+      {text.slice(marks.at(-1)?.end)}
+    </Label>
+  );
+}
+
+interface Props extends NumberedClaim, EvidenceActions {
+  lead: boolean;
+  unfolded: boolean;
+  onFold(index: number, unfolded: boolean): void;
+}
+
+export const CitedClaim = memo(
+  ({ lead, unfolded, onFold, ...evidence }: Props) => {
+    const { claim, index, firstNumber, onOpen } = evidence;
+    const label = claimLabel(claim);
+    return (
+      <View testID="claim">
+        {/* Reversed, so that a claim is read out before its citations. */}
+        <View className="flex-row-reverse items-start gap-1 pl-1.5">
+          <Touchable
+            label={spokenClaim(claim)}
+            aria-expanded={unfolded}
+            accessibilityHint={`${unfolded ? 'Hides' : 'Shows'} its evidence`}
+            onPress={() => onFold(index, !unfolded)}
+            className="flex-1 flex-row items-start gap-0.5 self-stretch py-1.5 pr-2"
+          >
+            <View className="flex-1">
+              {claim.term !== null && (
+                <Label variant="strong">{claim.term}</Label>
+              )}
+              {label !== '' && (
+                <Label variant="caption" tone="inkSecondary" className="py-0.5">
+                  {label}
+                </Label>
+              )}
+              {claim.wording === 'document' ? (
+                <OwnWords claim={claim} marked={unfolded} />
+              ) : (
+                <Label variant={lead ? 'claimLead' : 'body'}>{claim.text}</Label>
+              )}
+            </View>
+            <View className="pt-0.5">
+              <Icon
+                name={unfolded ? 'chevron-up' : 'chevron-down'}
+                tone="inkSecondary"
+                size={16}
+              />
+            </View>
+          </Touchable>
+          <View className="pb-0.5">
+            {claim.citations.map(({ page }, i) => (
+              <CitationChip
+                key={i}
+                number={firstNumber + i}
+                page={page}
+                onOpen={onOpen}
+              />
+            ))}
+          </View>
+        </View>
+        {unfolded && <ClaimEvidence {...evidence} />}
+      </View>
+    );
+  },
+);
+
+/** Holds the place of the claim that is being written. */
+export const ClaimToCome = memo(() => (
+  <View aria-hidden className="gap-2 py-3 pl-[54px] pr-8">
+    <View className="h-3 rounded-full bg-well" />
+    <View className="h-3 w-3/5 rounded-full bg-well" />
+  </View>
+));

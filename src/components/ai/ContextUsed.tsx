@@ -1,92 +1,57 @@
-import { useState } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { counted } from '../../constants/messages/numbers';
+import useLatestCallback from 'use-latest-callback';
+import { snippetAt } from '../../document/snippets';
 import { placeLabel } from '../../evidence/display/labels';
-import type { PagedRange } from '../../types/document';
-import { Card, Divider } from '../common/Card';
-import { FadeIn } from '../common/FadeIn';
+import type { PagedRange, SourceText } from '../../types/document';
 import { spoken } from '../common/format';
-import { Icon } from '../common/Icon';
 import { Label } from '../common/Label';
-import { Tag } from '../common/Tag';
-import { Touchable } from '../common/Touchable';
-import { WrapRow } from '../common/WrapRow';
+import { FoldingList } from './FoldingList';
+import { SourceLink } from './SourceLink';
 
-interface Props {
-  ranges: PagedRange[];
+interface PassageProps {
+  range: PagedRange;
+  index: number;
   /** Null once the text that was sent has been replaced. */
-  text: string | null;
+  source: SourceText | null;
   onOpen(index: number): void;
 }
 
-function Passage({
-  range,
-  text,
-  onPress,
-}: {
-  range: PagedRange;
-  text: string;
-  onPress(): void;
-}) {
-  const words = text.slice(range.start, range.end).replace(/\s+/g, ' ').trim();
+const Passage = memo(({ range, index, source, onOpen }: PassageProps) => {
+  const words = source && snippetAt(source, range).words.trim();
   return (
-    <Touchable
-      label={spoken(placeLabel(range), words)}
-      onPress={onPress}
-      className="gap-1 py-3"
-    >
-      <Label variant="badge" tone="accent">
-        {placeLabel(range)}
-      </Label>
-      <Label variant="quote" numberOfLines={3}>
-        {words}
-      </Label>
-    </Touchable>
+    <View testID="context-passage">
+      <SourceLink
+        label={spoken(placeLabel(range), words)}
+        onOpen={source ? () => onOpen(index) : undefined}
+        className="gap-1 py-3"
+      >
+        <Label variant="badge" tone={source ? 'accent' : 'inkSecondary'}>
+          {placeLabel(range)}
+        </Label>
+        {source && (
+          <Label variant="quote" numberOfLines={3}>
+            {words}
+          </Label>
+        )}
+      </SourceLink>
+    </View>
   );
+});
+
+interface Props extends Pick<PassageProps, 'source' | 'onOpen'> {
+  ranges: PagedRange[];
+  /** A control at the end of its line. */
+  children?: ReactNode;
 }
 
-export function ContextUsed({ ranges, text, onOpen }: Props) {
-  const [open, setOpen] = useState(false);
+export function ContextUsed({ ranges, source, onOpen, children }: Props) {
+  const open = useLatestCallback(onOpen);
   return (
-    <Card className="px-4">
-      <WrapRow className="py-1">
-        <Touchable
-          label="Context used"
-          aria-expanded={open}
-          onPress={() => setOpen(!open)}
-          className="grow flex-row items-center gap-2"
-        >
-          <Icon
-            name={open ? 'chevron-down' : 'chevron-forward'}
-            tone="inkSecondary"
-            size={18}
-          />
-          <Label variant="strong" className="shrink">
-            Context used
-          </Label>
-        </Touchable>
-        <Tag>{counted(ranges.length, 'passage')}</Tag>
-      </WrapRow>
-      {open && (
-        <FadeIn>
-          {ranges.map((range, index) => (
-            <View key={index} testID="context-passage">
-              <Divider />
-              {text === null ? (
-                <Label variant="badge" tone="inkSecondary" className="py-3">
-                  {placeLabel(range)}
-                </Label>
-              ) : (
-                <Passage
-                  range={range}
-                  text={text}
-                  onPress={() => onOpen(index)}
-                />
-              )}
-            </View>
-          ))}
-        </FadeIn>
+    <FoldingList title="Context used" items={ranges} beside={children}>
+      {(range, index) => (
+        <Passage range={range} index={index} source={source} onOpen={open} />
       )}
-    </Card>
+    </FoldingList>
   );
 }

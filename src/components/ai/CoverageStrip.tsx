@@ -1,57 +1,45 @@
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { counted } from '../../constants/messages/numbers';
-import { coverageLabel } from '../../evidence/display/coverage';
-import { coverageCells } from '../../evidence/results/coverageCells';
+import { coverageLabel } from '../../evidence/display/labels';
+import {
+  coverageCells,
+  type CoverageCell,
+} from '../../evidence/results/coverageCells';
 import type { TextRange } from '../../types/document';
 import type { Coverage } from '../../types/run';
-import { formatShare } from '../common/format';
 import { Label } from '../common/Label';
 import { WrapRow } from '../common/WrapRow';
 
-const Dot = () => (
-  <View className="h-1.5 w-1.5 rounded-full bg-highlight-line" />
-);
+const Cell = memo(({ read, cited }: CoverageCell) => (
+  <View
+    className={`h-2 flex-1 items-center rounded-[2px] ${read ? 'bg-accent' : 'bg-line'}`}
+  >
+    {cited && (
+      <View className="absolute -top-[9px] h-1.5 w-1.5 rounded-full bg-highlight-line" />
+    )}
+  </View>
+));
 
 interface Props {
   coverage: Coverage;
-  citations?: TextRange[];
+  citations: TextRange[];
+  /** A control at the end of the line that says how much was read. */
+  children?: ReactNode;
 }
 
-export function CoverageCells({ coverage, citations = [] }: Props) {
+export function CoverageStrip({ coverage, citations, children }: Props) {
   return (
-    <View aria-hidden className="h-5 flex-row gap-0.5">
-      {coverageCells(coverage, citations).map(({ read, cited }, index) => (
-        <View key={index} className="flex-1 items-center justify-end gap-0.5">
-          {cited && <Dot />}
-          <View
-            className={`w-full rounded-sm ${read ? 'h-3 bg-accent' : 'h-2 bg-line'}`}
-          />
-        </View>
-      ))}
-    </View>
-  );
-}
-
-export function CoverageStrip({ coverage, citations = [] }: Props) {
-  const share = formatShare(
-    coverage.contextChunkIndexes.length,
-    coverage.chunkCount,
-  );
-  return (
-    <View className="gap-1.5 px-1">
-      <CoverageCells coverage={coverage} citations={citations} />
-      <WrapRow className="justify-between">
-        <Label variant="detail">
-          {coverageLabel(coverage)} · {share}
+    <View>
+      <View aria-hidden className="mt-1.5 flex-row gap-0.5">
+        {coverageCells(coverage, citations).map((cell, index) => (
+          <Cell key={index} {...cell} />
+        ))}
+      </View>
+      <WrapRow className="-mb-0.5 -mt-1 min-h-touch justify-between">
+        <Label variant="detail" className="py-3">
+          {coverageLabel(coverage)}
         </Label>
-        {citations.length > 0 && (
-          <View className="flex-row items-center gap-1">
-            <Dot />
-            <Label variant="caption" tone="inkSecondary">
-              {counted(citations.length, 'citation')}
-            </Label>
-          </View>
-        )}
+        {children}
       </WrapRow>
     </View>
   );

@@ -1,5 +1,9 @@
 import { View } from 'react-native';
-import { RUN_KIND_LABELS } from '../../constants/messages/results';
+import { counted } from '../../constants/messages/numbers';
+import { EARLIER_VERSION, RUN_KIND_LABELS, STOPPED_EARLY } from '../../constants/messages/results';
+import { coverageLabel, shortfallLabel } from '../../evidence/display/labels';
+import { claimsInView } from '../../evidence/results/claimsInView';
+import { isList } from '../../evidence/results/selectResult';
 import type { AiRun, RunKind } from '../../types/run';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -25,8 +29,13 @@ const FAILED = {
   icon: 'alert-circle',
   tint: 'danger',
 } as const;
+const STOPPED = {
+  label: STOPPED_EARLY,
+  icon: 'stop-circle',
+  tint: 'unchecked',
+} as const;
 const OUTDATED = {
-  label: 'Earlier version',
+  label: EARLIER_VERSION,
   icon: 'time',
   tint: 'changed',
 } as const;
@@ -41,28 +50,52 @@ interface Props {
 export function HistoryRow({ run, currentHash, onOpen, onDelete }: Props) {
   const title = run.question ?? RUN_KIND_LABELS[run.kind];
   const time = formatMoment(run.createdAt);
+  const { cited } = claimsInView(run.items);
+  const first = cited.at(0)?.claim;
+  const opening = first?.text ?? run.error ?? shortfallLabel(run);
+  const extent = [
+    isList(run.kind) && cited.length > 0 && counted(cited.length, 'item'),
+    run.contextRanges.length > 0 && coverageLabel(run),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const badges = [
     ...(run.status === 'failed' ? [FAILED] : []),
+    ...(run.status === 'done' && run.ending === 'stopped' ? [STOPPED] : []),
     ...(run.sourceHash === currentHash ? [] : [OUTDATED]),
   ];
   return (
-    <Card className="flex-row items-center pr-1">
+    <Card className="flex-row items-start pr-1">
       <Touchable
-        label={spoken(title, time, ...badges.map(badge => badge.label))}
+        label={spoken(title, time, opening, extent, ...badges.map(badge => badge.label))}
         onPress={onOpen}
-        className="flex-1 flex-row items-center gap-3 p-3"
+        className="flex-1 flex-row items-start gap-3 py-3 pl-3"
       >
         <IconTile icon={ICONS[run.kind]} />
         <View className="flex-1 gap-1">
-          <Label variant="strong">{title}</Label>
-          <WrapRow className="gap-y-1">
+          <WrapRow>
+            <Label variant="strong">{title}</Label>
             <Label variant="caption" tone="inkSecondary">
               {time}
             </Label>
-            {badges.map(badge => (
-              <Badge key={badge.label} {...badge} />
-            ))}
           </WrapRow>
+          {opening !== '' && (
+            <Label variant={first?.wording === 'document' ? 'quote' : 'secondary'} numberOfLines={2}>
+              {opening}
+            </Label>
+          )}
+          {extent !== '' && (
+            <Label variant="caption" tone="inkSecondary">
+              {extent}
+            </Label>
+          )}
+          {badges.length > 0 && (
+            <WrapRow className="gap-y-1">
+              {badges.map(badge => (
+                <Badge key={badge.label} {...badge} />
+              ))}
+            </WrapRow>
+          )}
         </View>
       </Touchable>
       <IconButton
@@ -71,6 +104,7 @@ export function HistoryRow({ run, currentHash, onOpen, onDelete }: Props) {
         tone="danger"
         size={20}
         onPress={onDelete}
+        className="mt-0.5"
       />
     </Card>
   );

@@ -4,12 +4,9 @@ import { Keyboard } from 'react-native';
 import { MAX_QUESTION_LENGTH } from '../../constants/limits';
 import { questionProblem } from '../../evidence/runs/questionRule';
 import type { QuestionForm } from '../../hooks/useQuestionForm';
-import { useRested } from '../../hooks/useRested';
 import type { Result } from '../../hooks/useResult';
 import { Field } from '../common/Field';
 import { IconButton } from '../common/IconButton';
-
-const DOUBLE_TAP_MS = 500;
 
 interface Props {
   form: QuestionForm;
@@ -27,7 +24,7 @@ export function QuestionField({ form, result }: Props) {
   });
 
   // A question stays in the field until it has been put to the model and answered.
-  const [answer] = result.parts;
+  const answer = result.shown?.status === 'done' ? result.shown : null;
   useEffect(() => {
     if (
       answer?.contextRanges.length &&
@@ -37,14 +34,12 @@ export function QuestionField({ form, result }: Props) {
     }
   }, [answer, form]);
 
-  // Cancel takes the send button's place, where a double tap would hit it.
-  const cancellable = useRested(Boolean(result.active), DOUBLE_TAP_MS);
   const button = result.active
     ? ({
-        label: 'Cancel',
+        label: 'Stop',
         icon: 'stop',
-        onPress: result.active.cancel,
-        disabled: !cancellable,
+        onPress: result.active.stop,
+        disabled: !result.canStop,
       } as const)
     : ({
         label: 'Ask the model',

@@ -1,105 +1,142 @@
-import { Fragment } from 'react';
-import { counted } from '../../constants/messages/numbers';
-import { RUN_KIND_LABELS } from '../../constants/messages/results';
-import { coverageLabel, mergeCoverage } from '../../evidence/display/coverage';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { resultNoun } from '../../constants/messages/results';
+import { endingLabel } from '../../evidence/display/labels';
+import { claimsInView } from '../../evidence/results/claimsInView';
+import { leadOf } from '../../evidence/results/lead';
+import {
+  hasMoreToRead,
+  type ShownRun,
+} from '../../evidence/results/selectResult';
+import { toastDone } from '../../hooks/toasts';
 import type { Result } from '../../hooks/useResult';
+import { useSetLeftOut } from '../../hooks/useRuns';
 import { useVisit } from '../../hooks/useVisit';
 import type { SourceDocument, TextRange } from '../../types/document';
+import type { VisitedRange } from '../../types/navigation';
+import type { Claim } from '../../types/run';
+import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
-import { Label } from '../common/Label';
-import { Notice } from '../common/Notice';
-import { SectionTitle } from '../common/SectionTitle';
-import type { CitationLinks } from './CitedClaim';
+import { Card } from '../common/Card';
+import { CitedClaim, ClaimToCome } from './CitedClaim';
 import { ContextUsed } from './ContextUsed';
 import { CoverageStrip } from './CoverageStrip';
-import { RunClaims } from './RunClaims';
-import { RunShortfall } from './RunShortfall';
-import { RunStatus } from './RunStatus';
+import { LeftOutClaims } from './LeftOutClaims';
+import { UnverifiedClaim } from './UnverifiedClaim';
+import { useEvidenceFolds } from './useEvidenceFolds';
+import { useSpokenArrivals } from './useSpokenArrivals';
+
+/** A claim in the document's words is not repeated beside its own highlight. */
+function visitedRanges({ text, wording, citations }: Claim): VisitedRange[] {
+  const claim = wording === 'document' ? undefined : text;
+  return citations.map(({ start, end }) => ({ start, end, claim }));
+}
 
 interface Props {
   source: SourceDocument;
+  run: ShownRun;
   result: Result;
   onClip(words: TextRange): void;
 }
 
-/** A finished result of any kind. */
-export function ResultView({ source, result, onClip }: Props) {
-  const { parts, kind } = result;
-  const [first] = parts;
-  const coverage = mergeCoverage(parts);
-  const sent = coverage.contextRanges;
-  const citations = parts.flatMap(run =>
-    run.items.flatMap(claim => claim.citations),
-  );
-  const current = first.sourceHash === source.textHash;
-  const partlyRead = coverage.contextChunkIndexes.length < coverage.chunkCount;
-  const from = kind === 'summary' || kind === 'answer' ? kind : 'list';
-
+/** A result of any kind. It is laid out the same while it arrives, so nothing moves at its end. */
+export function ResultView({ source, run, result, onClip }: Props) {
+  const { id: runId, kind, contextRanges } = run;
+  const { cited, unverified, leftOut, citations } = claimsInView(run.items);
+  const arriving = run.status === 'pending';
+  const current = run.sourceHash === source.textHash;
+  const lead = leadOf(run);
+  const ending = endingLabel(run);
+  const from = resultNoun(kind);
+  const folds = useEvidenceFolds(kind, cited);
   const visit = useVisit(source.id);
-  const links: CitationLinks = {
-    all: citations,
-    live: current,
-    open: citation =>
-      visit({
-        ranges: citations,
-        index: citations.indexOf(citation),
-        noun: 'Citation',
-        from,
-      }),
-    clip: onClip,
-  };
+  const setLeftOut = useSetLeftOut(source.id);
+  useSpokenArrivals(run);
 
-  useAnnouncement(
-    `${RUN_KIND_LABELS[kind]} ready, with ${counted(citations.length, 'citation')}. ${coverageLabel(coverage)}.`,
-  );
+  // These keep their identity, so that a new claim redraws none of the others.
+  const fold = useLatestCallback(folds.set);
+  const openCitation = useLatestCallback((number: number) => {
+    const ranges = cited.flatMap(({ claim }) => visitedRanges(claim));
+    visit({ ranges, index: number - 1, noun: 'Citation', from });
+  });
+  const putBack = (index: number) =>
+    setLeftOut({ runId, index, leftOut: false });
+  const leaveOut = useLatestCallback((index: number) => {
+    const undo = { label: 'Undo', onPress: () => putBack(index) };
+    setLeftOut(
+      { runId, index, leftOut: true },
+      { onSuccess: () => toastDone('Claim left out', undo) },
+    );
+  });
 
   return (
-    <>
-      {!current && (
-        <Notice
-          tint="changed"
-          icon="time"
-          title="Earlier version"
-          details={[
-            'The document was replaced after this was made, so its citations no longer open.',
-          ]}
-        />
-      )}
-      {first.question !== null && (
-        <Label role="heading" variant="lead" className="px-1">
-          {first.question}
-        </Label>
-      )}
-      <CoverageStrip coverage={coverage} citations={citations} />
-      {parts.map(run => (
-        <Fragment key={run.id}>
-          {run !== first && (
-            <SectionTitle>{`From ${counted(run.contextRanges.length, 'more passage')}`}</SectionTitle>
-          )}
-          <RunShortfall run={run} result={result} />
-          <RunClaims run={run} links={links} />
-        </Fragment>
-      ))}
-      {result.continuing && current && <RunStatus {...result} />}
-      {kind === 'summary' && current && partlyRead && !result.continuing && (
-        <Button
-          label="Read more"
-          icon="book-outline"
-          variant="tinted"
-          disabled={!result.canStart}
-          onPress={() => result.start({ continuesRunId: first.id })}
-        />
-      )}
-      {sent.length > 0 && (
+    <View>
+      <CoverageStrip coverage={run} citations={citations}>
+        {kind !== 'answer' && (cited.length > 0 || arriving) && (
+          // Unseen until the end, but holding its room for large text.
+          <View aria-hidden={arriving} className={arriving ? 'opacity-0' : ''}>
+            <Button
+              label={folds.allUnfolded ? 'Hide all evidence' : 'Show all evidence'}
+              variant="link"
+              disabled={arriving}
+              onPress={() => folds.setAll(!folds.allUnfolded)}
+            />
+          </View>
+        )}
+      </CoverageStrip>
+      <View className="gap-2">
+        {(cited.length > 0 || arriving) && (
+          <Card role={arriving ? 'log' : undefined} className="py-1.5">
+            {cited.map(placed => {
+              const unfolded = folds.isUnfolded(placed);
+              return (
+                <CitedClaim
+                  key={placed.index}
+                  {...placed}
+                  lead={placed.claim === lead}
+                  unfolded={unfolded}
+                  onFold={fold}
+                  onOpen={current ? openCitation : undefined}
+                  onClip={current ? onClip : undefined}
+                  onLeaveOut={unfolded && !arriving ? leaveOut : undefined}
+                />
+              );
+            })}
+            {arriving && <ClaimToCome />}
+          </Card>
+        )}
+        {unverified.map(({ claim, index }) => (
+          <UnverifiedClaim
+            key={index}
+            claim={claim}
+            onLeaveOut={arriving ? undefined : () => leaveOut(index)}
+          />
+        ))}
+        {ending !== '' && (
+          <View className="items-start">
+            <Badge tint="unchecked" icon="information-circle" label={ending} />
+          </View>
+        )}
+      </View>
+      {!arriving && <LeftOutClaims claims={leftOut} onPutBack={putBack} />}
+      {!arriving && contextRanges.length > 0 && (
         <ContextUsed
-          ranges={sent}
-          text={current ? source.text : null}
+          ranges={contextRanges}
+          source={current ? source : null}
           onOpen={index =>
-            visit({ ranges: sent, index, noun: 'Passage', from })
+            visit({ ranges: contextRanges, index, noun: 'Passage', from })
           }
-        />
+        >
+          {current && hasMoreToRead(run) && (
+            <Button
+              label="Read more"
+              variant="link"
+              disabled={!result.canStart}
+              onPress={() => result.start({ continuesRunId: runId })}
+            />
+          )}
+        </ContextUsed>
       )}
-    </>
+    </View>
   );
 }

@@ -4,12 +4,18 @@ import type { Claim } from '../../types/run';
 import { Badge } from '../common/Badge';
 import { Label } from '../common/Label';
 import { WrapRow } from '../common/WrapRow';
+import { LeaveOutButton } from './LeftOutClaims';
 
-export function UnverifiedClaim({ claim }: { claim: Claim }) {
+interface Props {
+  claim: Claim;
+  onLeaveOut?(): void;
+}
+
+export function UnverifiedClaim({ claim, onLeaveOut }: Props) {
   return (
     <View
       testID="claim"
-      className="gap-1.5 rounded-card border border-dashed border-changed px-4 py-3"
+      className="rounded-card border border-dashed border-changed px-4 pb-3"
     >
       <WrapRow className="justify-between">
         <Badge
@@ -18,7 +24,9 @@ export function UnverifiedClaim({ claim }: { claim: Claim }) {
           icon="alert-circle"
           label={UNVERIFIED_CLAIM}
         />
+        <LeaveOutButton onPress={onLeaveOut} />
       </WrapRow>
+      {claim.term !== null && <Label variant="strong">{claim.term}</Label>}
       <Label>{claim.text}</Label>
     </View>
   );

@@ -5,13 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { FADE_MS } from '../../constants/scales';
 import { shadows } from '../../constants/shadows';
+import type { ToastAction } from '../../hooks/toasts';
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { Label } from './Label';
 
 /** Clears the toolbars and the Import button. */
 const HEIGHT_ABOVE_BARS = 96;
 
-function message({ type, text1, isVisible }: ToastConfigParams<unknown>) {
+function message({ type, text1, isVisible, hide, props: { action } }: ToastConfigParams<{ action?: ToastAction }>) {
   const failed = type === 'error';
   return (
     isVisible && (
@@ -27,6 +29,18 @@ function message({ type, text1, isVisible }: ToastConfigParams<unknown>) {
         <Label variant="field" className="shrink">
           {text1}
         </Label>
+        {action && (
+          <View className="-my-3 -mr-2 ml-2">
+            <Button
+              label={action.label}
+              variant="plain"
+              onPress={() => {
+                hide();
+                action.onPress();
+              }}
+            />
+          </View>
+        )}
       </View>
     )
   );

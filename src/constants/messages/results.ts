@@ -9,8 +9,20 @@ export const RUN_KIND_LABELS: Record<RunKind, string> = {
   glossary: 'Glossary',
 };
 
+/** What a result is called inside a sentence. */
+export const resultNoun = (kind: RunKind) =>
+  kind === 'summary' || kind === 'answer' ? kind : 'list';
+
 export const QUOTE_FOUND = 'Quote found';
 export const UNVERIFIED_CLAIM = 'unverified claim';
+export const DOCUMENT_WORDS = "In the document's words";
+export const UNCHECKED_WORDING = 'Wording not checked';
+
+export const EARLIER_VERSION = 'Earlier version';
+export const STOPPED_EARLY = 'Stopped early';
+export const UNFINISHED = 'Unfinished';
+export const MAY_BE_MORE = 'There may be more';
+export const CUT_OFF = `The reply was cut off. ${MAY_BE_MORE}`;
 
 export const NOTHING_VERIFIED =
   'None of these claims is backed by a quote from the passages read.';

@@ -1,58 +1,95 @@
 import {
-  QUOTE_FOUND,
+  EARLIER_VERSION,
   RUN_KIND_LABELS,
-  UNVERIFIED_CLAIM,
 } from '../../constants/messages/results';
-import type { AiRun, Citation, Claim } from '../../types/run';
-import { coverageLabel, mergeCoverage } from '../display/coverage';
-import { placeLabel, shortfallLabel } from '../display/labels';
-import { reflowSnippet } from '../display/reflow';
-import { atLineStart, heading, inline, joinBlocks } from './escape';
+import type { DocumentInfo } from '../../types/document';
+import type { Citation, Claim } from '../../types/run';
+import {
+  claimLabel,
+  coverageLabel,
+  endingLabel,
+  placeLabel,
+  shortfallLabel,
+} from '../display/labels';
+import { claimsInView, type NumberedClaim } from '../results/claimsInView';
+import { leadOf } from '../results/lead';
+import type { ShownRun } from '../results/selectResult';
+import { atLineStart, escaperFor, heading, inline, joinBlocks } from './escape';
 
 const SPACE_OR_SIGN = /[\s\p{P}\p{S}]/u;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 /** Markdown ignores `**` that has a sign inside it and a letter outside. */
 function padding(inside = ' ', outside = ' '): string {
   return SPACE_OR_SIGN.test(inside) && !SPACE_OR_SIGN.test(outside) ? ' ' : '';
 }
 
-/** The whole sentence, with the quoted words in bold. */
-function citationBlock(citation: Citation): string {
-  const { before, excerpt, after } = reflowSnippet(citation);
-  const quoted = [...excerpt];
-  const sentence = [
-    inline(before),
-    padding(quoted[0], before.at(-1)),
-    `**${inline(excerpt.trim())}**`,
-    padding(quoted.at(-1), after[0]),
-    inline(after),
-  ].join('');
-  return [
-    `> ${atLineStart(sentence)}`,
-    '>',
-    `> — ${QUOTE_FOUND}, ${placeLabel(citation)}`,
-  ].join('\n');
-}
-
-function claimBlocks({ text, citations, supported }: Claim): string[] {
-  const statement = inline(text.trim());
-  if (supported) {
-    return [atLineStart(statement), ...citations.map(citationBlock)];
+/** The whole sentence, with the quoted words in bold unless they are all of it. */
+function quoteInSentence({ before, words, after }: Citation): string {
+  if (!LETTER_OR_DIGIT.test(before + after)) {
+    return inline(before + words + after);
   }
-  return [`**${UNVERIFIED_CLAIM}:** ${statement}`];
+  const escape = escaperFor(`${before}**${words.trim()}**${after}`);
+  const quoted = [...words];
+  return [
+    escape(before),
+    padding(quoted[0], before.at(-1)),
+    `**${escape(words.trim())}**`,
+    padding(quoted.at(-1), after[0]),
+    escape(after),
+  ].join('');
 }
 
-/** `runs` is one result: a run followed by its "Read more" runs. */
-export function runMarkdown(documentTitle: string, runs: AiRun[]): string {
-  const [first] = runs;
-  const claims = runs.flatMap(run => run.items);
-  const finished = runs.filter(run => run.status === 'done');
+function statement(claim: Claim): string {
+  const text = claim.text.trim();
+  const parts = [
+    claim.term && `${claim.term} —`,
+    claimLabel(claim) && `${claimLabel(claim)}:`,
+    claim.wording === 'document' ? `“${text}”` : text,
+  ];
+  return atLineStart(inline(parts.filter(Boolean).join(' ').trim()));
+}
+
+function markedStatement({ claim, firstNumber }: NumberedClaim): string {
+  const marks = claim.citations.map((_, i) => `[${firstNumber + i}]`);
+  return [statement(claim), ...marks].join(' ');
+}
+
+function numberedQuotes({ claim, firstNumber }: NumberedClaim): string[] {
+  return claim.citations.map((citation, i) => {
+    // Such a claim has given the sentence already.
+    const quote =
+      claim.wording === 'document'
+        ? inline(citation.words)
+        : quoteInSentence(citation);
+    return `[${firstNumber + i}] “${quote}” (${placeLabel(citation)})`;
+  });
+}
+
+/** A brief that reads as well pasted into an email as it does in a Markdown viewer. */
+export function runMarkdown(
+  { title, textHash }: Pick<DocumentInfo, 'title' | 'textHash'>,
+  run: ShownRun,
+): string {
+  const { cited, unverified } = claimsInView(run.items);
+  const statements = [
+    ...cited.map(markedStatement),
+    ...unverified.map(({ claim }) => statement(claim)),
+  ];
+  const lead = leadOf(run) ? statements.splice(0, 1) : [];
+  const notes = [
+    coverageLabel(run),
+    endingLabel(run),
+    run.sourceHash !== textHash && `${EARLIER_VERSION} of the document`,
+  ];
   return joinBlocks([
-    heading(1, `${RUN_KIND_LABELS[first.kind]}: ${documentTitle}`),
-    first.question ? `Question: ${inline(first.question)}` : '',
-    coverageLabel(mergeCoverage(finished)),
-    shortfallLabel({ ...first, items: claims }),
-    ...claims.filter(claim => claim.supported).flatMap(claimBlocks),
-    ...claims.filter(claim => !claim.supported).flatMap(claimBlocks),
+    heading(1, `${RUN_KIND_LABELS[run.kind]}: ${title}`),
+    run.question ? `Question: ${inline(run.question)}` : '',
+    shortfallLabel(run),
+    ...lead,
+    statements.map(line => `- ${line}`).join('\n'),
+    cited.length > 0 ? heading(2, 'Quotes found') : '',
+    ...cited.flatMap(numberedQuotes),
+    notes.flatMap(note => (note ? `${note}.` : [])).join(' '),
   ]);
 }

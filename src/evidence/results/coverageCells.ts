@@ -13,18 +13,25 @@ export function coverageCells(
   { chunkCount, contextChunkIndexes, contextRanges }: Coverage,
   citations: TextRange[],
 ): CoverageCell[] {
-  const count = Math.min(chunkCount, MAX_CELLS);
-  const read = contextChunkIndexes.map(index =>
-    Math.floor((index * count) / chunkCount),
-  );
-  const cited = citations.map(
-    ({ start }) =>
-      read[
-        contextRanges.findIndex(sent => sent.start <= start && start < sent.end)
-      ],
-  );
-  return Array.from({ length: count }, (_, cell) => ({
-    read: read.includes(cell),
-    cited: cited.includes(cell),
+  // A run that has yet to count its passages gets one empty cell.
+  const count = Math.min(chunkCount, MAX_CELLS) || 1;
+  const cells = Array.from({ length: count }, () => ({
+    read: false,
+    cited: false,
   }));
+  const read = contextChunkIndexes.map(
+    index => cells[Math.floor((index * count) / chunkCount)],
+  );
+  for (const cell of read) {
+    cell.read = true;
+  }
+  for (const { start } of citations) {
+    const sent = contextRanges.findIndex(
+      range => range.start <= start && start < range.end,
+    );
+    if (sent >= 0) {
+      read[sent].cited = true;
+    }
+  }
+  return cells;
 }
