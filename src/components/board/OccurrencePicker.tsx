@@ -1,54 +1,64 @@
 import { memo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { snippetAt } from '../../document/snippets';
+import type { Place } from '../../evidence/clips/passageChoice';
 import { placeLabel } from '../../evidence/display/labels';
-import { matchPreview } from '../../evidence/display/matchPreview';
-import type { Snippet } from '../../types/document';
+import type { SourceText, TextRange } from '../../types/document';
 import { Label } from '../common/Label';
 import { MarkedText, shownText } from '../common/MarkedText';
-import { RadioMark } from '../common/RadioMark';
-import { Touchable } from '../common/Touchable';
-import { useScrollProps } from '../common/useScrollProps';
+import { ChoiceList, ChoiceRow } from './ChoiceList';
 
-interface Props {
-  occurrences: Snippet[];
-  chosen?: Snippet;
-  onChoose(start: number): void;
+/** The field shows all of a long passage, so a row needs only its ends. */
+const LONG_MIDDLE = /^(.{40}\S{0,15}).{20,}?(\S{0,15}.{40})$/su;
+
+interface RowProps extends Place {
+  source: SourceText;
+  checked: boolean;
+  onChoose(place: TextRange): void;
 }
 
-export const OccurrencePicker = memo(
-  ({ occurrences, chosen, onChoose }: Props) => (
-    // Scrolls by itself, so that 32 rows do not bury the topic and note.
-    <ScrollView
-      {...useScrollProps()}
-      nestedScrollEnabled
-      role="radiogroup"
-      aria-label="Occurrences"
-      className="max-h-[300px] shrink-0 grow-0"
-      contentContainerClassName="gap-2"
-    >
-      {occurrences.map((occurrence, index) => {
-        const preview = matchPreview(occurrence);
-        const checked = occurrence === chosen;
-        const heading = `Occurrence ${index + 1} · ${placeLabel(occurrence)}`;
-        return (
-          <Touchable
-            key={index}
-            role="radio"
-            aria-checked={checked}
-            label={`${heading}: ${shownText(preview)}`}
-            onPress={() => onChoose(occurrence.start)}
-            className={`flex-row gap-3 rounded-control border p-3 ${checked ? 'border-accent bg-accent-tint' : 'border-line bg-card'}`}
-          >
-            <RadioMark checked={checked} />
-            <View className="flex-1 gap-1">
-              <Label variant="badge" tone="inkSecondary">
-                {heading}
-              </Label>
-              <MarkedText snippet={preview} />
-            </View>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
-  ),
+const PlaceRow = memo(
+  ({ source, ordinal, checked, onChoose, ...range }: RowProps) => {
+    const snippet = snippetAt(source, range);
+    const words = snippet.words.replace(LONG_MIDDLE, '$1 … $2');
+    const preview = { ...snippet, words };
+    const name = ordinal ? `Occurrence ${ordinal}` : 'Printed differently';
+    const heading = `${name} · ${placeLabel(snippet)}`;
+    return (
+      <ChoiceRow
+        role="radio"
+        label={`${heading}: ${shownText(preview)}`}
+        checked={checked}
+        onPress={() => onChoose(range)}
+      >
+        <Label variant="badge" tone="inkSecondary">
+          {heading}
+        </Label>
+        <MarkedText snippet={preview} />
+      </ChoiceRow>
+    );
+  },
 );
+
+interface Props extends Pick<RowProps, 'source' | 'onChoose'> {
+  places: Place[];
+  chosen?: Place;
+}
+
+export function OccurrencePicker({ places, chosen, ...shared }: Props) {
+  return (
+    <ChoiceList
+      role="radiogroup"
+      name="Occurrences"
+      prompt={places.length > 1 ? 'Choose the one you mean' : undefined}
+    >
+      {places.map((place, index) => (
+        <PlaceRow
+          key={index}
+          {...place}
+          {...shared}
+          checked={place === chosen}
+        />
+      ))}
+    </ChoiceList>
+  );
+}

@@ -58,6 +58,7 @@ export function Chips<Value>({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      className="shrink-0 grow-0"
     >
       {chips}
     </ScrollView>

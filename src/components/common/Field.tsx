@@ -8,6 +8,9 @@ import { Input, type InputProps } from './Input';
 import { Label } from './Label';
 import { WrapRow } from './WrapRow';
 
+/** For `setValue`, where a tap fills a field in. */
+export const AS_IF_TYPED = { shouldValidate: true, shouldDirty: true };
+
 interface Props extends InputProps {
   /** Its name in the surrounding `FormProvider`'s form. */
   name: string;

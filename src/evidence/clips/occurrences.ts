@@ -1,6 +1,6 @@
 import { MAX_OCCURRENCES } from '../../constants/limits';
-import type { Snippet, SourceText, TextRange } from '../../types/document';
-import { snippetAt } from '../text/snippet';
+import { pageAt } from '../../document/pages';
+import type { PagedRange, SourceText, TextRange } from '../../types/document';
 
 /** Such a passage could only match nothing, or half of a character. */
 const UNMATCHABLE = /^$|^[\uDC00-\uDFFF]|[\uD800-\uDBFF]$/;
@@ -8,7 +8,7 @@ const UNMATCHABLE = /^$|^[\uDC00-\uDFFF]|[\uD800-\uDBFF]$/;
 const ANYWHERE: TextRange = { start: 0, end: Infinity };
 
 interface Occurrences {
-  occurrences: Snippet[];
+  occurrences: PagedRange[];
   hasMore: boolean;
 }
 
@@ -57,9 +57,9 @@ export function findOccurrences(
   passage: string,
   starts = ANYWHERE,
 ): Occurrences {
-  const found: Snippet[] = [];
+  const found: PagedRange[] = [];
   scan(source.text, passage, starts, MAX_OCCURRENCES + 1, start =>
-    found.push(snippetAt(source, { start, end: start + passage.length })),
+    found.push({ start, end: start + passage.length, page: pageAt(source.pageStarts, start) }),
   );
   return {
     occurrences: found.slice(0, MAX_OCCURRENCES),
