@@ -53,16 +53,15 @@ export function exactRanges(
 }
 
 export function findOccurrences(
-  source: SourceText,
+  { text, pageStarts }: SourceText,
   passage: string,
   starts = ANYWHERE,
 ): Occurrences {
-  const found: PagedRange[] = [];
-  scan(source.text, passage, starts, MAX_OCCURRENCES + 1, start =>
-    found.push({ start, end: start + passage.length, page: pageAt(source.pageStarts, start) }),
-  );
+  const found = exactRanges(text, passage, MAX_OCCURRENCES + 1, starts);
   return {
-    occurrences: found.slice(0, MAX_OCCURRENCES),
+    occurrences: found
+      .slice(0, MAX_OCCURRENCES)
+      .map(range => ({ ...range, page: pageAt(pageStarts, range.start) })),
     hasMore: found.length > MAX_OCCURRENCES,
   };
 }
