@@ -4,6 +4,7 @@ import { runMarkdown } from '../../src/evidence/markdown/runMarkdown';
 import { awkwardText, SEEDED } from '../support/awkwardText';
 import { aClip } from '../support/clips';
 import { parseMarkdown } from '../support/parseMarkdown';
+import { aResult, citedClaim, quoteIn, unverifiedClaim } from '../support/results';
 
 const LATE_EVENING = new Date(2027, 0, 7, 23, 30);
 
@@ -66,10 +67,20 @@ describe('the evidence sheet', () => {
     'It cost $5 (or 10%) in C# [3], R&D said: p<0.05 & a > b!',
     '-5 is 2 * 3 - 11, see snake_case in C:\\dir',
     '#1 of 3.5 + 2',
+    'About ~5 km, or ~3 miles, at p<0.01* and p<0.001**',
+    'See [3]: the `odd one, where a <b',
   ])('leaves %j as it is', quote => {
     expect(evidenceSheet([aClip({ quote })], LATE_EVENING)).toContain(
       `\n> ${quote}\n`,
     );
+  });
+
+  test.each([
+    ['It cost $5, not $7', '> It cost \\$5, not \\$7'],
+    ['It cost $5,\nnot $7', '> It cost \\$5,\n> not \\$7'],
+    ['It cost $5.\n\nNot $7', '> It cost $5.\n>\n> Not $7'],
+  ])('keeps the dollar signs of %j from making a formula', (quote, lines) => {
+    expect(evidenceSheet([aClip({ quote })], LATE_EVENING)).toContain(lines);
   });
 
   test('keeps the line breaks of quotes and notes', () => {
@@ -109,90 +120,92 @@ describe('the evidence sheet', () => {
   });
 });
 
-describe("a result's export", () => {
-  const cited = (text, before, excerpt, after, page = null) => ({
-    text,
-    citations: [{ start: 5120, end: 5188, page, before, excerpt, after }],
-    supported: true,
-    doubt: null,
-  });
-  const doubted = text => ({
-    text,
-    citations: [],
-    supported: false,
-    doubt: 'noQuote',
-  });
-  const aRun = (indexes, items, fields) => ({
-    kind: 'summary',
-    question: null,
-    status: 'done',
-    contextChunkIndexes: indexes,
-    contextRanges: indexes.map(i => ({ start: i, end: i + 1, page: null })),
-    chunkCount: 41,
-    textLength: 43_000,
-    items,
-    ...fields,
-  });
+describe("a result's brief", () => {
+  const REPORT = { title: 'Harbor report', textHash: aResult().sourceHash };
+  const BIRDS = citedClaim('Fewer birds fell.', quoteIn('So |falls dropped by 68%|.', 4));
 
-  test('has the coverage of all its runs, each quote in its sentence, and unverified claims last', () => {
-    const runs = [
-      aRun(
-        [0, 9],
-        [
-          cited('Fewer birds fell.', 'So ', 'falls dropped\nby 68%', '.', 4),
-          doubted('Crime rose.'),
-        ],
-      ),
-      aRun([4, 9], [cited('Power use fell.', '', 'It used less', ' power.')]),
-      aRun([20], [], { status: 'failed' }),
+  test('has the claims with their marks, the numbered quotes, and how much was read', () => {
+    const items = [
+      BIRDS,
+      unverifiedClaim('Crime rose.'),
+      { ...citedClaim('Left out.', quoteIn('|Not this|.')), leftOut: true },
+      citedClaim('Power and bills fell.', quoteIn('|It used less| power.'), quoteIn('|Bills fell|.')),
+      { ...citedClaim('No one objected.', quoteIn('|No one objected|.')), wording: 'document' },
     ];
-    expect(runMarkdown('Harbor report', runs).split('\n\n')).toEqual([
+    expect(runMarkdown(REPORT, aResult({ items })).split('\n')).toEqual([
       '# Summary: Harbor report',
-      'Read 3 of 41 passages',
-      'Fewer birds fell.',
-      '> So **falls dropped by 68%**.\n>\n> — Quote found, p. 4 · chars 5,120–5,188',
-      'Power use fell.',
-      '> **It used less** power.\n>\n> — Quote found, chars 5,120–5,188',
-      '**unverified claim:** Crime rose. (Its quote was not found in the passages read.)\n',
+      '',
+      'Fewer birds fell. [1]',
+      '',
+      '- Power and bills fell. [2] [3]',
+      "- In the document's words: “No one objected.” [4]",
+      '- unverified claim: Crime rose.',
+      '',
+      '## Quotes found',
+      '',
+      '[1] “So **falls dropped by 68%**.” (p. 4 · chars 5,120–5,140)',
+      '',
+      '[2] “**It used less** power.” (chars 5,120–5,132)',
+      '',
+      '[3] “Bills fell.” (chars 5,120–5,130)',
+      '',
+      '[4] “No one objected” (chars 5,120–5,135)',
+      '',
+      'Read 2 of 41 passages · 5%.',
+      '',
     ]);
   });
 
   test.each([
-    [aRun([1], [], { kind: 'actionItems' }), 'not found in the passages read'],
-    [aRun([], [], { kind: 'answer' }), 'No passage matches any word'],
-    [aRun([1], [doubted('Crime rose.')]), 'None of these claims is backed'],
-  ])('says when it has nothing to cite (%#)', (run, sentence) => {
-    expect(runMarkdown('Harbor report', [run])).toContain(sentence);
+    ['Stopped early', { ending: 'stopped' }],
+    ['Unfinished', { status: 'failed' }],
+    ['Earlier version', { sourceHash: 'another' }],
+    ['There may be more', { kind: 'keyPoints', ending: 'capped' }],
+    ['The reply was cut off', { ending: 'cutOff' }],
+    ['Wording not checked: Fewer', { items: [{ ...BIRDS, wording: 'unchecked' }] }],
+    ['- Fall — Fewer birds fell. [1]', { kind: 'glossary', items: [{ ...BIRDS, term: 'Fall' }] }],
+    ['not found in the passages read', { kind: 'actionItems', items: [] }],
+    ['No passage matches any word', { kind: 'answer', items: [], contextRanges: [] }],
+    ['None of these claims is backed', { items: [unverifiedClaim('Crime rose.')] }],
+  ])('says "%s" where that applies', (label, fields) => {
+    expect(runMarkdown(REPORT, aResult({ items: [BIRDS] }))).not.toContain(label);
+    expect(runMarkdown(REPORT, aResult({ items: [BIRDS], ...fields }))).toContain(label);
+  });
+
+  test('escapes two dollar signs that lie on either side of the bold marks', () => {
+    const items = [citedClaim('A lamp cost $420.', quoteIn('Not $90: |each cost $420|.'))];
+    const brief = runMarkdown(REPORT, aResult({ items }));
+    expect(brief).toContain('A lamp cost $420. [1]');
+    expect(brief).toContain('“Not \\$90: **each cost \\$420**.”');
   });
 
   test('marks a quote that ends in a sign inside unspaced text', () => {
-    const run = aRun([0], [cited('减少', '鸟类', '减少了68%', '左右。')]);
-    const [, quote] = parseMarkdown(runMarkdown('报告', [run])).at(-1);
+    const items = [citedClaim('减少', quoteIn('鸟类|减少了68%|左右。'))];
+    const [, quote] = parseMarkdown(runMarkdown(REPORT, aResult({ items }))).at(-2);
     expect(quote).toContain('⟦strong:减少了68%⟧');
   });
 
   test("reads back with the document's and the model's text as text", () => {
     fc.assert(
-      fc.property(anyUserText, text => {
-        // The later marks of a wrapped block quote are not shown.
-        const quoted = text.replace(/\n\s*>/g, ' >');
-        const items = [cited(text, `${quoted} x `, quoted, ` x ${quoted}`)];
-        const run = aRun([0], items, { kind: 'answer', question: text });
-        const blocks = parseMarkdown(runMarkdown(text, [run]));
-        expect(blocks.map(block => block.map(unspaced))).toEqual(
+      fc.property(anyUserText, anyUserText, (text, other) => {
+        const quote = { ...quoteIn('|x|'), before: `${other} x `, words: text, after: ` x ${other}` };
+        const items = [citedClaim(text, quote), unverifiedClaim(other), citedClaim(other, quote)];
+        const brief = runMarkdown({ ...REPORT, title: text }, aResult({ items, question: text }));
+        const quoted = `“${other} x ⟦strong:${text}⟧ x ${other}” (chars 5,120–5,121)`;
+        expect(parseMarkdown(brief).map(block => block.map(unspaced))).toEqual(
           [
-            ['heading', `Answer: ${text}`],
+            ['heading', `Summary: ${text}`],
             ['paragraph', `Question: ${text}`],
-            ['paragraph', 'Read 1 of 41 passages'],
-            ['paragraph', text],
-            [
-              'block_quote',
-              `${text} x ⟦strong:${text}⟧ x ${text} — Quote found, chars 5,120–5,188`,
-            ],
+            ['paragraph', `${text} [1]`],
+            ['list', `⟦item:unverified claim: ${other}⟧⟦item:${other} [2]⟧`],
+            ['heading', 'Quotes found'],
+            ['paragraph', `[1] ${quoted}`],
+            ['paragraph', `[2] ${quoted}`],
+            ['paragraph', 'Read 2 of 41 passages · 5%.'],
           ].map(block => block.map(unspaced)),
         );
       }),
-      userTexts,
+      { ...SEEDED, examples: MARKED_UP.map(text => [text, text]) },
     );
   });
 });

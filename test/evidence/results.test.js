@@ -1,95 +1,94 @@
+import { quotedRanges } from '../../src/evidence/results/claimsInView';
 import { coverageCells } from '../../src/evidence/results/coverageCells';
-import { selectResult } from '../../src/evidence/results/selectResult';
+import { libraryLead } from '../../src/evidence/results/lead';
+import { hasMoreToRead, identityOf, selectResult } from '../../src/evidence/results/selectResult';
+import { aResult, citedClaim, quoteIn, unverifiedClaim } from '../support/results';
 
-const run = (id, status, more) => ({
-  id,
-  status,
-  kind: 'summary',
-  question: null,
-  continuesRunId: null,
-  ...more,
-});
-const continuing = (id, status) => run(id, status, { continuesRunId: 'first' });
-const FIRST = run('first', 'done');
+const CLAIM = citedClaim('Birds fell.', quoteIn('|Birds fell|.'));
+const run = (id, more) => aResult({ id, items: [CLAIM], ...more });
+const failed = (id, more) => run(id, { status: 'failed', ...more });
+const pending = (id, more) => run(id, { status: 'pending', ...more });
+const FIRST = run('first');
+const LIST = { kind: 'keyPoints' };
+const MORE = { continuesRunId: 'first' };
 
 describe('selectResult', () => {
+  const idsOf = selected =>
+    Object.fromEntries(Object.entries(selected).map(([part, each]) => [part, each?.id]));
+
   test.each([
-    [
-      'nothing while the only run is pending',
-      [run('a', 'pending')],
-      undefined,
-      [],
-      undefined,
-    ],
-    [
-      'the newest',
-      [run('second', 'done'), FIRST],
-      undefined,
-      ['second'],
-      undefined,
-    ],
-    [
-      'the chosen one',
-      [run('second', 'failed'), FIRST],
-      'first',
-      ['first'],
-      undefined,
-    ],
-    [
-      'the newest once the chosen one is deleted',
-      [FIRST],
-      'gone',
-      ['first'],
-      undefined,
-    ],
-    [
-      'the earlier result under a failure',
-      [run('second', 'failed'), FIRST],
-      undefined,
-      ['first'],
-      'second',
-    ],
-    [
-      'continuations oldest first',
-      [
-        continuing('c', 'done'),
-        continuing('b', 'failed'),
-        continuing('a', 'done'),
-        FIRST,
-      ],
-      undefined,
-      ['first', 'a', 'c'],
-      undefined,
-    ],
-    [
-      'a failed continuation',
-      [continuing('a', 'failed'), FIRST],
-      undefined,
-      ['first'],
-      'a',
-    ],
-    [
-      'no answer to another question',
-      [
-        run('b', 'failed', { question: 'Why?' }),
-        run('a', 'done', { question: 'When?' }),
-      ],
-      undefined,
-      [],
-      'b',
-    ],
-    [
-      'no run of another kind',
-      [run('a', 'done', { kind: 'outline' })],
-      undefined,
-      [],
-      undefined,
-    ],
-  ])('shows %s', (_, runs, chosenId, partIds, failedId) => {
-    const { parts, failed } = selectResult(runs, 'summary', chosenId);
-    expect(parts.map(part => part.id)).toEqual(partIds);
-    expect(failed?.id).toBe(failedId);
+    ['the newest', [run('second'), FIRST], undefined, { shown: 'second' }],
+    ['a Read more by itself', [run('second', MORE), FIRST], undefined, { shown: 'second' }],
+    ['the chosen one', [failed('second'), FIRST], 'first', { shown: 'first' }],
+    ['the newest once the chosen one is deleted', [FIRST], 'gone', { shown: 'first' }],
+    ['the earlier result under a failure', [failed('second', { items: [] }), FIRST], undefined, { shown: 'first', failed: 'second' }],
+    ["a failure's claims after the earlier result", [failed('second'), FIRST], undefined, { shown: 'first', successor: 'second', failed: 'second' }],
+    ["a chosen failure's claims by themselves", [failed('second'), FIRST], 'second', { shown: 'second', failed: 'second' }],
+    ["an earlier failure's claims when Retry got none", [failed('second', { items: [] }), failed('first')], undefined, { shown: 'first', failed: 'second' }],
+    ['no answer to another question', [failed('b', { question: 'Why?', items: [] }), run('a', { question: 'When?' })], undefined, { failed: 'b' }],
+    ['no run of another kind', [run('a', LIST)], undefined, {}],
+  ])('shows %s', (_, runs, chosenId, ids) => {
+    expect(idsOf(selectResult(runs, 'summary', chosenId))).toEqual(ids);
   });
+
+  test.each([
+    ['by itself when it is the first', [], pending('new'), { shown: 'new' }],
+    ['once, when it has just been saved', [run('new')], pending('new'), { shown: 'new' }],
+    ['in place of an empty result', [run('first', { items: [] })], pending('new'), { shown: 'new' }],
+    ['under the summary that it will replace', [FIRST], pending('new'), { shown: 'first', successor: 'new' }],
+    ['under the summary that it continues', [run('second'), FIRST], pending('new', MORE), { shown: 'first', successor: 'new' }],
+    ['in place of the list that it adds to', [run('first', LIST)], pending('new', { ...LIST, ...MORE }), { shown: 'new' }],
+  ])('shows an arriving run %s', (_, runs, arriving, ids) => {
+    expect(idsOf(selectResult(runs, arriving.kind, undefined, arriving))).toEqual(ids);
+  });
+});
+
+test('a list keeps its identity through Read more, and a summary does not', () => {
+  const chain = more => [
+    run('third', { ...more, continuesRunId: 'second' }),
+    run('second', { ...more, ...MORE }),
+    run('first', more),
+  ];
+  expect(identityOf(chain(LIST)[0], chain(LIST))).toBe('first');
+  expect(identityOf(chain()[0], chain())).toBe('third');
+});
+
+test.each([
+  [{}, true],
+  [{ chunkCount: 2, ending: 'capped' }, false],
+  [{ chunkCount: 2, ...LIST }, false],
+  [{ chunkCount: 2, ...LIST, ending: 'capped' }, true],
+  [{ chunkCount: 2, ...LIST, ending: 'cutOff' }, true],
+  [{ kind: 'answer' }, false],
+  [{ status: 'failed' }, false],
+])('with two passages read, %j offers Read more: %j', (fields, offered) => {
+  expect(hasMoreToRead(run('a', fields))).toBe(offered);
+});
+
+describe("the Library's lead", () => {
+  const leadWith = (...items) => libraryLead([run('second', { items }), FIRST], FIRST.sourceHash);
+  const leftOut = { ...CLAIM, leftOut: true };
+
+  test('passes over a claim that was left out', () => {
+    expect(leadWith(leftOut, { ...CLAIM, text: 'Bills fell.' })).toBe('Bills fell.');
+  });
+
+  test('is neither an unverified claim nor a left-out one from an older summary', () => {
+    expect(leadWith(leftOut, unverifiedClaim('Crime rose.'))).toBeNull();
+  });
+
+  test('outlasts a newer summary that cites nothing', () => {
+    expect(leadWith(unverifiedClaim('Crime rose.'))).toBe('Birds fell.');
+  });
+});
+
+test("a claim in the document's words marks the place that was quoted", () => {
+  const claim = citedClaim(
+    'It rose, then it rose again. Then it fell.',
+    quoteIn('It rose, then it |rose| again.'),
+    quoteIn('Then |it fell|.'),
+  );
+  expect(quotedRanges(claim)).toEqual([{ start: 17, end: 21 }, { start: 34, end: 41 }]);
 });
 
 describe('coverageCells', () => {
