@@ -197,7 +197,7 @@ describe("a result's brief", () => {
             ['heading', `Summary: ${text}`],
             ['paragraph', `Question: ${text}`],
             ['paragraph', `${text} [1]`],
-            ['list', `⟦item:unverified claim: ${other}⟧⟦item:${other} [2]⟧`],
+            ['list', `⟦item:${other} [2]⟧⟦item:unverified claim: ${other}⟧`],
             ['heading', 'Quotes found'],
             ['paragraph', `[1] ${quoted}`],
             ['paragraph', `[2] ${quoted}`],

@@ -19,10 +19,11 @@ const PAIRED_MARKS = [
 const EMPHASIS_RUN = /\*+|_+|~+/g;
 const BETWEEN_LETTERS = /^[\p{L}\p{N}]{2}$/u;
 
-/** A heading, quote, bullet, task, fence, tag, rule, underline or table rule. */
+/** A heading, quote, bullet, task, tag, rule, underline or table rule. */
 const BLOCK_MARK =
   /^[ \t]*(?=#{1,6}(?:\s|$)|>|[-+*](?:\s|$)|\[[ xX]\]\s|<[A-Za-z/!?]|[-=_*|:][-=_*|:\s]*$)/;
-const FENCE = /^[ \t]*(?:`{3,}|~{3,})/;
+/** Signs that are escaped together, as the rest of them could still pair with others. */
+const FENCE_OR_RULE = /^[ \t]*(?:`{3,}|~{3,}|[*_]+(?=[-=_*|:\s]*$))/;
 const LIST_NUMBER = /^[ \t]*\d{1,9}(?=[.)](?:\s|$))/;
 const CODE_INDENT = /^(?: {4}| *\t)/;
 
@@ -87,7 +88,7 @@ export const inline = (text: string) => escaperFor(text)(text);
 /** For inline Markdown that starts a line. */
 export function atLineStart(markdown: string): string {
   return markdown
-    .replace(FENCE, escapeEach)
+    .replace(FENCE_OR_RULE, escapeEach)
     .replace(BLOCK_MARK, '$&\\')
     .replace(LIST_NUMBER, '$&\\');
 }

@@ -29,7 +29,8 @@ function quoteInSentence({ before, words, after }: Citation): string {
   if (!LETTER_OR_DIGIT.test(before + after)) {
     return inline(before + words + after);
   }
-  const escape = escaperFor(`${before}**${words.trim()}**${after}`);
+  // Any star could pair with those that make the words bold.
+  const escape = escaperFor(`**bold** ${before}**${words.trim()}**${after}`);
   const quoted = [...words];
   return [
     escape(before),
