@@ -7,7 +7,10 @@ import { toastDone, toastProblem } from './toasts';
 
 type Panel = Routes['AiPanel'];
 
-export function kindShownBy({ tab, extractKind = 'keyPoints' }: Panel): RunKind {
+export function kindShownBy({
+  tab,
+  extractKind = 'keyPoints',
+}: Panel): RunKind {
   return ({ summary: 'summary', ask: 'answer', extract: extractKind } as const)[
     tab
   ];

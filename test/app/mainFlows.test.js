@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createMemoryDevice } from '../support/memoryDevice';
 import { phone } from '../support/native/phone';
 import { createStandInModel } from '../support/standInModel';
@@ -19,9 +20,12 @@ const REPORT = {
   ],
 };
 const QUOTE = 'Two cables show deep rust';
-const REPLY = JSON.stringify([
-  { quote: QUOTE, claim: 'The bridge needs new cables.' },
-]);
+const SOUND = {
+  quote: 'The other cables are sound',
+  claim: 'The other cables are sound.',
+};
+const CLAIM = 'Two cables show deep rust.';
+const REPLY = JSON.stringify({ quote: QUOTE, claim: CLAIM });
 
 async function importReport(standIn) {
   const device = await launch(createMemoryDevice(createStandInModel(standIn)));
@@ -33,7 +37,7 @@ async function importReport(standIn) {
 
 test('a PDF is summarized, followed to its words, and found after a relaunch', async () => {
   const device = await importReport({ replies: [REPLY] });
-  await press('Summarize', /p\. 2 · chars 36–61/);
+  await press('Summarize', 'Citation 1, p. 2');
   await layOutReader();
   expect(await screen.findByTestId('highlight')).toHaveTextContent(QUOTE);
   await press('Back to summary', 'Copy', 'Share');
@@ -43,12 +47,34 @@ test('a PDF is summarized, followed to its words, and found after a relaunch', a
 
   screen.unmount();
   await launch(device);
-  expect(
-    await screen.findByText('The bridge needs new cables.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(CLAIM)).toBeOnTheScreen();
   await actOnDocument('activate');
   await press('Summarize');
   expect(await screen.findByTestId('excerpt')).toHaveTextContent(QUOTE);
+});
+
+test('a screen reader hears each claim arrive, and whether it is unfolded', async () => {
+  const speak = jest.mocked(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  );
+  await importReport({ replies: [`${REPLY}\n${JSON.stringify(SOUND)}`] });
+  speak.mockClear();
+  await press('Summarize');
+  await waitFor(() =>
+    expect(speak.mock.calls.slice(-3)).toEqual(
+      [CLAIM, SOUND.claim, 'Summary ready, 2 citations'].map(words => [
+        expect.stringContaining(words),
+        { queue: true },
+      ]),
+    ),
+  );
+  const second = { name: /other cables are sound\.$/ };
+  expect(screen.getByRole('button', { name: CLAIM })).toBeExpanded();
+  expect(screen.getByRole('button', second)).toBeCollapsed();
+  await press(second.name);
+  expect(
+    await screen.findByRole('button', { ...second, expanded: true }),
+  ).toBeOnTheScreen();
 });
 
 test('a question is answered with its context, and kept in History', async () => {
@@ -119,15 +145,15 @@ function hold(seam, method) {
 }
 
 test('a clip being typed outlives the result that it came from', async () => {
-  const later = JSON.stringify([{ quote: QUOTE, claim: 'Rust was found.' }]);
+  const later = JSON.stringify(SOUND);
   const device = await importReport({ replies: [REPLY, later] });
   await press('Summarize');
-  await screen.findByTestId('citation');
+  await screen.findByText('Regenerate');
   const answer = hold(device.model, 'generate');
-  await press('Regenerate', 'Clip citation 1');
+  await press('Regenerate', 'Clip');
   await type('Note', 'Ask for a quote.');
   answer();
-  await screen.findAllByText('Rust was found.', {
+  await screen.findAllByText(SOUND.claim, {
     includeHiddenElements: true,
   });
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Ask for a quote.');

@@ -4,7 +4,12 @@ import { runMarkdown } from '../../src/evidence/markdown/runMarkdown';
 import { awkwardText, SEEDED } from '../support/awkwardText';
 import { aClip } from '../support/clips';
 import { parseMarkdown } from '../support/parseMarkdown';
-import { aResult, citedClaim, quoteIn, unverifiedClaim } from '../support/results';
+import {
+  aResult,
+  citedClaim,
+  quoteIn,
+  unverifiedClaim,
+} from '../support/results';
 
 const LATE_EVENING = new Date(2027, 0, 7, 23, 30);
 
@@ -122,15 +127,25 @@ describe('the evidence sheet', () => {
 
 describe("a result's brief", () => {
   const REPORT = { title: 'Harbor report', textHash: aResult().sourceHash };
-  const BIRDS = citedClaim('Fewer birds fell.', quoteIn('So |falls dropped by 68%|.', 4));
+  const BIRDS = citedClaim(
+    'Fewer birds fell.',
+    quoteIn('So |falls dropped by 68%|.', 4),
+  );
 
   test('has the claims with their marks, the numbered quotes, and how much was read', () => {
     const items = [
       BIRDS,
       unverifiedClaim('Crime rose.'),
       { ...citedClaim('Left out.', quoteIn('|Not this|.')), leftOut: true },
-      citedClaim('Power and bills fell.', quoteIn('|It used less| power.'), quoteIn('|Bills fell|.')),
-      { ...citedClaim('No one objected.', quoteIn('|No one objected|.')), wording: 'document' },
+      citedClaim(
+        'Power and bills fell.',
+        quoteIn('|It used less| power.'),
+        quoteIn('|Bills fell|.'),
+      ),
+      {
+        ...citedClaim('No one objected.', quoteIn('|No one objected|.')),
+        wording: 'document',
+      },
     ];
     expect(runMarkdown(REPORT, aResult({ items })).split('\n')).toEqual([
       '# Summary: Harbor report',
@@ -162,18 +177,36 @@ describe("a result's brief", () => {
     ['Earlier version', { sourceHash: 'another' }],
     ['There may be more', { kind: 'keyPoints', ending: 'capped' }],
     ['The reply was cut off', { ending: 'cutOff' }],
-    ['Wording not checked: Fewer', { items: [{ ...BIRDS, wording: 'unchecked' }] }],
-    ['- Fall — Fewer birds fell. [1]', { kind: 'glossary', items: [{ ...BIRDS, term: 'Fall' }] }],
+    [
+      'Wording not checked: Fewer',
+      { items: [{ ...BIRDS, wording: 'unchecked' }] },
+    ],
+    [
+      '- Fall — Fewer birds fell. [1]',
+      { kind: 'glossary', items: [{ ...BIRDS, term: 'Fall' }] },
+    ],
     ['not found in the passages read', { kind: 'actionItems', items: [] }],
-    ['No passage matches any word', { kind: 'answer', items: [], contextRanges: [] }],
-    ['None of these claims is backed', { items: [unverifiedClaim('Crime rose.')] }],
+    [
+      'No passage matches any word',
+      { kind: 'answer', items: [], contextRanges: [] },
+    ],
+    [
+      'None of these claims is backed',
+      { items: [unverifiedClaim('Crime rose.')] },
+    ],
   ])('says "%s" where that applies', (label, fields) => {
-    expect(runMarkdown(REPORT, aResult({ items: [BIRDS] }))).not.toContain(label);
-    expect(runMarkdown(REPORT, aResult({ items: [BIRDS], ...fields }))).toContain(label);
+    expect(runMarkdown(REPORT, aResult({ items: [BIRDS] }))).not.toContain(
+      label,
+    );
+    expect(
+      runMarkdown(REPORT, aResult({ items: [BIRDS], ...fields })),
+    ).toContain(label);
   });
 
   test('escapes two dollar signs that lie on either side of the bold marks', () => {
-    const items = [citedClaim('A lamp cost $420.', quoteIn('Not $90: |each cost $420|.'))];
+    const items = [
+      citedClaim('A lamp cost $420.', quoteIn('Not $90: |each cost $420|.')),
+    ];
     const brief = runMarkdown(REPORT, aResult({ items }));
     expect(brief).toContain('A lamp cost $420. [1]');
     expect(brief).toContain('“Not \\$90: **each cost \\$420**.”');
@@ -181,16 +214,30 @@ describe("a result's brief", () => {
 
   test('marks a quote that ends in a sign inside unspaced text', () => {
     const items = [citedClaim('减少', quoteIn('鸟类|减少了68%|左右。'))];
-    const [, quote] = parseMarkdown(runMarkdown(REPORT, aResult({ items }))).at(-2);
+    const [, quote] = parseMarkdown(runMarkdown(REPORT, aResult({ items }))).at(
+      -2,
+    );
     expect(quote).toContain('⟦strong:减少了68%⟧');
   });
 
   test("reads back with the document's and the model's text as text", () => {
     fc.assert(
       fc.property(anyUserText, anyUserText, (text, other) => {
-        const quote = { ...quoteIn('|x|'), before: `${other} x `, words: text, after: ` x ${other}` };
-        const items = [citedClaim(text, quote), unverifiedClaim(other), citedClaim(other, quote)];
-        const brief = runMarkdown({ ...REPORT, title: text }, aResult({ items, question: text }));
+        const quote = {
+          ...quoteIn('|x|'),
+          before: `${other} x `,
+          words: text,
+          after: ` x ${other}`,
+        };
+        const items = [
+          citedClaim(text, quote),
+          unverifiedClaim(other),
+          citedClaim(other, quote),
+        ];
+        const brief = runMarkdown(
+          { ...REPORT, title: text },
+          aResult({ items, question: text }),
+        );
         const quoted = `“${other} x ⟦strong:${text}⟧ x ${other}” (chars 5,120–5,121)`;
         expect(parseMarkdown(brief).map(block => block.map(unspaced))).toEqual(
           [

@@ -1,5 +1,9 @@
 import { passageProblem } from '../../src/evidence/clips/fieldRules';
-import { afterTapOn, openingPassage, placesToOffer } from '../../src/evidence/clips/passageChoice';
+import {
+  afterTapOn,
+  openingPassage,
+  placesToOffer,
+} from '../../src/evidence/clips/passageChoice';
 import { textFile } from '../support/sourceTexts';
 
 const at = (start, end = start + 5) => ({ start, end });
@@ -14,7 +18,9 @@ test.each(['   ', '\n\n\t', '\u00A0\u200B\u3000', '\u00AD\u2060\uFEFF'])(
 
 describe('the places on offer', () => {
   test('are in document order, each once, and only exact ones have an ordinal', () => {
-    expect(placesToOffer([at(20), at(60)], [at(0), at(20, 26), at(40)])).toEqual([
+    expect(
+      placesToOffer([at(20), at(60)], [at(0), at(20, 26), at(40)]),
+    ).toEqual([
       { ...at(0), ordinal: null },
       { ...at(20), ordinal: 1 },
       { ...at(40), ordinal: null },
@@ -32,14 +38,29 @@ describe('the places on offer', () => {
 
 test.each([
   ['the words pointed at', 'A tide came. The |tide| went.', 'tide'],
-  ['no outer white space', 'One.|\n\nThe tide went.\n\n|Two.', 'The tide went.'],
-  ['the sentence of words too short to save', 'One. It |is| late. Two.', 'It is late.'],
-  ['the sentence of a 33rd occurrence', `${'A tide. '.repeat(32)}Last |tide| out.`, 'Last tide out.'],
+  [
+    'no outer white space',
+    'One.|\n\nThe tide went.\n\n|Two.',
+    'The tide went.',
+  ],
+  [
+    'the sentence of words too short to save',
+    'One. It |is| late. Two.',
+    'It is late.',
+  ],
+  [
+    'the sentence of a 33rd occurrence',
+    `${'A tide. '.repeat(32)}Last |tide| out.`,
+    'Last tide out.',
+  ],
   ['nothing for no words', 'One.| |Two.', null],
 ])('a sheet opens with %s', (_, marked, passage) => {
   const [before, words, after] = marked.split('|');
   const source = textFile(before + words + after);
-  const range = openingPassage(source, at(before.length, before.length + words.length));
+  const range = openingPassage(
+    source,
+    at(before.length, before.length + words.length),
+  );
   expect(range && source.text.slice(range.start, range.end)).toBe(passage);
 });
 
@@ -53,6 +74,9 @@ test.each([
 ])('a tap on a sentence %s', (_, taps, expected) => {
   const sentences = [0, 10, 20, 30].map(start => at(start));
   expect(
-    taps.reduce((picked, i) => afterTapOn(sentences[i], picked, sentences), null),
+    taps.reduce(
+      (picked, i) => afterTapOn(sentences[i], picked, sentences),
+      null,
+    ),
   ).toEqual(expected);
 });

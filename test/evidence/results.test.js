@@ -1,8 +1,17 @@
 import { quotedRanges } from '../../src/evidence/results/claimsInView';
 import { coverageCells } from '../../src/evidence/results/coverageCells';
 import { libraryLead } from '../../src/evidence/results/lead';
-import { hasMoreToRead, identityOf, selectResult } from '../../src/evidence/results/selectResult';
-import { aResult, citedClaim, quoteIn, unverifiedClaim } from '../support/results';
+import {
+  hasMoreToRead,
+  identityOf,
+  selectResult,
+} from '../../src/evidence/results/selectResult';
+import {
+  aResult,
+  citedClaim,
+  quoteIn,
+  unverifiedClaim,
+} from '../support/results';
 
 const CLAIM = citedClaim('Birds fell.', quoteIn('|Birds fell|.'));
 const run = (id, more) => aResult({ id, items: [CLAIM], ...more });
@@ -14,18 +23,58 @@ const MORE = { continuesRunId: 'first' };
 
 describe('selectResult', () => {
   const idsOf = selected =>
-    Object.fromEntries(Object.entries(selected).map(([part, each]) => [part, each?.id]));
+    Object.fromEntries(
+      Object.entries(selected).map(([part, each]) => [part, each?.id]),
+    );
 
   test.each([
     ['the newest', [run('second'), FIRST], undefined, { shown: 'second' }],
-    ['a Read more by itself', [run('second', MORE), FIRST], undefined, { shown: 'second' }],
+    [
+      'a Read more by itself',
+      [run('second', MORE), FIRST],
+      undefined,
+      { shown: 'second' },
+    ],
     ['the chosen one', [failed('second'), FIRST], 'first', { shown: 'first' }],
-    ['the newest once the chosen one is deleted', [FIRST], 'gone', { shown: 'first' }],
-    ['the earlier result under a failure', [failed('second', { items: [] }), FIRST], undefined, { shown: 'first', failed: 'second' }],
-    ["a failure's claims after the earlier result", [failed('second'), FIRST], undefined, { shown: 'first', successor: 'second', failed: 'second' }],
-    ["a chosen failure's claims by themselves", [failed('second'), FIRST], 'second', { shown: 'second', failed: 'second' }],
-    ["an earlier failure's claims when Retry got none", [failed('second', { items: [] }), failed('first')], undefined, { shown: 'first', failed: 'second' }],
-    ['no answer to another question', [failed('b', { question: 'Why?', items: [] }), run('a', { question: 'When?' })], undefined, { failed: 'b' }],
+    [
+      'the newest once the chosen one is deleted',
+      [FIRST],
+      'gone',
+      { shown: 'first' },
+    ],
+    [
+      'the earlier result under a failure',
+      [failed('second', { items: [] }), FIRST],
+      undefined,
+      { shown: 'first', failed: 'second' },
+    ],
+    [
+      "a failure's claims after the earlier result",
+      [failed('second'), FIRST],
+      undefined,
+      { shown: 'first', successor: 'second', failed: 'second' },
+    ],
+    [
+      "a chosen failure's claims by themselves",
+      [failed('second'), FIRST],
+      'second',
+      { shown: 'second', failed: 'second' },
+    ],
+    [
+      "an earlier failure's claims when Retry got none",
+      [failed('second', { items: [] }), failed('first')],
+      undefined,
+      { shown: 'first', failed: 'second' },
+    ],
+    [
+      'no answer to another question',
+      [
+        failed('b', { question: 'Why?', items: [] }),
+        run('a', { question: 'When?' }),
+      ],
+      undefined,
+      { failed: 'b' },
+    ],
     ['no run of another kind', [run('a', LIST)], undefined, {}],
   ])('shows %s', (_, runs, chosenId, ids) => {
     expect(idsOf(selectResult(runs, 'summary', chosenId))).toEqual(ids);
@@ -33,13 +82,40 @@ describe('selectResult', () => {
 
   test.each([
     ['by itself when it is the first', [], pending('new'), { shown: 'new' }],
-    ['once, when it has just been saved', [run('new')], pending('new'), { shown: 'new' }],
-    ['in place of an empty result', [run('first', { items: [] })], pending('new'), { shown: 'new' }],
-    ['under the summary that it will replace', [FIRST], pending('new'), { shown: 'first', successor: 'new' }],
-    ['under the summary that it continues', [run('second'), FIRST], pending('new', MORE), { shown: 'first', successor: 'new' }],
-    ['in place of the list that it adds to', [run('first', LIST)], pending('new', { ...LIST, ...MORE }), { shown: 'new' }],
+    [
+      'once, when it has just been saved',
+      [run('new')],
+      pending('new'),
+      { shown: 'new' },
+    ],
+    [
+      'in place of an empty result',
+      [run('first', { items: [] })],
+      pending('new'),
+      { shown: 'new' },
+    ],
+    [
+      'under the summary that it will replace',
+      [FIRST],
+      pending('new'),
+      { shown: 'first', successor: 'new' },
+    ],
+    [
+      'under the summary that it continues',
+      [run('second'), FIRST],
+      pending('new', MORE),
+      { shown: 'first', successor: 'new' },
+    ],
+    [
+      'in place of the list that it adds to',
+      [run('first', LIST)],
+      pending('new', { ...LIST, ...MORE }),
+      { shown: 'new' },
+    ],
   ])('shows an arriving run %s', (_, runs, arriving, ids) => {
-    expect(idsOf(selectResult(runs, arriving.kind, undefined, arriving))).toEqual(ids);
+    expect(
+      idsOf(selectResult(runs, arriving.kind, undefined, arriving)),
+    ).toEqual(ids);
   });
 });
 
@@ -66,11 +142,14 @@ test.each([
 });
 
 describe("the Library's lead", () => {
-  const leadWith = (...items) => libraryLead([run('second', { items }), FIRST], FIRST.sourceHash);
+  const leadWith = (...items) =>
+    libraryLead([run('second', { items }), FIRST], FIRST.sourceHash);
   const leftOut = { ...CLAIM, leftOut: true };
 
   test('passes over a claim that was left out', () => {
-    expect(leadWith(leftOut, { ...CLAIM, text: 'Bills fell.' })).toBe('Bills fell.');
+    expect(leadWith(leftOut, { ...CLAIM, text: 'Bills fell.' })).toBe(
+      'Bills fell.',
+    );
   });
 
   test('is neither an unverified claim nor a left-out one from an older summary', () => {
@@ -88,7 +167,10 @@ test("a claim in the document's words marks the place that was quoted", () => {
     quoteIn('It rose, then it |rose| again.'),
     quoteIn('Then |it fell|.'),
   );
-  expect(quotedRanges(claim)).toEqual([{ start: 17, end: 21 }, { start: 34, end: 41 }]);
+  expect(quotedRanges(claim)).toEqual([
+    { start: 17, end: 21 },
+    { start: 34, end: 41 },
+  ]);
 });
 
 describe('coverageCells', () => {

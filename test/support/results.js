@@ -14,7 +14,10 @@ export const citedClaim = (text, ...citations) => ({
   leftOut: false,
 });
 
-export const unverifiedClaim = text => ({ ...citedClaim(text), supported: false });
+export const unverifiedClaim = text => ({
+  ...citedClaim(text),
+  supported: false,
+});
 
 export const coverageOf = (indexes, chunkCount) => ({
   contextChunkIndexes: indexes,

@@ -90,7 +90,9 @@ export const CitedClaim = memo(
               {claim.wording === 'document' ? (
                 <OwnWords claim={claim} marked={unfolded} />
               ) : (
-                <Label variant={lead ? 'claimLead' : 'body'}>{claim.text}</Label>
+                <Label variant={lead ? 'claimLead' : 'body'}>
+                  {claim.text}
+                </Label>
               )}
             </View>
             <View className="pt-0.5">

@@ -1,6 +1,10 @@
 import { View } from 'react-native';
 import { counted } from '../../constants/messages/numbers';
-import { EARLIER_VERSION, RUN_KIND_LABELS, STOPPED_EARLY } from '../../constants/messages/results';
+import {
+  EARLIER_VERSION,
+  RUN_KIND_LABELS,
+  STOPPED_EARLY,
+} from '../../constants/messages/results';
 import { coverageLabel, shortfallLabel } from '../../evidence/display/labels';
 import { claimsInView } from '../../evidence/results/claimsInView';
 import { isList } from '../../evidence/results/selectResult';
@@ -67,7 +71,13 @@ export function HistoryRow({ run, currentHash, onOpen, onDelete }: Props) {
   return (
     <Card className="flex-row items-start pr-1">
       <Touchable
-        label={spoken(title, time, opening, extent, ...badges.map(badge => badge.label))}
+        label={spoken(
+          title,
+          time,
+          opening,
+          extent,
+          ...badges.map(badge => badge.label),
+        )}
         onPress={onOpen}
         className="flex-1 flex-row items-start gap-3 py-3 pl-3"
       >
@@ -80,7 +90,10 @@ export function HistoryRow({ run, currentHash, onOpen, onDelete }: Props) {
             </Label>
           </WrapRow>
           {opening !== '' && (
-            <Label variant={first?.wording === 'document' ? 'quote' : 'secondary'} numberOfLines={2}>
+            <Label
+              variant={first?.wording === 'document' ? 'quote' : 'secondary'}
+              numberOfLines={2}
+            >
               {opening}
             </Label>
           )}

@@ -68,7 +68,10 @@ function Actions({ source, result }: Props) {
   const { kind, shown } = result;
   const start = isList(kind)
     ? ({ label: 'Extract', icon: 'list' } as const)
-    : ({ label: shown ? 'Regenerate' : 'Summarize', icon: 'sparkles' } as const);
+    : ({
+        label: shown ? 'Regenerate' : 'Summarize',
+        icon: 'sparkles',
+      } as const);
   return (
     <>
       {shown && (

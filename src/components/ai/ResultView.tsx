@@ -76,7 +76,9 @@ export function ResultView({ source, run, result, onClip }: Props) {
           // Unseen until the end, but holding its room for large text.
           <View aria-hidden={arriving} className={arriving ? 'opacity-0' : ''}>
             <Button
-              label={folds.allUnfolded ? 'Hide all evidence' : 'Show all evidence'}
+              label={
+                folds.allUnfolded ? 'Hide all evidence' : 'Show all evidence'
+              }
               variant="link"
               disabled={arriving}
               onPress={() => folds.setAll(!folds.allUnfolded)}

@@ -53,15 +53,15 @@ export function Button({
       style={floating ? shadows.floating : undefined}
     >
       {icon && <Icon name={icon} tone={tone} size={size.icon} />}
-      <Label
-        variant={size.text}
-        tone={tone}
-        className="shrink text-center"
-      >
+      <Label variant={size.text} tone={tone} className="shrink text-center">
         {label}
       </Label>
       {expanded !== undefined && (
-        <Icon name={expanded ? 'chevron-up' : 'chevron-down'} tone={tone} size={14} />
+        <Icon
+          name={expanded ? 'chevron-up' : 'chevron-down'}
+          tone={tone}
+          size={14}
+        />
       )}
     </Touchable>
   );

@@ -13,7 +13,13 @@ import { Label } from './Label';
 /** Clears the toolbars and the Import button. */
 const HEIGHT_ABOVE_BARS = 96;
 
-function message({ type, text1, isVisible, hide, props: { action } }: ToastConfigParams<{ action?: ToastAction }>) {
+function message({
+  type,
+  text1,
+  isVisible,
+  hide,
+  props: { action },
+}: ToastConfigParams<{ action?: ToastAction }>) {
   const failed = type === 'error';
   return (
     isVisible && (

@@ -13,7 +13,8 @@ export const TOO_MANY_MATCHES = `Showing first ${MAX_OCCURRENCES}; lengthen the 
 export const USE_DOCUMENT_WORDING = "Use the document's wording";
 
 export const PASSAGE_TOO_SHORT = `Enter at least ${MIN_PASSAGE_LENGTH} characters.`;
-export const PASSAGE_BLANK = 'Enter some words. Spaces alone cannot be clipped.';
+export const PASSAGE_BLANK =
+  'Enter some words. Spaces alone cannot be clipped.';
 export const TOPIC_TOO_LONG = `Shorten the topic to ${MAX_TOPIC_LENGTH} characters or fewer.`;
 export const NOTE_TOO_LONG = `Shorten the note to ${withCommas(MAX_NOTE_LENGTH)} characters or fewer.`;
 

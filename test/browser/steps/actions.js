@@ -54,6 +54,12 @@ async function swipeLeft(page, locator) {
   await page.mouse.up();
 }
 
+async function copied(page) {
+  await press(page, 'Copy');
+  await expect(text(page, 'Copied')).toBeVisible();
+  return page.evaluate(() => navigator.clipboard.readText());
+}
+
 /** Presses Share. The preview's share sheet is a download. */
 async function shared(page) {
   const [download] = await Promise.all([
@@ -70,6 +76,7 @@ module.exports = {
   ask,
   button,
   byId,
+  copied,
   field,
   importAndOpen,
   longPress,

@@ -14,7 +14,9 @@ const orchardPdf = async () => ({
 /** A model's reply, from pairs of a quote (or several) and its claim. */
 const reply = (...claims) =>
   claims
-    .map(([quotes, claim]) => JSON.stringify({ quotes: [quotes].flat(), claim }))
+    .map(([quotes, claim]) =>
+      JSON.stringify({ quotes: [quotes].flat(), claim }),
+    )
     .join('\n');
 
 const ORCHARD_LEAD = 'Sprinklers saved more fruit than fans or heaters.';
@@ -24,7 +26,10 @@ const ORCHARD_REPLY = reply(
     'Sprinkled rows kept 87% of their blossom',
     'Sprinkled rows kept 87% of their blossom.',
   ],
-  ['The growers will dig a second pond', 'Growers will dig a second pond before next March.'],
+  [
+    'The growers will dig a second pond',
+    'Growers will dig a second pond before next March.',
+  ],
 );
 
 const INVENTED_CLAIM = [
@@ -38,7 +43,10 @@ const SAMPLE_REPLY = reply(
     'shielded amber lamps cut seabird groundings by 68%',
     'The trial found that shielded amber lamps cut seabird groundings by 68%.',
   ],
-  ['a lamp pays for itself in seven years', "At today's prices a lamp pays for itself in seven years."],
+  [
+    'a lamp pays for itself in seven years',
+    "At today's prices a lamp pays for itself in seven years.",
+  ],
   ['afterward, 73% did', 'Residents came to favor dimmer light.'],
   [
     'convert the entire waterfront to shielded amber lamps',
@@ -60,11 +68,23 @@ const classroomsPdf = async () => ({
 
 /** The third has two quotes, and the fourth's wording is not borne out. */
 const CLASSROOM_CLAIMS = [
-  ['outside blinds gave the hottest classrooms the most relief', 'Outside blinds gave the hottest classrooms the most relief for their cost.'],
-  ['2.8 degrees cooler at noon', 'Rooms with blinds were 2.8 degrees cooler at noon than bare rooms next door.'],
-  [['Ceiling fans cooled the front desks', 'a fresh coat every six years'], 'Ceiling fans cooled the front desks, and painted roofs need a fresh coat every six years.'],
+  [
+    'outside blinds gave the hottest classrooms the most relief',
+    'Outside blinds gave the hottest classrooms the most relief for their cost.',
+  ],
+  [
+    '2.8 degrees cooler at noon',
+    'Rooms with blinds were 2.8 degrees cooler at noon than bare rooms next door.',
+  ],
+  [
+    ['Ceiling fans cooled the front desks', 'a fresh coat every six years'],
+    'Ceiling fans cooled the front desks, and painted roofs need a fresh coat every six years.',
+  ],
   ['afternoon lessons had become easier', 'All teachers loved the blinds.'],
-  ['will fit blinds to 300 classrooms by 2031', 'The school board will fit blinds to 300 classrooms by 2031, starting on the top floors.'],
+  [
+    'will fit blinds to 300 classrooms by 2031',
+    'The school board will fit blinds to 300 classrooms by 2031, starting on the top floors.',
+  ],
 ];
 
 /** Its lines break inside the same two phrases at different words. */

@@ -3,17 +3,18 @@ const { openApp } = require('../support/app');
 /** Loads the app with a stand-in that writes each line of its claims only when it is let. */
 async function openPacedApp(page, standIn) {
   await page.addInitScript(() => {
-    const waiting = [];
+    // Only the newest request waits: an earlier one was stopped.
+    let waiting = null;
     const allowed = [];
     const match = () => {
-      while (waiting.length > 0 && allowed.length > 0) {
-        window.lineWrittenAt = performance.now();
-        waiting.shift()[allowed.shift()]();
+      if (waiting && allowed.length > 0) {
+        waiting[allowed.shift()]();
+        waiting = null;
       }
     };
     const pace = () =>
       new Promise((write, reject) => {
-        waiting.push({ write, fail: () => reject(new Error('model fault')) });
+        waiting = { write, fail: () => reject(new Error('model fault')) };
         match();
       });
     window.letModel = steps => {
