@@ -16,7 +16,7 @@ const {
   reply,
   tidePdf,
 } = require('./steps/documents');
-const { importFiles, openApp } = require('./support/app');
+const { openApp } = require('./support/app');
 const { expect, test } = require('./support/test');
 
 test.beforeEach(async ({ page }) => {

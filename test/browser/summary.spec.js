@@ -291,7 +291,7 @@ test('a summary stored before wording was checked says so, and opens unfolded', 
   page,
 }) => {
   await openFormat1Library(page);
-  await press(page, /^FORMAT1TITLE/, 'Summarize');
+  await press(page, /^Pond survey/, 'Summarize');
   await expect(claimAt(page, 0)).toHaveAccessibleName(/^Wording not checked/);
   await expect.poll(foldsOf(page)).toEqual([true, true]);
 });

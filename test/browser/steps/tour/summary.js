@@ -83,7 +83,7 @@ module.exports = {
 
   async 'a summary from an earlier release'(page, stop) {
     await openFormat1Library(page);
-    await press(page, /^FORMAT1TITLE/, 'Summarize');
+    await press(page, /^Pond survey/, 'Summarize');
     await stop('summary-unchecked', text(page, 'Wording not checked').first());
   },
 
