@@ -43,15 +43,3 @@ export async function actOnDocument(actionName) {
     nativeEvent: { actionName },
   });
 }
-
-/** Nothing is laid out here, so this gives the Reader the heights that it waits for. */
-export async function layOutReader() {
-  const gauge = await screen.findByTestId('landing-gauge', {
-    includeHiddenElements: true,
-  });
-  for (const view of gauge.findAll(
-    node => node.type === 'View' && node.props.onLayout,
-  )) {
-    fireEvent(view, 'layout', { nativeEvent: { layout: { height: 600 } } });
-  }
-}

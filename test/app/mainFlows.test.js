@@ -7,7 +7,6 @@ import {
   actOnDocument,
   choose,
   launch,
-  layOutReader,
   press,
   type,
 } from './appDriver';
@@ -38,7 +37,6 @@ async function importReport(standIn) {
 test('a PDF is summarized, followed to its words, and found after a relaunch', async () => {
   const device = await importReport({ replies: [REPLY] });
   await press('Summarize', 'Citation 1, p. 2');
-  await layOutReader();
   expect(await screen.findByTestId('highlight')).toHaveTextContent(QUOTE);
   await press('Back to summary', 'Copy', 'Share');
   await screen.findByText('Copied');
