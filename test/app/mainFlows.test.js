@@ -3,13 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { createMemoryDevice } from '../support/memoryDevice';
 import { phone } from '../support/native/phone';
 import { createStandInModel } from '../support/standInModel';
-import {
-  actOnDocument,
-  choose,
-  launch,
-  press,
-  type,
-} from './appDriver';
+import { actOnDocument, choose, launch, press, type } from './appDriver';
 
 const REPORT = {
   name: 'Bridge report.pdf',

@@ -39,16 +39,18 @@ const Passage = memo(({ range, index, source, onOpen }: PassageProps) => {
   );
 });
 
-interface Props extends Pick<PassageProps, 'source' | 'onOpen'> {
+interface Props extends Pick<PassageProps, 'source'> {
   ranges: PagedRange[];
+  onOpen(inOrder: PagedRange[], index: number): void;
   /** A control at the end of its line. */
   children?: ReactNode;
 }
 
 export function ContextUsed({ ranges, source, onOpen, children }: Props) {
-  const open = useLatestCallback(onOpen);
+  const inOrder = [...ranges].sort((a, b) => a.start - b.start);
+  const open = useLatestCallback((index: number) => onOpen(inOrder, index));
   return (
-    <FoldingList title="Context used" items={ranges} beside={children}>
+    <FoldingList title="Context used" items={inOrder} beside={children}>
       {(range, index) => (
         <Passage range={range} index={index} source={source} onOpen={open} />
       )}

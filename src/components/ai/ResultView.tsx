@@ -125,8 +125,8 @@ export function ResultView({ source, run, result, onClip }: Props) {
         <ContextUsed
           ranges={contextRanges}
           source={current ? source : null}
-          onOpen={index =>
-            visit({ ranges: contextRanges, index, noun: 'Passage', from })
+          onOpen={(ranges, index) =>
+            visit({ ranges, index, noun: 'Passage', from })
           }
         >
           {current && hasMoreToRead(run) && (

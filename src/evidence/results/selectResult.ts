@@ -32,13 +32,14 @@ function predecessorOf(run: ShownRun, older: AiRun[]): AiRun | null {
   );
 }
 
-/** A result stays in sight until its successor is whole. A list that grows already holds it. */
+/** A result stays in sight until its successor is whole. */
 function arrange(unfinished: ShownRun, earlier: AiRun | null): Arrangement {
-  const holdsEarlier =
-    isList(unfinished.kind) &&
-    unfinished.continuesRunId === earlier?.id &&
-    unfinished.chunkCount > 0;
-  return earlier?.items.length && !holdsEarlier
+  if (isList(unfinished.kind) && unfinished.continuesRunId === earlier?.id) {
+    // A list that grows holds the earlier one, from the moment that its run begins.
+    const begun = unfinished.chunkCount > 0;
+    return { shown: begun ? unfinished : earlier, successor: null };
+  }
+  return earlier?.items.length
     ? { shown: earlier, successor: unfinished }
     : { shown: unfinished, successor: null };
 }
