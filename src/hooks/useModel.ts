@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import type { ModelState } from '../types/model';
 
@@ -17,6 +17,17 @@ export function useModelState(): ModelState | undefined {
     refetchInterval: ({ state }) =>
       state.data === 'preparing' && RECHECK_WHILE_PREPARING_MS,
   }).data;
+}
+
+/** Loads the model while the user reads, so that the first request starts sooner. */
+export function useModelWarmUp(): void {
+  const { warmUp } = useServices();
+  const isAvailable = useModelState() === 'available';
+  useEffect(() => {
+    if (isAvailable) {
+      warmUp();
+    }
+  }, [isAvailable, warmUp]);
 }
 
 export function useModelRecheck() {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createNativeModel } from '../../src/services/model/nativeModel';
 import { GEMINI_NANO } from '../../src/services/model/phoneModels';
 import { createFakeBridge, nativeRejection } from '../support/fakeModels';
@@ -20,4 +20,12 @@ test('a status call that fails offers to check again, until the model answers', 
   await press('Check again');
   expect(await screen.findByText('Available')).toBeOnTheScreen();
   expect(screen.queryByText('Check again')).toBeNull();
+});
+
+test('the model is loaded when a document opens, and not before', async () => {
+  const bridge = createFakeBridge();
+  await launchWith(bridge);
+  expect(bridge.warmUp).not.toHaveBeenCalled();
+  await press('Open sample');
+  await waitFor(() => expect(bridge.warmUp).toHaveBeenCalledTimes(1));
 });

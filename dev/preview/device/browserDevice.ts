@@ -19,7 +19,7 @@ let wakeLock: Promise<WakeLockSentinel | null> | undefined;
 function keepScreenOn(isOn: boolean) {
   wakeLock?.then(lock => lock?.release());
   wakeLock = isOn
-    ? navigator.wakeLock.request('screen').catch(() => null)
+    ? navigator.wakeLock?.request('screen').catch(() => null)
     : undefined;
 }
 
