@@ -1,4 +1,4 @@
-import type { SourceText, TextRange } from '../types/document';
+import type { SourceText } from '../types/document';
 import type { Heading } from '../types/reading';
 import { blockAt, parsedBlocksIn } from './blocks';
 import { pageRange } from './pages';
@@ -59,7 +59,9 @@ function isLegible(text: string): boolean {
   );
 }
 
-function hasText(source: SourceText, { start, end }: TextRange): boolean {
+/** Whether the page with this index, from 0, has more than asides and unmapped glyphs. */
+export function pageHasText(source: SourceText, index: number): boolean {
+  const { start, end } = pageRange(source, index);
   const middle = Math.floor((start + end) / 2);
   if (
     end - start > SURELY_TEXT &&
@@ -74,9 +76,9 @@ function hasText(source: SourceText, { start, end }: TextRange): boolean {
   return block !== null;
 }
 
-/** The pages, from 1, that have nothing but asides and unmapped glyphs. */
+/** Their numbers, from 1. */
 export function pagesWithoutText(source: SourceText): number[] {
   return source.pageStarts.flatMap((_, i) =>
-    hasText(source, pageRange(source, i)) ? [] : i + 1,
+    pageHasText(source, i) ? [] : i + 1,
   );
 }

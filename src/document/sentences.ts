@@ -97,7 +97,7 @@ function sentencesOf({ kind, turn }: ParsedBlock, whole: Reading): Sentence[] {
     { start: 0, end: whole.text.length },
     LONGEST_SENTENCE,
   ).forEach(piece => {
-const { text, spans } = trimmedReading(whole, piece);
+    const { text, spans } = trimmedReading(whole, piece);
     if (text && kind !== 'aside') {
       const { start, end } = extentOf(spans);
       sentences.push({

@@ -18,6 +18,7 @@ test.each([
     'He wrote [sic] in [1][2] of a[i][j].',
     'He wrote [sic] in [1][2] of a[i][j].',
   ],
+  ['Fix [Bug][UI] in [get(a[, b])](api.md).', 'Fix [Bug][UI] in get(a[, b]).'],
   ['Ask [[Ann]] or [[People/Bo|Bo]]. ^a1b2c3', 'Ask Ann or Bo.'],
   [
     'Set max\\_load for R&amp;D &#8211; &bogus;',

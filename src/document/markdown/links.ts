@@ -43,7 +43,9 @@ export function isLink(source: SourceText, { start, end }: TextRange): boolean {
   const [, words, label] = reference;
   // In a fragment, the definition is out of sight.
   const isPlainlyLink =
-    /^[A-Za-z*_].* |^`/.test(words) && /^(?:[a-z\d][\w .#-]*)?$/.test(label ?? '?') && !/[\w\])]/.test(text.charAt(start - 1));
+    /^[A-Za-z*_].* |^`/.test(words) &&
+    /^(?:[a-z\d][\w .#-]*)?$/.test(label ?? '?') &&
+    !/[\w\])]/.test(text.charAt(start - 1));
   return isPlainlyLink || isDefined(source, start, label || words);
 }
 

@@ -270,14 +270,12 @@ export function parsedDrafts(
     leave: node => reader.leave(node),
   });
   // In a table, a bar is escaped even inside code.
-  return reader.writer
-    .finish()
-    .map(draft =>
-      draft.kind === 'tableRow'
-        ? {
-            ...draft,
-            reading: rewriteAll(draft.reading, /\\(?=\|)/g, { text: '' }),
-          }
-        : draft,
-    );
+  return reader.writer.finish().map(draft =>
+    draft.kind === 'tableRow'
+      ? {
+          ...draft,
+          reading: rewriteAll(draft.reading, /\\(?=\|)/g, { text: '' }),
+        }
+      : draft,
+  );
 }

@@ -14,6 +14,7 @@ const FOOTNOTE_INDENT = 4;
 const CALLOUT = /^\[![\w-]+\][+-]?(?![([])/y;
 /** Pandoc puts these lines around a division. */
 const DIVISION_FENCE = /^:+ *(?:\{[^{}]*\}|[\w-]+)?[ :]*$/;
+const BEFORE_BULLET = /\n[ \t]*[-*+•] /y;
 const UNMARKED = /[^\\&`<*_[\]!~=%^${\n]+/y;
 
 function endOfMatch(
@@ -109,6 +110,11 @@ const EXTRAS = [
     '*',
     /(?<=[A-Za-z])\*\*?(?=\d)|(?<=\b[A-Za-z]|[\d)])\*\*?(?=[\d(]|[A-Za-z]\b)/y,
   ),
+  inline(
+    'BracketsInLink',
+    '[',
+    /\[[^[\]]*\](?!\()(?=(?:[^[\]]|\[[^[\]]*\]){0,200}\]\()/y,
+  ),
   inline('SpecialName', '_', /__[a-z]+__(?=\(|\.[a-z])/y),
 ];
 
@@ -153,14 +159,15 @@ const divisionFence: BlockParser = {
   endLeaf: (_, line) => isDivisionFence(line),
 };
 
-/** A callout's first line is its title. */
-const calloutBreak: InlineParser = {
-  name: 'CalloutBreak',
+/** A callout's title keeps its line, and so does an item that is indented too far to count as one. */
+const meantBreak: InlineParser = {
+  name: 'MeantBreak',
   parse(context, _, start) {
     const { text, offset } = context;
-    return text.startsWith('[!') &&
-      start - offset === text.indexOf('\n') &&
-      endOfMatch(CALLOUT, context, offset) > 0
+    const endsTitle =
+      endOfMatch(CALLOUT, context, offset) > 0 &&
+      start - offset === text.indexOf('\n');
+    return endsTitle || endOfMatch(BEFORE_BULLET, context, start) > 0
       ? context.addElement(context.elt('HardBreak', start, start + 1))
       : -1;
   },
@@ -184,7 +191,7 @@ export const markdownParser = parser.configure([
       { name: 'Footnote', block: true, composite: continuesFootnote },
       'FootnoteLabel',
     ],
-    parseInline: [plainWords, ...EXTRAS, calloutBreak],
+    parseInline: [plainWords, ...EXTRAS, meantBreak],
     parseBlock: [footnote, divisionFence],
   },
 ]);

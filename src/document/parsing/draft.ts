@@ -42,9 +42,14 @@ export function trimmed(text: string, { start, end }: TextRange): TextRange {
   return { start: from, end: from + rest.trimEnd().length };
 }
 
-export function trimmedReading(reading: Reading, range: TextRange = { start: 0, end: reading.text.length }): Reading {
+export function trimmedReading(
+  reading: Reading,
+  range: TextRange = { start: 0, end: reading.text.length },
+): Reading {
   const words = trimmed(reading.text, range);
-  return words.end - words.start === reading.text.length ? reading : sliceReading(reading, words);
+  return words.end - words.start === reading.text.length
+    ? reading
+    : sliceReading(reading, words);
 }
 
 export function readingFrom(reading: Reading, start: number): Reading {

@@ -67,10 +67,7 @@ function draftsOfBlock(
   const mark = marks.find(other => !isInline(other));
   if (mark?.role === 'table') {
     return splitRange(text, block, '\n').map(row =>
-      draftOf(
-        'tableRow',
-        printedRow(styled(text, row, marks)).spans,
-      ),
+      draftOf('tableRow', printedRow(styled(text, row, marks)).spans),
     );
   }
   const reading = styled(

@@ -9,7 +9,9 @@ import { widthOf } from '../plain/lines';
 import { extentOf } from '../reading';
 import {
   endsInAbbreviation,
-  endsInStop, isCaption, isPunctuated,
+  endsInStop,
+  isCaption,
+  isPunctuated,
   leadsOn,
   sentenceBreaks,
   startsInLowerCase,
@@ -46,10 +48,7 @@ export function mayContinue(block: ParsedBlock): boolean {
 }
 
 export function isFloat({ kind, live }: ParsedBlock): boolean {
-  return (
-    kind === 'tableRow' ||
-    isCaption(live.text)
-  );
+  return kind === 'tableRow' || isCaption(live.text);
 }
 
 export function mayBeLabel({ kind, live }: ParsedBlock): boolean {
