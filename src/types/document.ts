@@ -36,7 +36,6 @@ export interface SourceText {
 
 export interface DocumentInfo {
   id: string;
-  /** No two documents share one. */
   title: string;
   /** "Notes", where the app has made that "Notes (2)". */
   unnumberedTitle?: string;

@@ -1,5 +1,5 @@
 import { NO_EXACT_MATCH, TEXT_REPLACED } from '../../constants/messages/clips';
-import { snippetAt } from '../../document/snippets';
+import { inSentence } from '../../document/snippets';
 import type { Clip, ClipDraft, ClipNotes } from '../../types/clip';
 import type { SourceDocument } from '../../types/document';
 import { ExplainedError } from '../../types/errors';
@@ -47,7 +47,7 @@ export function createClip(
     documentId: source.id,
     documentTitle: source.title,
     quote,
-    words: wordsToKeep(quote, snippetAt(source, chosen).words),
+    words: wordsToKeep(quote, inSentence(source, chosen).words),
     occurrenceIndex,
     start: chosen.start,
     end: chosen.end,

@@ -46,12 +46,13 @@ async function infoFromText(
 
 async function entriesFromFolders(
   parts: StorageParts,
+  ids: string[],
   remainsOfIndex: Uint8Array[],
 ): Promise<LibraryEntry[]> {
   const { store, runFiles } = parts;
   const stillListed = salvage(remainsOfIndex, documentInfo);
   const entries: LibraryEntry[] = [];
-  for (const id of await store.documentIds()) {
+  for (const id of ids) {
     const record = await store.readRecord(documentFile(id), documentRecord);
     if (record.fault === 'newer') {
       throw store.problems.reportUnusable(
@@ -74,31 +75,38 @@ async function entriesFromFolders(
       });
     }
   }
-  return newestFirst(entries, entry => entry.importedAt);
+  return entries;
 }
 
 async function loadCatalog(parts: StorageParts): Promise<void> {
   const { store, catalog } = parts;
   const readIndex = () => store.readRecord(INDEX_FILE, indexRecord);
-  let index = await readIndex();
-  if (index.fault === 'newer') {
-    throw store.problems.reportUnusable(INDEX_FILE, 'newer', SUBJECTS.library);
-  }
-  // Only a sound index of the current format shows that no older file is left.
-  if (index.fault !== null) {
-    await migrateFiles(store);
-    index = await readIndex();
-  }
-  if (index.fault === null) {
-    catalog.hold(index.value.documents);
+  const stored = await readIndex();
+  if (stored.fault === null) {
+    catalog.hold(stored.value.documents);
     return;
   }
-  const rebuilt = await entriesFromFolders(parts, index.remains);
+  if (stored.fault === 'newer') {
+    throw store.problems.reportUnusable(INDEX_FILE, 'newer', SUBJECTS.library);
+  }
+
+  // Without a sound and current index, any file may be older and any folder unlisted.
+  await migrateFiles(store);
+  const index = await readIndex();
+  const listed = index.value?.documents ?? [];
+  const listedIds = new Set(listed.map(({ id }) => id));
+  const found = await entriesFromFolders(
+    parts,
+    (await store.documentIds()).filter(id => !listedIds.has(id)),
+    index.fault === null ? [] : index.remains,
+  );
+  catalog.hold(listed);
   if (index.fault === 'damaged') {
     store.problems.report(INDEX_FILE, INDEX_REBUILT);
   }
-  if (index.fault === 'damaged' || rebuilt.length > 0) {
-    await store.defer([await catalog.changeTo(rebuilt)]);
+  if (index.fault === 'damaged' || found.length > 0) {
+    const all = newestFirst([...listed, ...found], entry => entry.importedAt);
+    await store.defer([await catalog.changeTo(all)]);
   }
 }
 

@@ -217,6 +217,11 @@ describe('the evidence sheet', () => {
       'inspec-\ntion of',
       'inspection of',
     ],
+    [
+      { name: 'a.md', content: '# Tolls\n\nCarts pay\ndouble.' },
+      'Tolls\n\nCarts pay\ndouble',
+      'Tolls\n> Carts pay double',
+    ],
   ])(
     'quotes %j as it reads, also once it is deleted',
     async (file, quote, words) => {

@@ -121,6 +121,13 @@ test('a change that format 1 had committed and not finished is finished first', 
   expect(await app.board.list()).toMatchObject([{ note: 'Last words' }]);
 });
 
+test('documents that format 1 had dropped from its index come back', async () => {
+  const whole = await visibleState(launch(deviceWithFixture('format-1')));
+  writeJson(app.device, INDEX, { version: 1, documents: [] });
+
+  expect(await visibleState(app)).toEqual(whole);
+});
+
 test('any one damaged file is kept, and costs the migration no other', async () => {
   const whole = await visibleState(app);
   for (const path of filesOn(app.device).filter(

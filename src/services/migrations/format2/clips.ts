@@ -1,4 +1,4 @@
-import { readFragment, snippetAt } from '../../../document/snippets';
+import { readFragment, inSentence } from '../../../document/snippets';
 import { fitsOnBoard } from '../../../evidence/clips/capacity';
 import { wordsToKeep } from '../../../evidence/clips/createClip';
 import type { SourceText } from '../../../types/document';
@@ -29,7 +29,7 @@ function wordsOf(
     clip.sourceHash === details?.info.textHash &&
     source?.text.slice(clip.start, clip.end) === clip.quote;
   const { words } = isInPlace
-    ? snippetAt(source, clip)
+    ? inSentence(source, clip)
     : readFragment(kindOfSlice(clip, details?.info), {
         before: '',
         excerpt: clip.quote,
