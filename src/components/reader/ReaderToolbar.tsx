@@ -50,14 +50,14 @@ export function ReaderToolbar({ documentId, onOpenPanel, onClip }: Props) {
     <BottomBar>
       {summary && (
         <View className="absolute inset-x-0 -top-px">
-          <Meter thin label="Summary progress" fraction={0} />
+          <Meter thin label="Summary progress" fraction={summary.fraction} />
         </View>
       )}
       <View className="flex-row flex-wrap">
         <Tool
           label="Summarize"
           icon="sparkles-outline"
-          fraction={summary ? 0 : undefined}
+          fraction={summary?.fraction}
           onPress={() => onOpenPanel('summary')}
         />
         <Tool
