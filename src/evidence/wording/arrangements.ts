@@ -1,4 +1,5 @@
 import {
+  countVerbs,
   followsPause,
   hasVerb,
   isContent,
@@ -12,11 +13,8 @@ import {
 import { has, is, type Word } from './words';
 
 function isOneClause(words: Word[]): boolean {
-  const verbs = words.filter(
-    (_, at) => isVerb(words, at) && !isVerb(words, at - 1),
-  );
   return (
-    verbs.length <= 1 &&
+    countVerbs(words) <= 1 &&
     !has(words, 'opener', 'saying', 'finding', 'condition') &&
     words.every(word => word.key !== 'that')
   );

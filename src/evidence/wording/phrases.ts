@@ -38,6 +38,12 @@ export function isVerb(words: Word[], at: number): boolean {
   );
 }
 
+/** "Had been closed" counts as one. */
+export function countVerbs(words: Word[]): number {
+  return words.filter((_, at) => isVerb(words, at) && !isVerb(words, at - 1))
+    .length;
+}
+
 export function hasVerb(words: Word[]): boolean {
   return words.some((_, at) => isVerb(words, at));
 }

@@ -15,8 +15,11 @@ function canAdd(claim: Word[], at: number, next?: Word): boolean {
 
 /** How many words of the claim, from `at`, can stand for one word of the sentence. */
 function matchLengths(claim: Word[], at: number, word: Word): number[] {
-  // Brackets make an accountant's figure negative.
-  if (is(word, 'figure') && word.isBracketed !== claim[at].isBracketed) {
+  // Brackets make an accountant's figure negative, and a comma makes "staff who are late" all staff.
+  if (
+    (is(word, 'figure') && word.isBracketed !== claim[at].isBracketed) ||
+    (word.key === 'who' && word.pause !== claim[at].pause)
+  ) {
     return [];
   }
   return [[word.key], ...word.standIns]

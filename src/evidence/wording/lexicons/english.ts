@@ -85,7 +85,8 @@ export const ENGLISH: Lexicon = {
       assuming suppose supposing imagine depending otherwise except excluding
       as_long_as so_long_as in_case in_the_event on_condition subject_to
       to_the_extent insofar barring pending permitting contingent conditional`,
-    hedge: `without only solely or either per instead rather apart_from other_than
+    hedge: `plus minus knowledge proposal film story legend version error mistake
+      unclear uncertain without only solely or either per instead rather apart_from other_than
       at_least at_most at_best at_worst at_first up_to on_average in_part
       in_some for_some in_most in_many in_certain in_rare in_general a_few
       a_little almost nearly on_paper at_times so_far for_now combined together jointly
@@ -100,7 +101,8 @@ export const ENGLISH: Lexicon = {
       view lie case cases conditions absence presence subgroup subset exception
       consent permission approval eyes suggest suggests suggested indicate
       indicates hope hopes seem seems appear appears`,
-    doubt: `according_to allegedly reportedly supposedly purportedly apparently
+    doubt: `as_far_as judging tell hoax illusion exaggerated doubt doubts
+      doubtful questionable according_to allegedly reportedly supposedly purportedly apparently
       seemingly presumably arguably theoretically hypothetically falsely wrongly
       mistakenly incorrectly alleged supposed purported hypothetical fictional
       imaginary unconfirmed unproven unverified disputed false untrue wrong

@@ -8,7 +8,7 @@ import {
   lastPhrase,
   without,
 } from '../phrases';
-import { is, type Word } from '../words';
+import { has, is, type Word } from '../words';
 
 /** A sentence in three parts, around the words that a claim leaves out. */
 export interface Cut {
@@ -59,9 +59,17 @@ export function isScope({ before, gap, after, grammar }: Cut): boolean {
       (!followsVerb || isPlural(last) || is(last, 'name'))
     );
   }
+  // "Under the bill," and "For its fans," open another world, and what "fell below the target" need not have fallen.
+  if (
+    (last ? /^(?:above|below|behind)$/ : /^(?:under|for)$/).test(first?.key)
+  ) {
+    return !has(gap, 'period', 'time');
+  }
   const isPlaced =
     is(second, 'article', 'determiner', 'pronoun', 'time', 'period') ||
-    (grammar === 'english' && is(second, 'name'));
+    (grammar === 'english' &&
+      is(second, 'name') &&
+      !second.key.endsWith('days'));
   if (isPlaced || !followsVerb) {
     return is(first, 'scoping') && !isPlaced;
   }

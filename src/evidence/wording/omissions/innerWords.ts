@@ -136,7 +136,16 @@ function isConjunct({ before, gap, after }: Cut): boolean {
 function isAdjunct(cut: Cut): boolean {
   const { before, gap, after, grammar } = cut;
   const [first] = gap;
-  const isShare = is(first, 'binding') && is(before.at(-1), 'figure', 'symbol');
+  // As in "40% [of voters]", "5 [to 10] days" and "1 [in 500]".
+  const isShare =
+    is(before.at(-1), 'figure', 'symbol') &&
+    (is(first, 'binding') ||
+      (/^(?:to|in|a|à)$/.test(first.key) &&
+        is(gap[1], 'figure', 'symbol') &&
+        !isDate(gap.slice(0, 2)) &&
+        !(first.key === 'in' && is(gap[2], 'period'))));
+  // Who "resigned [as chair]" may still be mayor.
+  const isCapacity = first.key === 'as' && !hasVerb(gap);
   // A rule names whom it binds, and on what terms.
   const limitsRule = has(lastPhrase(before), 'modal')
     ? is(first, 'terms')
@@ -150,6 +159,7 @@ function isAdjunct(cut: Cut): boolean {
       (grammar !== 'english' && after.length > 0)
     ) ||
     isShare ||
+    isCapacity ||
     limitsRule ||
     isContrasted
   ) {

@@ -49,7 +49,13 @@ export function holdsLimit(
   const hardensNegation =
     has(near, 'degree') &&
     has(lastPhrase(words.slice(0, from + 1)), 'negation');
+  const qualifies =
+    from > 0 &&
+    has(omitted, 'contrast') &&
+    (has(omitted, 'modal') ||
+      omitted.some(({ key }) => key.endsWith('though')));
   return (
+    qualifies ||
     has(omitted, 'condition', 'doubt') ||
     has(near, 'negation', 'hedge') ||
     cutsBracket ||

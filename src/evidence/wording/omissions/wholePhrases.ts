@@ -27,10 +27,12 @@ export function canOmitOpening({ gap, after, grammar }: Cut): boolean {
   const [next] = after;
   const joint = gap[gap.length - 1];
   if (next.pause === ';' || (is(joint, 'and', 'contrast') && gap.length > 1)) {
+    // After "dreamt the bank was robbed and", the dream may go on.
     const mayBeInner =
-      has(gap.slice(0, -1), 'opener') &&
-      !followsPause(joint) &&
-      next.pause === '';
+      is(joint, 'and') &&
+      !is(joint, 'contrast') &&
+      (countVerbs(gap) > 1 ||
+        (!followsPause(joint) && has(gap.slice(0, -1), 'opener')));
     return hasVerb(gap) && !keysOf(gap).includes('that') && !mayBeInner;
   }
   const isSetting = (phrase: Word[]) =>
