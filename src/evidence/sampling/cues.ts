@@ -27,6 +27,13 @@ const OVERVIEW = [
   'we present',
   'we decided',
   'we agreed',
+  'in short',
+  'found that',
+  'this work',
+  'this article',
+  'this meeting',
+  'recommends',
+  'voted',
 ];
 
 const TASKS = [

@@ -37,6 +37,7 @@ export interface Survey {
   essential: Candidate[];
   /** All of the text but its apparatus. */
   body: TextRange[];
+  sections: KeySection[];
   topics: Topics;
 }
 
@@ -86,8 +87,7 @@ function chunksHolding(source: SourceText, range: TextRange): Chunk[] {
 }
 
 /** The chunks that open the key sections, and those that complete them. */
-function keyChunks(source: SourceText, body: TextRange) {
-  const sections = keySectionsOf(source, body);
+function keyChunks(source: SourceText, sections: KeySection[]) {
   const chunksOf = (section: KeySection): SampledChunk[] =>
     chunksHolding(source, section).map(chunk => ({
       ...chunk,
@@ -141,7 +141,8 @@ function makeSurvey(source: SourceText, kind: SampledKind): Survey {
   // A document that is all contents or references has them for its body.
   const isProse = found.includes(true) ? found : found.map(() => true);
   const { opening, ending } = bodyEdges(source, chunks, isProse);
-  const { heads, rest } = keyChunks(source, extentOf([opening, ending]));
+  const sections = keySectionsOf(source, extentOf([opening, ending]));
+  const { heads, rest } = keyChunks(source, sections);
   const others = chunks
     .filter((_, at) => isProse[at])
     .map(chunk => ({ ...chunk, section: null }));
@@ -163,6 +164,7 @@ function makeSurvey(source: SourceText, kind: SampledKind): Survey {
       candidates.filter(({ chunk }) => chunk.index === index),
     ),
     body: bodyOf(chunks, isProse),
+    sections,
     topics,
   };
 }

@@ -1,6 +1,7 @@
 import { isAddition, isScope, leansBack, type Cut } from './cuts';
 
 import {
+  countVerbs,
   followsPause,
   hasVerb,
   isDate,
