@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { firstWhere } from '../document/offsets';
-import { headingsOf } from '../document/outline';
 import { findAll } from '../evidence/search/findAll';
 import { createPause } from '../services/pacing';
 import type { SourceDocument, TextRange } from '../types/document';
@@ -12,21 +11,6 @@ const MOST_MATCHES = 10_000;
 const LONGEST_STALE_MS = 200;
 
 export type Find = ReturnType<typeof useFind>;
-
-/** A document's headings, which arrive from the top as it is read. */
-export function useHeadings(source: SourceDocument) {
-  return useQuery({
-    queryKey: ['headings', source.id, source.textHash],
-    gcTime: 0,
-    structuralSharing: false,
-    queryFn: ({ signal, client, queryKey }) =>
-      headingsOf(source, {
-        signal,
-        pause: createPause(),
-        onPartial: partial => client.setQueryData(queryKey, partial),
-      }),
-  });
-}
 
 /** Find in one document. It starts open on a Library hit, and `onShow` gets each match to go to. */
 export function useFind(

@@ -3,6 +3,7 @@ import { Loaded } from '../components/common/Loaded';
 import { Screen } from '../components/common/Screen';
 import { Reader } from '../components/reader/Reader';
 import { useDocument } from '../hooks/useDocuments';
+import { useModelWarmUp } from '../hooks/useModel';
 import { useSavedPosition } from '../hooks/useReadingPosition';
 import type { PanelTab, ScreenProps } from '../types/navigation';
 
@@ -10,6 +11,7 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>) {
   const { documentId, visit } = route.params;
   const stored = useDocument(documentId);
   const position = useSavedPosition(documentId);
+  useModelWarmUp();
 
   const openPanel = (tab: PanelTab) =>
     navigation.navigate(

@@ -1,6 +1,7 @@
 const { palette } = require('../../src/constants/palette');
 const { button, byId, field, press, radio, text } = require('./steps/actions');
 const { SAMPLE_REPLY } = require('./steps/documents');
+const { openPacedApp, writeLines } = require('./steps/model');
 const { openApp } = require('./support/app');
 const { expect, test } = require('./support/test');
 
@@ -146,15 +147,15 @@ test('the Reader sets the same appearance behind its sheet, and keeps the place 
 });
 
 test('a summary keeps running through a change', async ({ page }) => {
-  await page.clock.install();
-  await openApp(page, { delayMs: 25_000 });
+  await openPacedApp(page, { replies: [SAMPLE_REPLY] });
   await press(page, 'Open sample', 'Summarize');
   await expect(button(page, 'Stop')).toBeVisible();
   await press(page, 'Back', 'Appearance');
   await radio(page, 'Dark').click();
   await press(page, 'Close', 'Summarize');
   await expect(button(page, 'Stop')).toBeVisible();
-  await page.clock.runFor(60_000);
+  await writeLines(page, 20);
+  await expect(button(page, 'Share')).toBeVisible();
   await expect(byId(page, 'citation').first()).toBeVisible();
   await expectScheme(page, 'dark');
   await press(page, 'History');

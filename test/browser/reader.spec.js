@@ -8,7 +8,8 @@ const {
   radio,
   text,
 } = require('./steps/actions');
-const { FIELD_NOTES, longLog } = require('./steps/documents');
+const { FIELD_NOTES, longLog, SAMPLE_REPLY } = require('./steps/documents');
+const { openPacedApp, writeLines } = require('./steps/model');
 const {
   HANDBOOK,
   highlight,
@@ -176,8 +177,7 @@ test('the header follows the page being read, to the last and back', async ({
 test('the toolbar shows the progress of a summary until it is ready', async ({
   page,
 }) => {
-  await page.clock.install();
-  await openApp(page, { delayMs: 20_000 });
+  await openPacedApp(page, { replies: [SAMPLE_REPLY] });
   await press(page, 'Open sample', 'Summarize');
   await page.getByRole('button', { name: 'Stop' }).waitFor();
   await press(page, 'Back');
@@ -186,6 +186,11 @@ test('the toolbar shows the progress of a summary until it is ready', async ({
   await expect(page.getByRole('button', { name: 'Summarize' })).toHaveText(
     /\d%/,
   );
-  await page.clock.runFor(60_000);
+  const percent = async () =>
+    Number(await progress.getAttribute('aria-valuenow'));
+  const before = await percent();
+  await writeLines(page, 2);
+  await expect.poll(percent).toBeGreaterThan(before);
+  await writeLines(page, 20);
   await expect(progress).toBeHidden();
 });

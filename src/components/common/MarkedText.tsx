@@ -18,14 +18,8 @@ export function Mark(props: MarkProps) {
   );
 }
 
-type Shown =
-  WordsInContext | { before: string; excerpt: string; after: string };
-
-const wordsOf = (snippet: Shown) =>
-  'words' in snippet ? snippet.words : snippet.excerpt;
-
 interface Props {
-  snippet: Shown;
+  snippet: WordsInContext;
   markTestID?: string;
 }
 
@@ -33,13 +27,13 @@ export function MarkedText({ snippet, markTestID }: Props) {
   return (
     <Label variant="quote">
       {snippet.before}
-      <Mark testID={markTestID}>{wordsOf(snippet)}</Mark>
+      <Mark testID={markTestID}>{snippet.words}</Mark>
       {snippet.after}
     </Label>
   );
 }
 
 /** What `MarkedText` shows, for the name of a control that holds it. */
-export function shownText(snippet: Shown): string {
-  return snippet.before + wordsOf(snippet) + snippet.after;
+export function shownText(snippet: WordsInContext): string {
+  return snippet.before + snippet.words + snippet.after;
 }

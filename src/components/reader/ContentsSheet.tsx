@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { withCommas } from '../../constants/messages/numbers';
 import { firstWhere } from '../../document/offsets';
 import { pageAt } from '../../document/pages';
-import { useHeadings } from '../../hooks/useFind';
+import { useHeadings } from '../../hooks/useOutline';
 import type { SourceDocument } from '../../types/document';
 import type { Heading } from '../../types/reading';
 import { Button } from '../common/Button';

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { snippetAt } from '../../document/snippets';
 import { rangesToMark } from '../../evidence/display/highlight';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -81,14 +82,17 @@ export function Reader({
         isRewritten={isRewritten && !isFinding}
         hiddenWords={highlight && marks.length === 0 ? sliceOf(highlight) : ''}
       />
-      <SourceView
-        key={position.jumps}
-        source={source}
-        place={position.place}
-        marks={marks}
-        onMove={position.scrollTo}
-        onLongPress={setToClip}
-      />
+      {/* A match in the last lines must not land under Find's keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.text}>
+        <SourceView
+          key={position.jumps}
+          source={source}
+          place={position.place}
+          marks={marks}
+          onMove={position.scrollTo}
+          onLongPress={setToClip}
+        />
+      </KeyboardAvoidingView>
       {visit && (
         <VisitBar
           visit={visit}
@@ -133,3 +137,5 @@ export function Reader({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ text: { flex: 1 } });

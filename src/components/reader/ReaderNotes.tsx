@@ -1,7 +1,7 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { counted } from '../../constants/messages/numbers';
-import { pagesWithoutText } from '../../document/outline';
-import type { SourceText } from '../../types/document';
+import { useTextlessPageCount } from '../../hooks/useOutline';
+import type { SourceDocument } from '../../types/document';
 import { CappedText, Label } from '../common/Label';
 import { Mark } from '../common/MarkedText';
 
@@ -19,7 +19,7 @@ function Note({ children }: { children: ReactNode }) {
 }
 
 interface Props {
-  source: SourceText;
+  source: SourceDocument;
   /** The visited range now holds other words. */
   isRewritten: boolean;
   /** Highlighted characters that the formatted text does not show, such as a link's target. */
@@ -27,7 +27,7 @@ interface Props {
 }
 
 export function ReaderNotes({ source, isRewritten, hiddenWords }: Props) {
-  const textless = useMemo(() => pagesWithoutText(source).length, [source]);
+  const textless = useTextlessPageCount(source);
   return (
     <CappedText>
       {textless > 0 && (
