@@ -2,6 +2,7 @@ import type { SourceText } from '../types/document';
 import type { Heading } from '../types/reading';
 import { blockAt, parsedBlocksIn } from './blocks';
 import { pageRange } from './pages';
+import { isLegible } from './plain/lines';
 import { extentOf } from './reading';
 
 export interface HeadingOptions {
@@ -14,8 +15,6 @@ export interface HeadingOptions {
 }
 
 const SLICE = 8000;
-/** Anything but white space, and the characters that stand for glyphs with no Unicode value. */
-const LEGIBLE = /[^\s\uFFFD\uE000-\uF8FF\uDB80-\uDFFF]/g;
 /** No stamp or running line is this long. */
 const SURELY_TEXT = 600;
 
@@ -49,14 +48,6 @@ export async function headingsOf(
     await pause?.();
   }
   return headings;
-}
-
-function isLegible(text: string): boolean {
-  const sample = text.replace(/\s+/g, '');
-  return (
-    sample.replace(LEGIBLE, '').length < sample.length / 2 ||
-    /[\uD800-\uD8BF]/.test(sample)
-  );
 }
 
 /** Whether the page with this index, from 0, has more than asides and unmapped glyphs. */

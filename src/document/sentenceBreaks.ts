@@ -16,7 +16,7 @@ const ENDING = new RegExp(
 );
 const SPACE = /\s*/y;
 const FINISHED = new RegExp(
-  `(?<=[${STOPS}${WIDE_STOPS}][${CLOSERS}]*(?:\\s»)?(?:(?<!\\d.) ?\\d{1,3}|${NOTE})?)`,
+  `(?<=[${STOPS}${WIDE_STOPS}][${CLOSERS}]*(?:\\s»)?(?:(?<!\\d.)\\d{1,3}|${NOTE})?)`,
   'y',
 );
 const PUNCTUATED = new RegExp(

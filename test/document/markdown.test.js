@@ -25,6 +25,10 @@ test.each([
     'Set max_load for R&D – &bogus;',
   ],
   ['It is <b>low</b> <span class="x">tide</span>.', 'It is low tide.'],
+  [
+    '<aside>\n  <p>\n    Ask [Ann](a.md) **now**.\n  </p>\n</aside>',
+    'Ask Ann now.',
+  ],
   ['Use Vec<T> with <your name>.', 'Use Vec<T> with <your name>.'],
   [
     'It is ==not== safe, as a==b and c==d.',
@@ -35,6 +39,14 @@ test.each([
   [
     'Walk ~5 km to ~10 km, or 10~20 and 30~40.',
     'Walk ~5 km to ~10 km, or 10~20 and 30~40.',
+  ],
+  [
+    '<del>\n\nIt is cheap.\n\nIt is free.\n\n</del>\n\nIt is dear.',
+    'It is dear.',
+  ],
+  [
+    'It is <span style="text-decoration: line-through">not</span> dear.',
+    'It is dear.',
   ],
   ['A stray <s> strikes nothing.', 'A stray <s> strikes nothing.'],
   [

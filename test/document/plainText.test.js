@@ -122,6 +122,14 @@ describe('in a PDF without marks', () => {
           `Notice to all keepers\n${WRAPPED.join('\n')}\n${bodyOf(birds)}`,
       ),
     ],
+    [
+      'a title on the cover and the title page',
+      [
+        'Harbor Lights\nAnn Reed',
+        'Harbor Lights\nAnn Reed\nMay 2027',
+        ...BIRDS.map(bodyOf),
+      ],
+    ],
     ['one line a page', BIRDS.map((_, i) => `Words on page ${i + 1}`)],
     [
       'a question a page, and a total',

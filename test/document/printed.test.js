@@ -66,6 +66,8 @@ test('the body is one flow, and what it passes over follows', () => {
 test.each([
   ['The lamps were first tried out in', 'Port Wrenlow.'],
   ['The number of nests rose to', '12.'],
+  ['The pier was built by the mayor, Ann', 'Reed.'],
+  ['The rise in Fig. 3', 'is small.'],
   ['The records were kept by Dr.', 'Hale.'],
   [
     'Die Stadt prüfte ein ganzes Jahr lang, ob die gedimmten\nLampen am Hafen die vielen dort brütenden und seltenen',
@@ -83,6 +85,21 @@ test.each([
   [WRAPPED[0], 'Figure 2: The pier.'],
 ])('%j does not go on in %j', (...pages) => {
   expect(said(markedPdf(pages))).toHaveLength(2);
+});
+
+test('short halves of sentences are not taken for the labels of a figure', () => {
+  const pages = [
+    'They found that the pier is not',
+    'safe for cars. The ramp is not',
+    'open. The gate is not\n\nSource: the survey of 2019.',
+    'locked.',
+  ];
+  expect(said(markedPdf(pages))).toEqual([
+    'They found that the pier is not safe for cars.',
+    'The ramp is not open.',
+    'The gate is not locked.',
+    'Source: the survey of 2019.',
+  ]);
 });
 
 test('a formula in the middle of a sentence is not passed over', () => {

@@ -7,6 +7,7 @@ import { contains } from '../ranges';
 import { extentOf, readingOf, spanAt, swapped } from '../reading';
 import { type Enclosure, enclosuresIn } from './enclosures';
 import { parsedDrafts } from './parsedDrafts';
+import { withStruckHtml } from './struckHtml';
 
 /** Where a window cuts a paragraph, this much more is parsed, so that marks across the cut still pair up. */
 const CONTEXT = 600;
@@ -111,5 +112,5 @@ export function markdownDrafts(source: SourceText, range: TextRange): Draft[] {
       start = enclosure.end;
     });
   parseTo(context.end);
-  return drafts;
+  return withStruckHtml(source, range, drafts);
 }

@@ -1,13 +1,13 @@
 import type { SyntaxNodeRef } from '@lezer/common';
 import type { SourceText, TextRange } from '../../types/document';
 import type { BlockKind, InlineStyle } from '../../types/reading';
-import { CELL_BREAK, type Draft, KEPT_BREAK } from '../parsing/draft';
+import { CELL_BREAK, type Draft } from '../parsing/draft';
 import { rewriteAll } from '../reading';
-import { lowered, raised } from '../smallDigits';
 import { DraftWriter } from './DraftWriter';
-import { writeComment, writeEntity, writeHtml, writeTag } from './html';
-import { isLink, wikiWords } from './links';
-import { markdownParser } from './syntax';
+import { writeHtml } from './html';
+import { isLink } from './links';
+import { writeMark } from './marks';
+import { markdownParser, parserInHtml } from './syntax';
 
 const CONTAINERS: Partial<Record<string, BlockKind>> = {
   ListItem: 'listItem',
@@ -44,7 +44,9 @@ const STYLES: Partial<Record<string, InlineStyle>> = {
   ShortStrike: 'struck',
 };
 
-/** Reads a syntax tree whose offsets lie `shift` before those of the stored text. */
+const HOLDS_MARKDOWN = /^(?![^]*<(?:pre|code|script|style))[^]*?(?:\]\(|\*\*)/i;
+
+/** Turns the parser's tree into drafts. */
 class TreeReader {
   readonly writer: DraftWriter;
   private readonly containers: BlockKind[] = [];
@@ -52,18 +54,42 @@ class TreeReader {
   private readonly links: (TextRange | null)[] = [];
   private leaf: (TextRange & { content: string }) | null = null;
 
+  /** How far the offsets of the tree being read lie before those of the stored text. */
+  private shift = 0;
+
   constructor(
     private readonly source: SourceText,
-    private readonly shift: number,
     start: number,
   ) {
     this.writer = new DraftWriter(source.text, start);
   }
 
-  enter(node: SyntaxNodeRef): boolean {
+  read(
+    { start, end }: TextRange,
+    leadIn: string,
+    parser = markdownParser,
+  ): void {
+    const outerShift = this.shift;
+    this.shift = start - leadIn.length;
+    parser.parse(leadIn + this.source.text.slice(start, end)).iterate({
+      enter: node => this.enter(node),
+      leave: node => this.leave(node),
+    });
+    this.shift = outerShift;
+  }
+
+  private enter(node: SyntaxNodeRef): boolean {
     const { name } = node;
     const range = { start: node.from + this.shift, end: node.to + this.shift };
     this.passText(range.start);
+    if (
+      name === 'HTMLBlock' &&
+      !this.containers.includes('quote') &&
+      HOLDS_MARKDOWN.test(this.source.text.slice(range.start, range.end))
+    ) {
+      this.read(range, '', parserInHtml);
+      return false;
+    }
     const [container, content, style] = [
       CONTAINERS[name],
       LEAVES[name],
@@ -89,7 +115,7 @@ class TreeReader {
     return range.start < this.writer.offset || this.write(node, range);
   }
 
-  leave({ name, to }: SyntaxNodeRef): void {
+  private leave({ name, to }: SyntaxNodeRef): void {
     this.passText(to + this.shift);
     const style = STYLES[name];
     if (style) {
@@ -138,21 +164,7 @@ class TreeReader {
   private write(node: SyntaxNodeRef, range: TextRange): boolean {
     const { writer } = this;
     const { start, end } = range;
-    const inner = (before: number, after: number) => ({
-      start: start + before,
-      end: end - after,
-    });
-    const typed = (before = 0, after = 0) =>
-      writer.text.slice(start + before, end - after);
     switch (node.name) {
-      case 'EmphasisMark':
-      case 'CodeMark':
-      case 'HeaderMark':
-      case 'QuoteMark':
-      case 'StrikethroughMark':
-      case 'Attributes':
-      case 'BlockId':
-        break;
       case 'Link':
         this.links.push(isLink(this.source, range) ? range : null);
         if (this.links.at(-1)) {
@@ -160,28 +172,17 @@ class TreeReader {
         }
         return true;
       case 'LinkMark': {
-        const link =
-          typed() === '<' || typed() === '>' ? range : this.links.at(-1);
+        const link = '<>'.includes(writer.text[start])
+          ? range
+          : this.links.at(-1);
         if (!link) {
           return true;
         }
         writer.hide(start > link.start ? link.end : end);
         break;
       }
-      case 'ListMark':
-        writer.marker = end - start > 1 ? typed() : '•';
-        break;
-      case 'TaskMarker':
-        writer.marker = typed() === '[ ]' ? '☐' : '☑';
-        break;
-      case 'FootnoteLabel':
-        writer.marker = typed(2, 2);
-        break;
       case 'TableDelimiter':
         this.writeBar(range);
-        break;
-      case 'CodeText':
-        writer.show(end);
         break;
       case 'LinkReference':
         writer.show(end);
@@ -189,69 +190,20 @@ class TreeReader {
       case 'HorizontalRule':
         writer.replace(end, '* * *');
         return true;
-      case 'Escape':
-        writer.showOnly(inner(1, 0), end);
-        break;
-      case 'Entity':
-        writeEntity(writer, end);
-        break;
-      case 'HardBreak':
-        writer.replace(end, KEPT_BREAK);
-        break;
-      case 'HTMLTag':
-        writeTag(writer, end);
-        break;
-      case 'Comment':
-        writeComment(writer, end);
-        break;
-      case 'PercentComment':
-        writer.showOnly(inner(2, 2), end, 'aside');
-        break;
       case 'Image': {
         const close = node.node.getChildren('LinkMark')[1].from + this.shift;
-        if (isLink(this.source, inner(1, 0))) {
+        if (isLink(this.source, { start: start + 1, end })) {
           writer.picture(end, { start: start + 2, end: close });
         }
         writer.show(end);
         break;
       }
-      case 'WikiLink':
-        writer.showOnly(wikiWords(writer.text, range), end, 'link');
-        break;
-      case 'Embed': {
-        const name = { start: start + 3, end: start + typed().search(/[|\]]/) };
-        if (/\.(?:png|jpe?g|gif|webp|svg|bmp|avif)\b/i.test(typed())) {
-          writer.picture(end, name);
-        }
-        writer.showOnly(name, end, 'aside');
-        break;
-      }
-      case 'NoteMark':
-        writer.replace(
-          end,
-          /\D/.test(typed(2, 1)) ? `[${typed(2)}` : raised(typed(2, 1)),
-          'noteMark',
-        );
-        break;
       case 'InlineNote':
         writer.startBlock('footnote');
         writer.marker = '*';
         return true;
-      case 'RaisedDigits':
-        writer.replace(end, raised(typed(1, 1)));
-        break;
-      case 'LoweredDigits':
-        writer.replace(end, lowered(typed(1, 1)));
-        break;
-      case 'Callout':
-        writer.showOnly(
-          { start: start + 2, end: start + typed().indexOf(']') },
-          end,
-          'aside',
-        );
-        break;
       default:
-        return true;
+        return !writeMark(writer, node.name, range);
     }
     writer.hide(end);
     return false;
@@ -261,14 +213,11 @@ class TreeReader {
 /** Parses the range as if `leadIn` stood before it, which puts the parser in the right state. */
 export function parsedDrafts(
   source: SourceText,
-  { start, end }: TextRange,
+  range: TextRange,
   leadIn = '',
 ): Draft[] {
-  const reader = new TreeReader(source, start - leadIn.length, start);
-  markdownParser.parse(leadIn + source.text.slice(start, end)).iterate({
-    enter: node => reader.enter(node),
-    leave: node => reader.leave(node),
-  });
+  const reader = new TreeReader(source, range.start);
+  reader.read(range, leadIn);
   // In a table, a bar is escaped even inside code.
   return reader.writer.finish().map(draft =>
     draft.kind === 'tableRow'

@@ -195,3 +195,8 @@ export const markdownParser = parser.configure([
     parseBlock: [footnote, divisionFence],
   },
 ]);
+
+/** For Markdown that is typed inside an HTML block, as Pandoc and Jekyll allow. */
+export const parserInHtml = markdownParser.configure({
+  remove: ['HTMLBlock', 'IndentedCode'],
+});

@@ -32,6 +32,8 @@ export interface Line extends TextRange {
 export const UNWRAPPED_WIDTH = 180;
 
 const WIDE = new RegExp(`[${CJK}${HANGUL}]+`, 'g');
+/** These stand for glyphs that have no Unicode value. */
+const UNMAPPED = /[\uFFFD\uE000-\uF8FF]|[\uDB80-\uDBFF]./g;
 const EXTRA_WIDTH_OF_CAPITAL = 0.4;
 const TAIL_LENGTH = 24;
 
@@ -44,6 +46,11 @@ export function widthOf(text: string): number {
   return mayBeWide
     ? 2 * text.length - text.replace(WIDE, '').length
     : text.length;
+}
+
+export function isLegible(text: string): boolean {
+  const ink = text.replace(/\s+/g, '');
+  return ink.replace(UNMAPPED, '').length > ink.length / 2;
 }
 
 function printedWidthOf(text: string): number {

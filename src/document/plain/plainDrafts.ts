@@ -16,7 +16,7 @@ import { markHeadings } from './headings';
 import { type Line, readLines } from './lines';
 import { markRunningLines } from './margins';
 import { markLineNumbers } from './lineNumbers';
-import { markMailQuotes, markPrintedRows, markTypedRoles } from './typedRoles';
+import { markMailQuotes, markPrintedRoles, markTypedRoles } from './roles';
 import { wrappedLines } from './wrapping';
 
 /** A line as the author meant it, with the stored lines into which it was wrapped. */
@@ -198,7 +198,7 @@ export function plainDrafts(source: SourceText, range: TextRange): Draft[] {
   markLineNumbers(lines, isPrinted);
   const noteMarks = markFootnotes(source, range, lines);
   if (isPrinted) {
-    markPrintedRows(lines);
+    markPrintedRoles(lines);
   } else {
     markMailQuotes(lines);
     markTypedRoles(text, lines);

@@ -62,7 +62,14 @@ function pastFloats(
       return null;
     }
   }
-  return other && passed.some(isFloat) && isHalf(other, -step) ? other : null;
+  // What goes on in lower case is the sentence itself, whatever it looks like.
+  const opening = passed.at(step > 0 ? 0 : -1)?.live.text ?? '';
+  return other &&
+    passed.some(isFloat) &&
+    !startsInLowerCase(opening) &&
+    isHalf(other, -step)
+    ? other
+    : null;
 }
 
 function linked(

@@ -18,6 +18,8 @@ import {
 } from '../sentenceBreaks';
 
 const GREETING = /^.{1,40},$/;
+/** No title or address has so many words in lower case in a row. */
+const RUNNING_WORDS = /(?: [a-zß-ÿа-я]+,?){3} /;
 const SPLIT_WORD = /[^\s\d-][-\u2010]$/;
 /** Shorter text that reaches no full stop may be a label in a figure. */
 const LONGEST_LABEL = 40;
@@ -51,11 +53,15 @@ export function isFloat({ kind, live }: ParsedBlock): boolean {
   return kind === 'tableRow' || isCaption(live.text);
 }
 
-export function mayBeLabel({ kind, live }: ParsedBlock): boolean {
+function isScrap({ kind, live }: ParsedBlock): boolean {
+  return kind === 'paragraph' && live.text.length < LONGEST_LABEL;
+}
+
+export function mayBeLabel(block: ParsedBlock): boolean {
   return (
-    kind === 'paragraph' &&
-    live.text.length < LONGEST_LABEL &&
-    !endsInStop(live.text)
+    isScrap(block) &&
+    !isPunctuated(block.live.text) &&
+    !leadsOn(block.live.text)
   );
 }
 
@@ -115,7 +121,8 @@ function runsOnPastInterruption(
       (source.kind !== 'markdown' &&
         !endsAnyway(above) &&
         isPunctuated(below) &&
-        endsInFullLine(source, first)))
+        ((first.kind === 'paragraph' && RUNNING_WORDS.test(above)) ||
+          endsInFullLine(source, first))))
   );
 }
 
@@ -140,13 +147,13 @@ function runsOnPastBlankLine(
       readsAsProse &&
       (isPrinted ||
         breaksOff(above) ||
-        (first.kind === second.kind && !mayBeLabel(first))) &&
+        (first.kind === second.kind && !isScrap(first))) &&
       !GREETING.test(above)
     );
   }
   return (
     isPrinted &&
-    !mayBeLabel(first) &&
+    !isScrap(first) &&
     (breaksOff(above) ||
       (first.kind === 'paragraph' &&
         widthOf(above) > 2 * WIDE_LINE &&

@@ -1,6 +1,7 @@
 import { runsOf } from '../offsets';
 import {
   endsWith,
+  isLegible,
   type Line,
   setRole,
   shorten,
@@ -214,7 +215,13 @@ export function markTypedRoles(text: string, lines: Line[]): void {
 }
 
 /** A PDF's text keeps no marks, indents or type sizes. Only rows of figures stand out, and their cells do not. */
-export function markPrintedRows(lines: Line[]): void {
+export function markPrintedRoles(lines: Line[]): void {
+  setRole(
+    lines.filter(
+      ({ text }) => text[0] > '\uD800' && text.length > 1 && !isLegible(text),
+    ),
+    'aside',
+  );
   setRole(
     lines.filter(
       line =>
