@@ -1,12 +1,14 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
-import { languageOf } from '../../src/evidence/runs/language';
+import { unpaged } from '../../src/document/pages';
+import { languageOf } from '../../src/evidence/runs/reading/language';
 import type { SourceText } from '../../src/types/document';
 import { readSource } from '../node/readSource';
 
 export interface TestDocument {
   id: string;
+  genre: string;
   source: SourceText;
   /** Summaries written by people. PDFs have none. */
   references: string[];
@@ -25,7 +27,8 @@ function readTexts(corpusDir: string): TestDocument[] {
     .map(line => rowSchema.parse(JSON.parse(line)))
     .map(({ text, ...row }) => ({
       ...row,
-      source: { text, kind: 'text' as const, printMarks: null, pageStarts: [] },
+      genre: row.id.split('-')[0],
+      source: unpaged('text', text),
     }));
 }
 
@@ -38,18 +41,25 @@ async function readPdfs(corpusDir: string): Promise<TestDocument[]> {
       console.error(`Skipped ${id}: ${error.message}`);
     });
     // The entailment judge reads only English.
-    if (source && languageOf(source.text) === 'English') {
-      pdfs.push({ id, source, references: [] });
+    if (
+      source &&
+      languageOf(source.text.slice(source.text.length / 3)) === 'English'
+    ) {
+      pdfs.push({ id, genre: 'pdf', source, references: [] });
     }
   }
   return pdfs;
 }
 
-/** Every second text and PDF is reported on. The others are for tuning the prompt. */
+/** Every second text and PDF is reported on. The others are for tuning. A single file stands for itself. */
 export async function readDocuments(
   corpusDir: string,
   half: 'tuning' | 'reported',
 ): Promise<TestDocument[]> {
+  if (statSync(corpusDir).isFile()) {
+    const source = await readSource(corpusDir);
+    return [{ id: corpusDir, genre: source.kind, source, references: [] }];
+  }
   const remainder = half === 'tuning' ? 0 : 1;
   return [readTexts(corpusDir), await readPdfs(corpusDir)].flatMap(documents =>
     documents.filter((_, index) => index % 2 === remainder),

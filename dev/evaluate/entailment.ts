@@ -3,20 +3,18 @@ import { join } from 'node:path';
 import { z } from 'zod';
 import type { Claim } from '../../src/types/run';
 
-export function citedSentence({ citations }: Claim): string {
+export function citedSentences({ citations }: Claim): string {
   return citations
-    .map(({ before, excerpt, after }) => before + excerpt + after)
-    .join(' ')
-    .replace(/-\n(?=[a-z])/g, '')
-    .replace(/\s+/g, ' ');
+    .map(({ before, words, after }) => before + words + after)
+    .join(' ');
 }
 
 /** The claims that follow from their cited sentence, in the view of an entailment model. */
 export function entailedClaims(claims: Claim[]): Set<Claim> {
-  const cited = claims.filter(claim => claim.supported);
+  const cited = claims.filter(it => it.supported && it.wording === 'model');
   const output = execFileSync('python3', [join(__dirname, 'entailment.py')], {
     input: JSON.stringify(
-      cited.map(claim => [citedSentence(claim), claim.text]),
+      cited.map(claim => [citedSentences(claim), claim.text]),
     ),
     encoding: 'utf8',
   });

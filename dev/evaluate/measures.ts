@@ -1,12 +1,19 @@
-import { l as rougeL, n as rougeN } from 'js-rouge';
-import { countWords, sharedShare } from '../../src/evidence/runs/wording';
+import { n as rougeN } from 'js-rouge';
+import {
+  FEWEST_CLAIMS,
+  wordsIn,
+} from '../../src/evidence/runs/checking/claimList';
+import type { RunResult } from '../../src/evidence/runs/performRun';
 import type { Claim } from '../../src/types/run';
+import { BASELINES } from './baselines';
 import type { TestDocument } from './documents';
-import { citedSentence } from './entailment';
-import type { Summary } from './summarizer';
+import { citedSentences } from './entailment';
 
-export interface Result extends Summary {
+export interface Result extends RunResult {
   document: TestDocument;
+  /** By the phone's clock. */
+  seconds: number;
+  replies: string[];
 }
 
 const tokenizer = (text: string): string[] =>
@@ -15,83 +22,83 @@ const tokenizer = (text: string): string[] =>
 const mean = (values: number[]) =>
   values.reduce((sum, value) => sum + value, 0) / values.length;
 
-const textOf = ({ items }: Summary) => items.map(item => item.text).join('\n');
-
 function share<T>(values: T[], test: (value: T) => boolean): string {
   const count = values.filter(test).length;
   return `${Math.round((100 * count) / values.length)}% (${count} of ${values.length})`;
 }
 
-/** A cited lead and three more cited claims. */
-function isUsable({ items }: Summary): boolean {
-  return items.filter(item => item.supported).length >= 4;
-}
+const spread = (values: number[]) =>
+  [Math.min(...values), mean(values), Math.max(...values)]
+    .map(value => Math.round(value))
+    .join(', ');
 
-function isCopy(claim: Claim): boolean {
-  const words = (text: string) => tokenizer(text).join(' ');
-  return words(citedSentence(claim)).includes(words(claim.text));
-}
+export const isCopy = (claim: Claim) =>
+  tokenizer(citedSentences(claim)).join() === tokenizer(claim.text).join();
 
-/** Four in five of its word pairs come straight from the sentence. */
-function isNearCopy(claim: Claim): boolean {
-  const pairsOf = (text: string) =>
-    tokenizer(text)
-      .map((word, index, words) => `${word} ${words[index + 1]}`)
-      .slice(0, -1);
-  return (
-    sharedShare(
-      new Set(pairsOf(claim.text)),
-      new Set(pairsOf(citedSentence(claim))),
-    ) >= 0.8
-  );
-}
-
-/** F1 times 100, averaged over a document's references and then over documents. */
-function rouge(
-  results: Result[],
-  score: (summary: string, reference: string) => number,
-): string {
-  const scores = results
-    .filter(({ document }) => document.references.length > 0)
-    .map(result =>
-      result.items.length === 0
+/** ROUGE-1 and ROUGE-2 of the summary and of each baseline cut to its length. */
+function rougeOf({ outcome, document: { source, references } }: Result) {
+  const ours = tokenizer(outcome.items.map(({ text }) => text).join(' '));
+  const scores = (words: string[]) =>
+    [1, 2].map(n =>
+      words.length < n
         ? 0
         : mean(
-            result.document.references.map(text => score(textOf(result), text)),
+            references.map(it => rougeN(words.join(' '), it, { n, tokenizer })),
           ),
     );
-  return (100 * mean(scores)).toFixed(1);
+  const baselines = Object.values(BASELINES).map(summarize =>
+    tokenizer(summarize(source)).slice(0, ours.length),
+  );
+  return [ours, ...baselines].map(scores);
 }
 
-export function measure(
-  results: Result[],
-  entailed: Set<Claim>,
-): Record<string, string> {
-  const shown = results.flatMap(result => result.items);
+/** F1 times 100, by kind of text. */
+export function rougeTable(results: Result[]) {
+  const scored = results
+    .filter(({ document }) => document.references.length > 0)
+    .map(result => ({ genre: result.document.genre, all: rougeOf(result) }));
+  const row = (genre: string) => {
+    const some = scored.filter(it => genre === 'all' || it.genre === genre);
+    const cell = (at: number) =>
+      [0, 1]
+        .map(n => (100 * mean(some.map(({ all }) => all[at][n]))).toFixed(1))
+        .join(' / ');
+    const names = ['Citelamp', ...Object.keys(BASELINES)];
+    return Object.fromEntries(names.map((name, at) => [name, cell(at)]));
+  };
+  const genres = [...new Set(scored.map(({ genre }) => genre)), 'all'];
+  return Object.fromEntries(genres.map(genre => [genre, row(genre)]));
+}
+
+export function claimTable(results: Result[], entailed: Set<Claim> | null) {
+  const outcomes = results.map(({ outcome }) => outcome);
+  const shown = outcomes.flatMap(({ items }) => items);
   const cited = shown.filter(claim => claim.supported);
-  const isEntailed = (claim: Claim) => entailed.has(claim);
-  const lengths = results.map(result => countWords(textOf(result)));
+  const kept = cited.filter(claim => claim.wording === 'model');
+  const partlyRead = outcomes.filter(
+    it => it.contextRanges.length < it.chunkCount,
+  );
   return {
-    'Quotes located in the first reply': share(
-      results.flatMap(result => [...result.firstQuotes.values()]),
-      Boolean,
+    'Usable summaries': share(
+      results,
+      ({ outcome, error }) =>
+        !error &&
+        outcome.items.filter(it => it.supported).length >= FEWEST_CLAIMS,
     ),
     'Unverified, of claims shown': share(shown, claim => !claim.supported),
-    'Unusable summaries': share(results, result => !isUsable(result)),
-    'Entailed, of cited claims': share(cited, isEntailed),
-    'Entailed, of claims shown': share(shown, isEntailed),
-    'Copied word for word, of cited claims': share(cited, isCopy),
-    'Copied or nearly, of cited claims': share(cited, isNearCopy),
-    'Entailed, of the reworded rest': share(
-      cited.filter(claim => !isNearCopy(claim)),
-      isEntailed,
+    "In the model's wording, of cited": share(cited, it => kept.includes(it)),
+    'Not trimmed at all, of those': share(kept, isCopy),
+    ...(entailed && {
+      'Entailed, of those': share(kept, claim => entailed.has(claim)),
+      'Entailed, of the trimmed ones': share(
+        kept.filter(claim => !isCopy(claim)),
+        claim => entailed.has(claim),
+      ),
+    }),
+    'Words (least, mean, most)': spread(outcomes.map(it => wordsIn(it.items))),
+    'Passages read of a long document': spread(
+      partlyRead.map(it => it.contextRanges.length),
     ),
-    'Words, mean and most': `${Math.round(mean(lengths))}, ${Math.max(...lengths)}`,
-    'Chunks read, mean': mean(results.map(result => result.chunksRead)).toFixed(
-      1,
-    ),
-    'ROUGE-1': rouge(results, (a, b) => rougeN(a, b, { n: 1, tokenizer })),
-    'ROUGE-2': rouge(results, (a, b) => rougeN(a, b, { n: 2, tokenizer })),
-    'ROUGE-L': rouge(results, (a, b) => rougeL(a, b, { tokenizer })),
+    Seconds: spread(results.map(({ seconds }) => seconds)),
   };
 }

@@ -1,12 +1,17 @@
 import { SAMPLE_TEXT } from '../../assets/sample/sample';
+import { createPhoneModel } from '../../dev/evaluate/phoneModel';
+import { SLOW_PHONE } from '../../src/evidence/runs/model/pace';
 import { performRun } from '../../src/evidence/runs/performRun';
-import { textFile } from './sourceTexts';
-import { standInReply } from './standInReply';
+import { markdownFile } from './sourceTexts';
+import { asksForNote, standInReply } from './standInReply';
 
-export const PHONE_LIMITS = { contextTokens: 4096, replyTokens: 450 };
+const PHONE_LIMITS = { contextTokens: 4096, replyTokens: 450 };
+
+/** As a real model counts English. */
+export const tokensIn = async text => Math.ceil(text.length / 4.5);
 
 export const replyOf = (...entries) =>
-  JSON.stringify(entries.map(([quote, claim]) => ({ quote, claim })));
+  entries.map(([quote, claim]) => JSON.stringify({ quote, claim })).join('\n');
 
 export const textsOf = ({ items }) => items.map(item => item.text);
 
@@ -23,43 +28,49 @@ export function numberedProse(
 }
 
 /**
- * Starts a run whose model follows a script of replies, errors to reject with
- * and functions of the prompt. Past the script's end the stand-in answers.
+ * Makes a run on a phone's clock. `notes` scripts the reading passes and `script` the
+ * requests for claims, with replies and errors. Past their ends the stand-in answers.
  */
-export function startRun({
+export async function finishRun({
   script = [],
-  source = textFile(SAMPLE_TEXT),
+  notes = [],
+  source = markdownFile(SAMPLE_TEXT),
   question = null,
   kind = question === null ? 'summary' : 'answer',
-  earlier = [],
-  ...options
+  earlier = null,
+  speed = SLOW_PHONE,
+  limits = PHONE_LIMITS,
+  countTokens = tokensIn,
+  stopWhen = () => false,
 } = {}) {
   const controller = new AbortController();
-  const requests = [];
+  const left = { script: [...script], notes: [...notes] };
+  const prompts = [];
   const progress = [];
-  async function generate(prompt, generateOptions) {
-    const step = script[requests.length] ?? standInReply;
-    requests.push({ prompt, ...generateOptions });
+  async function replyTo(prompt) {
+    prompts.push(prompt);
+    const step = left[asksForNote(prompt) ? 'notes' : 'script'].shift();
     if (step instanceof Error) {
       throw step;
     }
-    return typeof step === 'function' ? step(prompt) : step;
+    return step ?? standInReply(prompt);
   }
-  const outcome = performRun(
+  const phone = createPhoneModel({ replyTo, tokensIn }, speed);
+  const idling = setInterval(() => phone.idle(), 1);
+  const { outcome, error } = await performRun(
     { kind, question, source, earlier },
     {
-      model: { generate },
-      limits: PHONE_LIMITS,
+      ...phone,
+      support: { limits: async () => limits, countTokens },
       signal: controller.signal,
-      onProgress: step => progress.push(step),
-      now: () => new Date(),
-      ...options,
+      onProgress(step) {
+        progress.push({ ...step, atMs: phone.clock.nowMs() });
+        if (stopWhen(step)) {
+          controller.abort();
+        }
+      },
     },
   );
-  return { outcome, requests, progress, cancel: () => controller.abort() };
-}
-
-export async function finishRun(options) {
-  const { outcome, requests, progress } = startRun(options);
-  return { ...(await outcome), requests, progress };
+  clearInterval(idling);
+  return { ...outcome, error, prompts, progress, ms: phone.clock.nowMs() };
 }

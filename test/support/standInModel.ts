@@ -9,7 +9,7 @@ import type {
   ModelSupport,
   OffReason,
 } from '../../src/types/model';
-import { asksToPoint, standInReply } from './standInReply';
+import { asksForNote, standInReply } from './standInReply';
 
 const LIMITS: ModelLimits = { contextTokens: 4096, replyTokens: 500 };
 const PIECES = 4;
@@ -75,7 +75,7 @@ export function createStandInModel({
       await wait(delayMs, options.signal);
       throw new ModelError('declined');
     }
-    return asksToPoint(prompt)
+    return asksForNote(prompt)
       ? standInReply(prompt)
       : stream(canned.shift() ?? standInReply(prompt), options);
   }

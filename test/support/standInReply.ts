@@ -1,5 +1,5 @@
 import { termsOf } from '../../src/document/fold/terms';
-import { pointingRequest } from '../../src/evidence/runs/reading/pointing';
+import { NOTE_REQUEST } from '../../src/evidence/runs/reading/notes';
 import { TASKS } from '../../src/evidence/runs/writing/tasks';
 import { countWords } from '../../src/evidence/wording/countWords';
 import type { RunKind } from '../../src/types/run';
@@ -106,22 +106,21 @@ function countAsked(prompt: string, request: (count: number) => string) {
   return COUNTS.find(count => prompt.includes(`\n\n${request(count)}`));
 }
 
-export const asksToPoint = (prompt: string) =>
-  countAsked(prompt, pointingRequest) !== undefined;
+export const asksForNote = (prompt: string) =>
+  prompt.includes(`\n\n${NOTE_REQUEST}`);
 
-function pointingReply(sentences: Sentence[], count: number): string {
-  const picked = mainPoints(sentences, count, '');
-  return JSON.stringify(
-    bestFirst(picked, importanceAmong(sentences)).map(({ number }) => number),
-  );
+function noteOn(sentences: Sentence[]): string {
+  return bestFirst(statementsOf(sentences, 2), importanceAmong(sentences))
+    .slice(0, 2)
+    .map(({ text }) => text)
+    .join(' ');
 }
 
 /** Answers one of the app's prompts with sentences picked from it. */
 export function standInReply(prompt: string): string {
   const sentences = sentencesOf(prompt);
-  const toPoint = countAsked(prompt, pointingRequest);
-  if (toPoint) {
-    return pointingReply(sentences, toPoint);
+  if (asksForNote(prompt)) {
+    return noteOn(sentences);
   }
   const question = /^Question: (.*)$/m.exec(prompt)?.[1] ?? '';
   const [picked = []] = (Object.keys(TASKS) as RunKind[]).flatMap(kind => {

@@ -2,7 +2,6 @@ import { stopWordsFor, termsOf } from '../../src/document/fold/terms';
 import { countWords } from '../../src/evidence/wording/countWords';
 
 export interface Sentence {
-  number: number;
   text: string;
   terms: Set<string>;
   /** The nearest heading above it. */
@@ -17,16 +16,17 @@ const STATES_A_FINDING =
   /\b(?:found|finds?|shows?|concluded?|recommends?|proposes?|voted|agreed|decided|purpose)\b/i;
 const NOT_PROSE = /[{}<>|=@[\]]|https?:/;
 
-/** The numbered sentences of one of the app's prompts. */
+/** The sentences of one of the app's prompts. */
 export function sentencesOf(prompt: string): Sentence[] {
-  const lines = Array.from(prompt.matchAll(/^(?:\[(\d+)\]|#) (.*)$/gm));
+  const [, list = ''] = prompt.split('\n\n');
+  const lines = Array.from(list.matchAll(/^([-#]) (.*)$/gm));
   const stopWords = stopWordsFor(lines.map(line => line[2]).join(' '));
   let heading: string | null = null;
-  return lines.flatMap(([, number, escaped]) => {
+  return lines.flatMap(([, mark, escaped]) => {
     const text = escaped.replaceAll('\\u003c', '<');
-    heading = number ? heading : text;
+    heading = mark === '#' ? text : heading;
     const terms = new Set(termsOf(text, stopWords));
-    return number ? { number: Number(number), text, terms, heading } : [];
+    return mark === '#' ? [] : { text, terms, heading };
   });
 }
 

@@ -28,6 +28,9 @@ export interface RunState extends RunInput {
   show(stage: RunProgress['stage'], fraction: number): void;
 }
 
+/** The share of a run's progress that reading takes. */
+export const READING_SHARE = 0.45;
+
 export const NOTHING_READ: RunOutcome = {
   items: [],
   ending: 'complete',

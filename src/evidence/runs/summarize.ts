@@ -1,71 +1,70 @@
-import { mergeRanges, overlaps } from '../../document/ranges';
+import { contains, mergeRanges } from '../../document/ranges';
+import { sentencesIn } from '../../document/sentences';
 import type { Sentence } from '../../types/reading';
-import { chunksWithin } from '../chunking/chunks';
 import { inDocumentsWords } from './checking/checkClaim';
+import { chooseSentences } from './choosing/chooseSentences';
 import { hasCode } from './model/timedModel';
-import { inOrder, notCitedBefore, sentencesOfChunks } from './reading/passages';
+import { TAKING_NOTES } from './reading/notes';
+import { inOrder, notCitedBefore } from './reading/passages';
 import { readInPasses } from './reading/readInPasses';
-import type { RunState } from './runState';
-import {
-  createClaimCollector,
-  READING_SHARE,
-  writeClaims,
-} from './writing/writeClaims';
+import { statementsAmong } from './reading/sentenceList';
+import { READING_SHARE, type RunState } from './runState';
+import { createClaimCollector, writeClaims } from './writing/writeClaims';
 import { writingPrompt } from './writing/writingPrompt';
 
-/** What choosing the sentences and writing about 120 words from them takes. */
-const WRITING = { promptTokens: 1200, replyTokens: 330 };
-
-/** The sentences of the summary that "Read more" goes on from. */
-function citedEarlier({ source, earlier }: RunState): Sentence[] {
-  const read = earlier?.contextRanges ?? [];
-  return (earlier?.items ?? [])
-    .flatMap(claim => claim.citations)
-    .flatMap(cited => {
-      const chunks = read
-        .filter(range => overlaps(range, cited))
-        .flatMap(range => chunksWithin(source, range));
-      return sentencesOfChunks(source, chunks).filter(sentence =>
-        overlaps(sentence, cited),
-      );
-    });
-}
-
-function choose(run: RunState, picks: Sentence[][]): Sentence[] {
-  const ranked = picks
-    .flatMap(list => list.map((sentence, rank) => ({ sentence, rank })))
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ sentence }) => sentence);
-  const [lead, ...rest] = notCitedBefore(run, ranked).slice(
-    0,
-    run.task.mostClaims,
+/** The summary that "Read more" goes on from stands for all that was read before. */
+function earlierSummary({ source, task, earlier }: RunState) {
+  const read = mergeRanges(earlier?.contextRanges ?? []);
+  const claims = (task.isList ? [] : (earlier?.items ?? [])).filter(
+    claim => claim.supported && !claim.leftOut,
   );
-  return lead ? [lead, ...inOrder(rest)] : [];
+  return {
+    notes: claims.map(({ text }) => text),
+    sentences: claims
+      .flatMap(claim => claim.citations)
+      .flatMap(cited => sentencesIn(source, cited))
+      .filter(sentence => read.some(range => contains(range, sentence))),
+  };
 }
 
-/** Reading costs a phone a fiftieth of writing, so the model reads much, points, and writes once. */
-export async function summarize(run: RunState): Promise<void> {
-  run.show('reading', 0);
-  const picks = await readInPasses(run, WRITING);
-  const sentences = choose(run, [citedEarlier(run), ...picks]);
+export async function writeFromSentences(run: RunState, sentences: Sentence[]) {
   if (sentences.length === 0) {
     return;
   }
   run.show('writing', READING_SHARE);
   try {
-    const prompt = writingPrompt(run, sentences);
-    const ranges = mergeRanges(run.outcome().contextRanges);
-    run.record({
-      ending: await writeClaims(run, { prompt, sentences, ranges }),
+    const ending = await writeClaims(run, {
+      prompt: writingPrompt(run, sentences),
+      sentences,
+      ranges: mergeRanges(run.outcome().contextRanges),
     });
+    run.record({ ending });
   } catch (error) {
     if (!hasCode(error, 'busy')) {
       throw error;
     }
-    // Out of quota, the sentences that the model chose still make a summary.
+    // Out of quota, the chosen sentences still make a summary.
     const claims = createClaimCollector(run, sentences.length);
     for (const sentence of sentences) {
       claims.add(inDocumentsWords(run.source, [sentence]));
     }
+  }
+}
+
+/** Reading costs a phone a fiftieth of writing, so the model reads much, notes little, and writes once. */
+export async function summarize(run: RunState): Promise<void> {
+  const earlier = earlierSummary(run);
+  const { answers, sentences } = await readInPasses(run, TAKING_NOTES);
+  const open = statementsAmong(
+    notCitedBefore(run, inOrder([...earlier.sentences, ...sentences])),
+  );
+  const chosen = await chooseSentences(run, open, [
+    ...earlier.notes,
+    ...answers,
+  ]);
+  await writeFromSentences(run, chosen);
+  const isFull = run.task.isList && chosen.length < open.length;
+  if (isFull && run.outcome().ending === 'complete') {
+    run.record({ ending: 'capped' });
   }
 }

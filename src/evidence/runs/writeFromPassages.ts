@@ -6,8 +6,8 @@ import {
   notCitedBefore,
   SHRINK_AFTER_OVERFLOW,
 } from './reading/passages';
-import { recordAsRead, type RunState } from './runState';
-import { READING_SHARE, writeClaims } from './writing/writeClaims';
+import { READING_SHARE, recordAsRead, type RunState } from './runState';
+import { writeClaims } from './writing/writeClaims';
 import { writingPrompt } from './writing/writingPrompt';
 
 /** More than fit a phone's window. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { emptyReplyMeaning } from '../../../src/evidence/runs/emptyReply';
-import { readReply } from '../../../src/evidence/runs/readReply';
+import { meaningOfProse } from '../../../src/evidence/runs/writing/proseReply';
+import { readReply as readDrafts } from '../../../src/evidence/runs/writing/readReply';
 import { SEEDED } from '../../support/awkwardText';
 
 const DRAFTS = [
@@ -8,6 +8,18 @@ const DRAFTS = [
   { quote: 'fewer birds came down', claim: 'Fewer birds fell.' },
 ];
 const LIST = JSON.stringify(DRAFTS);
+
+const readReply = reply =>
+  readDrafts(reply).map(({ quotes: [quote = ''], claim }) => ({
+    quote,
+    claim,
+  }));
+
+test('reads several quotes and a term', () => {
+  expect(
+    readDrafts('{"term":" Weir ","quotes":["a dam","a river"],"claim":"A."}'),
+  ).toEqual([{ term: 'Weir', quotes: ['a dam', 'a river'], claim: 'A.' }]);
+});
 
 test.each([
   ['a plain list', LIST],
@@ -111,7 +123,7 @@ test('any reply is read without an error', () => {
         });
       }
       expect(['nothingFound', 'declined', 'unreadable']).toContain(
-        emptyReplyMeaning(text),
+        meaningOfProse(text, false),
       );
     }),
     {
@@ -142,5 +154,5 @@ test.each([
   ['The report is about lamps.', 'unreadable'],
   ['', 'unreadable'],
 ])('the reply %j means %s', (reply, meaning) => {
-  expect(emptyReplyMeaning(reply)).toBe(meaning);
+  expect(meaningOfProse(reply, false)).toBe(meaning);
 });

@@ -6,7 +6,7 @@ test.each([
   [{ kind: 'summary' }, /^The trial found that shielded amber lamps cut/],
   [{ kind: 'keyPoints' }, /41% less electricity/],
   [{ kind: 'actionItems' }, /must install low handrail lights/],
-  [{ kind: 'outline' }, /^Why the town acted: /m],
+  [{ kind: 'outline' }, /^About 9,000 pairs/m],
   [{ kind: 'glossary' }, /^Skyglow: the brightening/m],
   [{ question: 'What does each lamp cost?' }, /^Each new lamp cost \$420/],
 ])(
@@ -29,7 +29,7 @@ test.each([
   ],
   ['Thai', 'เมืองเปลี่ยนไฟถนนที่ท่าเรือเป็นสีเหลืองอำพัน นกทะเลตกลงมาน้อยลงมาก'],
   ['a short list', '- order more lamps\n- call the ferry company'],
-  ['one line with no space', numberedProse(50_000, () => '港口的灯🌊照着海鸟')],
+  ['one long line', numberedProse(50_000, () => '港口的灯🌊照着海鸟。')],
 ])('%s gets a cited summary', async (_, text) => {
   const { items } = await finishRun({ source: textFile(text) });
   expect([...new Set(items.map(item => item.supported))]).toEqual([true]);
@@ -52,7 +52,7 @@ test('canned replies are used up in order', async () => {
   expect([await ask(), await ask(), await ask()]).toEqual([
     'first',
     'second',
-    '[]',
+    'None',
   ]);
 });
 

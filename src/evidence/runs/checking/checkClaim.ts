@@ -1,6 +1,6 @@
 import { stopWordsFor, termsOf } from '../../../document/fold/terms';
 import { flowsIn } from '../../../document/flows';
-import { mergeRanges, widen } from '../../../document/ranges';
+import { mergeRanges, overlaps, widen } from '../../../document/ranges';
 import { extentOf } from '../../../document/reading';
 import { sentencesIn } from '../../../document/sentences';
 import { inSentence } from '../../../document/snippets';
@@ -12,6 +12,7 @@ import { isBorneOut } from '../../wording/isBorneOut';
 import { inOrder } from '../reading/passages';
 import type { Draft } from '../writing/readReply';
 import { carriedOn } from './quoteExtent';
+import { tidyWording } from './tidyWording';
 
 const MOST_CITATIONS = 3;
 /** Enough of the text around a sentence to tell its language and who "he" is. */
@@ -98,20 +99,25 @@ export function checkClaim(
   { ranges, sentences }: Given,
   { quotes, claim }: Pick<Draft, 'quotes' | 'claim'>,
 ): Claim {
-  const found = quotes
-    .slice(0, MOST_CITATIONS)
-    .flatMap(quote =>
-      bestPlace(source, locateQuote(source, ranges, quote), claim),
+  const found = quotes.slice(0, MOST_CITATIONS).flatMap(quote => {
+    const places = locateQuote(source, ranges, quote);
+    const sent = places.filter(place =>
+      sentences.some(sentence => overlaps(sentence, place)),
     );
+    return bestPlace(source, sent.length > 0 ? sent : places, claim);
+  });
   if (found.length === 0) {
     return unverifiedClaim(claim);
   }
   const citedFor = (text: string) =>
     mergeRanges(found.map(quote => carriedOn(quote, sentences, text)));
-  if (!bearsOut(source, found, claim)) {
+  const wording = [...new Set([tidyWording(claim), claim])].find(text =>
+    bearsOut(source, found, text),
+  );
+  if (wording === undefined) {
     const said = ownWords(source, sentencesOf(source, found));
     return inDocumentsWords(source, citedFor(said));
   }
-  const citations = citedFor(claim).map(range => inSentence(source, range));
-  return claimOf(claim, 'model', citations);
+  const citations = citedFor(wording).map(range => inSentence(source, range));
+  return claimOf(wording, 'model', citations);
 }

@@ -10,7 +10,7 @@ export interface Room {
 
 /** A lead and three claims. */
 export const FEWEST_CLAIMS = 4;
-/** Kept free for each of those still to come. */
+/** Kept free for each of those still to come, once there is a lead. */
 const SHORT_CLAIM_WORDS = 18;
 
 export const wordsIn = (claims: Claim[]) =>
@@ -44,7 +44,10 @@ export function withClaim(list: Claim[], claim: Claim, room: Room): Claim[] {
   }
   const all = [...list, claim];
   const cited = all.filter(each => each.supported);
-  const toCome = Math.min(FEWEST_CLAIMS, room.claims) - cited.length;
+  const toCome =
+    cited.length === 1
+      ? 0
+      : Math.min(FEWEST_CLAIMS, room.claims) - cited.length;
   const words = room.words - Math.max(0, toCome) * SHORT_CLAIM_WORDS;
   if (claim.supported && !fits(cited, { ...room, words })) {
     return list;

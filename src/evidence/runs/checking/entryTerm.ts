@@ -31,12 +31,12 @@ export function headingAbove(
   { citations: [cited] }: Claim,
 ): string | null {
   const stretch = cited && ranges.find(range => overlaps(range, cited));
-  const heading = sentences.findLast(
+  const headings = sentences.filter(
     ({ kind, start, end }) =>
       kind === 'heading' &&
       stretch &&
       stretch.start <= start &&
       end <= cited.start,
   );
-  return heading?.text ?? null;
+  return headings.at(-1)?.text ?? null;
 }

@@ -1,5 +1,5 @@
 import { stopWordsFor, termsOf } from '../../../document/fold/terms';
-import { contains } from '../../../document/ranges';
+import { contains, overlaps } from '../../../document/ranges';
 import { readRangeOf, sourceRangeOf } from '../../../document/reading';
 import type { TextRange } from '../../../types/document';
 import type { Sentence } from '../../../types/reading';
@@ -18,7 +18,9 @@ export function carriedOn(
   sent: Sentence[],
   claim: string,
 ): TextRange {
-  const sentence = sent.findLast(each => contains(each, quote));
+  const sentence = sent.find(
+    each => contains(each, quote) && each.spans.some(it => overlaps(it, quote)),
+  );
   if (!sentence) {
     return quote;
   }

@@ -1,67 +1,76 @@
 import { ModelError } from '../../../types/errors';
 import type { Sentence } from '../../../types/reading';
-import { createPace, type RequestSize } from '../model/pace';
+import { createPace } from '../model/pace';
 import { hasCode } from '../model/timedModel';
-import { recordAsRead, type RunState } from '../runState';
-import { READING_SHARE } from '../writing/writeClaims';
+import { READING_SHARE, recordAsRead, type RunState } from '../runState';
 import { createChunkChooser } from './chooseChunks';
-import { fitPassages, SHRINK_AFTER_OVERFLOW } from './passages';
-import { point, pointingPrompt, pointingTokens } from './pointing';
+import { fitPassages, inOrder, SHRINK_AFTER_OVERFLOW } from './passages';
 
+/** What the model is asked about the sentences of one pass. */
+export interface Pass<Answer> {
+  replyTokens: number;
+  promptFor(sentences: Sentence[]): string;
+  isEnough(soFar: string): boolean;
+  /** Throws a `ModelError` for a reply that is no answer. */
+  read(reply: string, sentences: Sentence[]): Answer;
+}
+
+/** What writing about 120 words takes, with their quotes. */
+const WRITING = { promptTokens: 700, replyTokens: 310 };
 /** Android refuses an app that makes many requests in a row. */
-const MOST_PASSES = 7;
-const CHUNKS_A_PASS = 8;
-const PICKS_A_PASS = 5;
-/** A pass with time for fewer tokens is not worth its instructions. */
-const SHORTEST_PASS = 800;
+const MOST_PASSES = 8;
+const CHUNKS_A_PASS = 12;
+/** Beyond this a fast phone would keep the user waiting for little gain. */
+const CHUNKS_A_RUN = 56;
+/** A pass with time for fewer tokens is not worth its reply. */
+const SHORTEST_PASS = 1000;
 
-/**
- * Has the model read evenly spread chunks while there is time beside `writing`.
- * Gives the sentences that it pointed at in each pass.
- */
-export async function readInPasses(
-  run: RunState,
-  writing: RequestSize,
-): Promise<Sentence[][]> {
+/** Has the model read evenly spread chunks for as long as leaves time to write. */
+export async function readInPasses<Answer>(run: RunState, pass: Pass<Answer>) {
+  const { replyTokens, promptFor } = pass;
   const take = await createChunkChooser(run);
-  const pace = createPace(writing);
-  const replyTokens = pointingTokens(PICKS_A_PASS);
-  const picks: Sentence[][] = [];
-  let window = run.limits.contextTokens - run.limits.replyTokens;
+  const pace = createPace(WRITING);
+  const answers: Answer[] = [];
+  const read: Sentence[] = [];
+  let chunksLeft = CHUNKS_A_RUN;
+  let room = run.limits.contextTokens - 3 * replyTokens;
 
-  for (let pass = 1; pass <= MOST_PASSES; pass++) {
+  run.show('reading', 0);
+  for (let tries = 0; tries < MOST_PASSES && chunksLeft > 0; tries++) {
     const startedAt = run.model.elapsedMs();
     const affordable = pace.affordableTokens(startedAt, replyTokens);
-    if (picks.length > 0 && affordable < SHORTEST_PASS) {
+    if (answers.length > 0 && affordable < SHORTEST_PASS) {
       break;
     }
-    const { chunks, sentences, tokens } = await fitPassages(run, {
+    const { chunks, sentences, prompt, tokens } = await fitPassages(run, {
       take,
-      count: CHUNKS_A_PASS,
-      budget: Math.min(window, affordable),
-      promptFor: all => pointingPrompt(all, PICKS_A_PASS),
+      promptFor,
+      count: Math.min(CHUNKS_A_PASS, chunksLeft),
+      budget: Math.min(room, affordable),
     });
     if (chunks.length === 0) {
       break;
     }
     try {
-      picks.push(await point(run, sentences, PICKS_A_PASS));
-      pace.measure(
-        { promptTokens: tokens, replyTokens },
-        run.model.elapsedMs() - startedAt,
-      );
-      recordAsRead(run, chunks);
-      run.show('reading', READING_SHARE * (1 - 0.6 ** picks.length));
+      const reply = await run.model.ask(prompt, pass);
+      answers.push(pass.read(reply, sentences));
     } catch (error) {
       if (hasCode(error, 'overflow') && chunks.length > 1) {
-        window = tokens * SHRINK_AFTER_OVERFLOW;
-      } else if (picks.length > 0 && error instanceof ModelError) {
-        // What has been read is enough to write from. A run that is over ends at its next step.
-        break;
-      } else {
-        throw error;
+        room = tokens * SHRINK_AFTER_OVERFLOW;
+        continue;
       }
+      // What has been read is enough to write from. A run that is over ends at its next step.
+      if (answers.length > 0 && error instanceof ModelError) {
+        break;
+      }
+      throw error;
     }
+    const tookMs = run.model.elapsedMs() - startedAt;
+    pace.measure({ promptTokens: tokens, replyTokens }, tookMs);
+    read.push(...sentences);
+    chunksLeft -= chunks.length;
+    recordAsRead(run, chunks);
+    run.show('reading', READING_SHARE * (1 - 0.5 ** answers.length));
   }
-  return picks;
+  return { answers, sentences: inOrder(read) };
 }

@@ -6,7 +6,7 @@ const NOT_IN_PASSAGES =
   /\b(?:passages?|document|text|sentences?)\b.{0,20}(?: not|n['’]t) (?:\w+ly )?(?:contain|mention|say|give|provide|include|specify|state|answer|define)\b|\b(?:(?:not|couldn['’]t) find|not (?:mentioned|found|stated|specified)|no (?:information|mention|answer)|none of the (?:\w+ )?(?:passages|sentences))\b/i;
 const EMPTY_LIST = /\bthere (?:is|are) no\b|^\W*(?:no \w|none\b)/i;
 const APOLOGY =
-  /\b(?:sorry|apologi[sz]e|I can ?not|I can['’]t|I won['’]t|I(?: a|['’])m (?:un|not )able to)\b|tut mir leid|leider kann|désolé|lo siento|desculp|mi dispiace|извин|抱歉|对不起|對不起|我无法|申し訳|죄송/i;
+  /\b(?:(?:^|I am |I['’]m )sorry|I apologi[sz]e|I can ?not|I can['’]t|I won['’]t|I(?: a|['’])m (?:un|not )able to)\b|tut mir leid|leider kann|désolé|lo siento|desculp|mi dispiace|извин|抱歉|对不起|對不起|我无法|申し訳|죄송/i;
 /** A refusal opens with its apology. Later on, those words may be the document's. */
 const OPENING_LENGTH = 120;
 

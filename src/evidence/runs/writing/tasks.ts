@@ -18,7 +18,7 @@ export interface Task {
 
 const LIST = { mostClaims: 8, isList: true };
 const shortenEach = (count: number) =>
-  `Shorten each of the ${count} sentences to its main statement.`;
+  `Shorten each of the ${count} sentences.`;
 
 export const TASKS: Record<RunKind, Task> = {
   summary: {

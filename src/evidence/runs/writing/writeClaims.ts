@@ -7,14 +7,11 @@ import {
 } from '../checking/checkClaim';
 import { FEWEST_CLAIMS, withClaim, wordsIn } from '../checking/claimList';
 import { definedTerm, headingAbove } from '../checking/entryTerm';
-import { numberedAmong } from '../reading/sentenceList';
-import type { RunState } from '../runState';
+import { statementsAmong } from '../reading/sentenceList';
+import { READING_SHARE, type RunState } from '../runState';
 import { meaningOfProse } from './proseReply';
 import { breaksOff, readReply, type Draft } from './readReply';
 import { entriesAskedFor } from './writingPrompt';
-
-/** The share of a run's progress that reading takes. */
-export const READING_SHARE = 0.4;
 
 interface Writing extends Given {
   prompt: string;
@@ -98,6 +95,6 @@ export async function writeClaims(
     return 'cutOff';
   }
   const hasMore =
-    written >= count && numberedAmong(given.sentences).length > count;
+    written >= count && statementsAmong(given.sentences).length > count;
   return run.task.isList && hasMore ? 'capped' : 'complete';
 }

@@ -1,0 +1,31 @@
+import { lexiconOf } from '../../wording/language';
+import { is, wordsOf } from '../../wording/words';
+
+const POINTERS =
+  / ?\[\d[\d\s,–-]*\](?:[,–-] ?\[\d+\])*| \((?:see )?(?:Fig|Table)[^()]{1,24}\)/g;
+const STUTTER = /(^| )(\p{Ll}{1,3})(?: \2)+(?= )/gu;
+const SPACE_BEFORE_MARK = / (?=[,.](?: |$))/g;
+const SPEAKER_AND_OPENER = /^((?:[^:,]{1,40}: )?)([^,:]{1,24}), /;
+const HESITATION = /\b(?:[Uu][mh]|[Ee]rm)\b(?: ?,)? /g;
+
+function withoutOpener(claim: string): string {
+  const [whole, speaker, opener] = SPEAKER_AND_OPENER.exec(claim) ?? [];
+  const isSpare =
+    whole !== undefined &&
+    wordsOf(opener, lexiconOf(claim)).every(word => is(word, 'spare'));
+  return isSpare ? speaker + claim.slice(whole.length) : claim;
+}
+
+/**
+ * A model copies what makes sense only on the page: "However,", "[12]", "um".
+ * The result is checked like any other wording.
+ */
+export function tidyWording(claim: string): string {
+  const isEnglish = lexiconOf(claim).grammar === 'english';
+  const fluent = isEnglish
+    ? claim.replace(HESITATION, '').replace(STUTTER, '$1$2')
+    : claim;
+  return withoutOpener(
+    fluent.replace(POINTERS, '').replace(SPACE_BEFORE_MARK, ''),
+  ).replace(/^[a-zà-ÿ](?=[a-zà-ÿ'’]*[ ,])/, letter => letter.toUpperCase());
+}

@@ -1,0 +1,110 @@
+import { unpaged } from '../../../document/pages';
+import { sentencesIn } from '../../../document/sentences';
+import type { Sentence } from '../../../types/reading';
+import { FEWEST_CLAIMS } from '../checking/claimList';
+import { inOrder } from '../reading/passages';
+import type { RunState } from '../runState';
+import {
+  subjectsOf,
+  weighSentences,
+  type Candidate,
+  type Subjects,
+} from './candidates';
+
+const NOTED_IN_LEAD = 2;
+const NOTED = 1.2;
+/** What is left of a noted subject once a chosen sentence has it. */
+const FADING = 0.5;
+const SAID_AGAIN = 3;
+/** So that a summary has the document's start and its outcome. */
+const SECTION_NOT_YET_CITED = 0.3;
+/** The model trims about a tenth. */
+const SOURCE_WORDS_PER_WORD = 1.2;
+
+/** From 0 to 1, how closely a sentence says what was noted and is not yet `said`. */
+function closenessTo(noted: Subjects, candidates: Candidate[]) {
+  const wanted = new Set([...noted.terms, ...noted.pairs]);
+  const uses = new Map<string, number>();
+  const shared = new Map(
+    candidates.map(candidate => {
+      const { terms, pairs } = candidate;
+      const own = terms.concat(pairs).filter(it => wanted.has(it));
+      own.forEach(it => uses.set(it, (uses.get(it) ?? 0) + 1));
+      return [candidate, own];
+    }),
+  );
+  const rarity = (subject: string) =>
+    subject.includes(' ')
+      ? 1
+      : Math.sqrt(Math.log(1 + candidates.length / (uses.get(subject) ?? 1)));
+  const raw = (candidate: Candidate, said?: Set<string>) =>
+    (shared.get(candidate) ?? []).reduce(
+      (sum, it) => sum + rarity(it) * (said?.has(it) ? FADING : 1),
+      0,
+    ) / Math.sqrt(candidate.terms.length + 8);
+  const closest = Math.max(...candidates.map(it => raw(it))) || 1;
+  return (candidate: Candidate, said?: Set<string>) =>
+    raw(candidate, said) / closest;
+}
+
+function likeness(a: Candidate, b: Candidate): number {
+  const shared = a.terms.filter(term => b.terms.includes(term)).length;
+  return shared / (Math.min(a.terms.length, b.terms.length) + 2);
+}
+
+function best(candidates: Candidate[], score: (it: Candidate) => number) {
+  const scores = candidates.map(score);
+  return candidates[scores.indexOf(Math.max(...scores))];
+}
+
+/**
+ * The sentences that best say what the model noted: the one for its first
+ * point, which leads, and then the others in document order.
+ */
+export async function chooseSentences(
+  run: RunState,
+  sentences: Sentence[],
+  notes: string[],
+): Promise<Sentence[]> {
+  if (sentences.length === 0) {
+    return [];
+  }
+  const { candidates, stopWords } = await weighSentences(run, sentences);
+  const closeness = (text: string) =>
+    closenessTo(subjectsOf(text, stopWords), candidates);
+  const note = unpaged('text', notes[0] ?? '');
+  const [mainPoint] = sentencesIn(note, { start: 0, end: note.text.length });
+  const toMainPoint = closeness(mainPoint?.text ?? '');
+  const toNotes = closeness(notes.join('\n'));
+  const chosen = [
+    best(candidates, it => it.worth + NOTED_IN_LEAD * toMainPoint(it)),
+  ];
+
+  const { mostClaims, words } = run.task;
+  const most = Math.min(mostClaims, candidates.length);
+  const isEnough = () =>
+    chosen.length > FEWEST_CLAIMS &&
+    chosen.reduce((sum, it) => sum + it.words, 0) >=
+      SOURCE_WORDS_PER_WORD * (words?.enough ?? Infinity);
+  const likest = new Map<Candidate, number>();
+  while (chosen.length < most && !isEnough()) {
+    const said = new Set(chosen.flatMap(it => [...it.terms, ...it.pairs]));
+    const cited = [null, ...chosen.map(it => it.place.section)];
+    const last = chosen[chosen.length - 1];
+    const open = candidates.filter(it => !chosen.includes(it));
+    chosen.push(
+      best(open, it => {
+        const alike = Math.max(likest.get(it) ?? 0, likeness(it, last));
+        likest.set(it, alike);
+        return (
+          it.worth +
+          NOTED * toNotes(it, said) +
+          (cited.includes(it.place.section) ? 0 : SECTION_NOT_YET_CITED) -
+          SAID_AGAIN * alike ** 2
+        );
+      }),
+    );
+  }
+  const [lead, ...others] = chosen.map(({ sentence }) => sentence);
+  return [lead, ...inOrder(others)];
+}
