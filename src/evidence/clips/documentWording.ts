@@ -6,6 +6,9 @@ import { prepareStretch } from '../locating/stretch';
 import { scan, type ScanOptions } from '../search/scan';
 import { createSieve } from '../search/sieve';
 
+/** Comparing a longer one would hold up the screen, so it must match exactly. */
+const LONGEST_PASSAGE = 10_000;
+
 /** A clip may start or end inside a word, and its letter case must match. */
 const CLIP_RULES = {
   isEdge: (text: string, at: number) => codePointEdge(text, at) === at,
@@ -14,11 +17,14 @@ const CLIP_RULES = {
 };
 
 /** Every place that has the typed words, exactly or in another typography. */
-export function documentWordings(
+export async function documentWordings(
   source: SourceText,
   typed: string,
   options: ScanOptions = {},
 ): Promise<TextRange[]> {
+  if (typed.length > LONGEST_PASSAGE) {
+    return [];
+  }
   const forms = quoteForms(source.kind, typed).map(form => fold(form, STRICT));
   return scan(
     source,
@@ -30,21 +36,4 @@ export function documentWordings(
     },
     options,
   );
-}
-
-/** @deprecated Use `documentWordings`. */
-export function documentWording(text: string, typed: string): string | null {
-  const source: SourceText = {
-    kind: 'text',
-    text,
-    pageStarts: [],
-    printMarks: null,
-  };
-  const whole = { start: 0, end: Math.min(text.length, 200_000) };
-  const [place] = prepareStretch(
-    source,
-    whole,
-    CLIP_RULES,
-  )(fold(typed, STRICT));
-  return place ? text.slice(place.start, place.end) : null;
 }

@@ -20,7 +20,7 @@ const NEVER_INFLECTED = /^.{1,2}$|\d/;
 /** A stem this long is hardly ever inside another word by chance, but often in a compound. */
 const COMPOUND_PART_LENGTH = 5;
 /** The stemmer knows few endings, so a long stem is sought by its opening. */
-const OPENING_SHARE = 0.85;
+const OPENING_SHARE = 0.8;
 const WORD_CHARACTER = /[\u00DF-\u05FF\u0620-\u0963\u0966-\u0DFF\u10A0-\u1FFF]/;
 /** "May" and "US" inside a sentence are no stop words. */
 const NAME = /(?<=[a-z] )[A-Z][A-Za-z]+/g;

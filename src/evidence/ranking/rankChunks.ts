@@ -14,8 +14,8 @@ import { keywordPlaces, keywordsOf, type Keyword } from './keywords';
 type Pause = () => Promise<void>;
 
 const TOP_CHUNKS = 6;
-/** Reading can only lower a chunk's score by much, so twice as many as are needed is enough. */
-const CHUNKS_COMPARED = 2 * TOP_CHUNKS;
+/** A rough count takes in some text around the chunk, so it must win by this much to be worth reading. */
+const ROUGH_EXCESS = 1.1;
 const CHUNKS_PER_PAUSE = 16;
 const LONGEST_KEYWORD = 30;
 const SAMPLE_LENGTH = 1000;
@@ -51,11 +51,10 @@ async function countRoughly(
   for (let index = 0; index < total; index++) {
     const { start, end } = range;
     range = roughRangeOf(source, Math.min(index + 1, total - 1));
-    const length =
-      (index + 1 < total ? Math.min(end, range.start) : end) - start;
-    const text = source.text.slice(start, start + length + LONGEST_KEYWORD);
+    const ownEnd = index + 1 < total ? range.start + LONGEST_KEYWORD : end;
+    const text = source.text.slice(start, Math.min(end, ownEnd));
     keywordPlaces(text, keywords).forEach((places, at) => {
-      for (let i = 0; places[i] < length; i++) {
+      for (let i = 0; i < places.length; i++) {
         counts[at][index] += 1;
         if (start + places[i] < earlierEnd) {
           counts[at][index - 1] += 1;
@@ -138,7 +137,7 @@ export async function rankChunks(
     const scored: { chunk: Chunk; score: number }[] = [];
     for (const index of indexes) {
       const toBeat = scored[TOP_CHUNKS - 1]?.score ?? -1;
-      if (scores[index] <= toBeat || scored.length === CHUNKS_COMPARED) {
+      if (scores[index] <= toBeat * ROUGH_EXCESS) {
         break;
       }
       const chunk = chunkAt(source, index);

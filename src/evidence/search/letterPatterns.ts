@@ -1,6 +1,7 @@
 import { insideWord } from '../../document/fold/edges';
 import { fold, LENIENT } from '../../document/fold/fold';
 import { isUnspaced } from '../../document/fold/terms';
+import { RAISED_DIGITS } from '../../document/typography';
 import { baseLetters, LETTERS, printedForms } from './printedForms';
 
 /** A letter or digit of a query, as the stored text may have it. */
@@ -15,12 +16,13 @@ export interface Letter {
 
 const LETTERS_SOUGHT = 32;
 const LETTERS_SCOUTED = 8;
+/** Each can double the work of a pattern that fails. */
+const MOST_LIGATURES = 4;
 /** Latin and Cyrillic. */
 const COMMONEST_FIRST = 'eоtеaаoиiнnтsсrрhвlлdкcмuдmпfpgwybvk';
 
-/** Where reading may pass over letters: a line's end, a link, a tag, an entity, a comment, struck words. */
-const SEAMS = '\\n\\f[\\]<&%~{^';
-const SIGNS = `[^${SEAMS}\\d${LETTERS}]*?`;
+/** Where reading may pass over letters: a line's end, a link, a tag, an entity, a comment, struck words, a note's mark. */
+const SEAMS = `\\n\\f[\\]<&%~{^${RAISED_DIGITS}`;
 /** Reading never joins what these follow to the next letter. */
 const WORD_ENDS = ' \\n.,;:?/)"\'’”，。';
 /** Nothing that reading passes over ends like this. */
@@ -57,7 +59,11 @@ export function lettersOf(typed: string): Letter[] {
     }
     followsLetter = parts.length > 0;
   }
-  return letters.length > 0 || key === '' ? letters : [loneSign(key[0])];
+  if (letters.length === 0 && key !== '') {
+    return [loneSign(key[0])];
+  }
+  const excess = letters.filter(each => each.ligatures)[MOST_LIGATURES];
+  return excess ? letters.slice(0, letters.indexOf(excess)) : letters;
 }
 
 /**
@@ -69,8 +75,10 @@ export function exactPattern(letters: Letter[], from: number): RegExp {
   const rest = others.reduceRight((after, { forms, ligatures, isJoined }) => {
     const ligatureOr = ligatures && `(?<=[${ligatures}])|`;
     const gap = isJoined ? `(?:${ligatureOr}(?![${WORD_ENDS}]))` : '';
+    const signs = `[^${first.forms}${forms}${SEAMS}\\d${LETTERS}]*?`;
+    // Between words, digits may be a line's number or a time.
     const seam = `[${SEAMS}${isJoined ? '' : '\\d'}]`;
-    return `${gap}${SIGNS}(?:(?:${ligatureOr}[${forms}])${after}|${seam}())`;
+    return `${gap}${signs}(?:(?:${ligatureOr}[${forms}])${after}|${seam}())`;
   }, '');
   // After a ligature, as in "ﬀ-" and "f", the count of letters may be one too high.
   const midWord = letters[from - 1]?.ligatures ? '' : `|[${LETTERS}]`;

@@ -2,9 +2,9 @@ import { LENIENT } from '../../document/fold/fold';
 
 /** Characters that always give a letter when folded, so no accents or other marks. */
 export const LETTERS = [
-  'a-zA-Z\\u3400-\\u9FFFÀ-ÖØ-öø-\\u02AF\\u0388-\\u0588\\u05D0-\\u05F2',
+  'a-zA-Z\\u3400-\\u9FFFÀ-ÖØ-öø-\\u02AF\\u0388-\\u03FC\\u0400-\\u0588\\u05D0-\\u05F2',
   '\\u0620-\\u063F\\u0641-\\u064A\\u0671-\\u06D3\\u0900-\\u115F\\u1200-\\u135F',
-  '\\u1780-\\u17FF\\u1E00-\\u1FBC\\u2C60-\\u2D2F\\u3041-\\u3096\\u30A1-\\u30FA',
+  '\\u1780-\\u17FF\\u1E00-\\u1FBC\\u2C65-\\u2D2F\\u3041-\\u3096\\u30A1-\\u30FA',
   '\\uAC00-\\uD7A3\\uFB00-\\uFB06\\uFB50-\\uFBB1\\uFBD3-\\uFC5D\\uFE80-\\uFEFC',
 ].join('');
 
@@ -21,6 +21,7 @@ const CHANGING = [
   [0x1c80, 0x212b],
   [0x2c60, 0x2cff],
   [0x2f00, 0x30ff],
+  [0xa78d, 0xa7dc],
   [0xf900, 0xffee],
 ];
 

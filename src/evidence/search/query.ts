@@ -3,6 +3,7 @@ import {
   fold,
   gapBefore,
   LENIENT,
+  LENIENT_GAPS,
   placesOf,
   type Folded,
 } from '../../document/fold/fold';
@@ -19,6 +20,17 @@ import type { TextRange } from '../../types/document';
 /** A hyphen, or the half space of Persian, is typed as a space by some and as nothing by others. */
 const JOINT = new RegExp(`^[${HYPHENS}${SOFT_HYPHEN}${INVISIBLES}]+$`);
 const EXPONENT = new RegExp(`\\d[${RAISED_DIGITS}]`);
+
+/** The gaps that a query may leave out: a hyphen, and any in a script without spaces. */
+const OPTIONAL_GAPS = new RegExp(
+  `[${HYPHENS}]|([\\u0E00-\\u17FF\\u3005-\\uFAFF])[${LENIENT_GAPS}]+`,
+  'g',
+);
+
+/** The form of a text that holds the `words` of any query that it has a hit for. */
+export function joinedSpelling(text: string): string {
+  return LENIENT.spell(text).replace(OPTIONAL_GAPS, '$1');
+}
 
 /** Whether the glyphs beside a gap are in one word, or null where typing could go either way. */
 function isOneWord(folded: Folded, index: number): boolean | null {
@@ -94,10 +106,18 @@ export function parseQuery(untrimmed: string): Query {
 /** One query is put to many texts in a row, so the latest is kept. */
 let latest: Query | undefined;
 
-/** For short texts, such as titles. Every text contains a blank query. */
+/** For short texts, such as titles and clips. Every text contains a blank query. */
 export function containsQuery(text: string, typed: string): boolean {
   if (latest?.typed !== typed.trim()) {
     latest = parseQuery(typed);
   }
-  return text.includes(latest.typed) || latest.findIn(text).length > 0;
+  // Most texts are settled without the slow fold.
+  if (text.toLowerCase().includes(latest.typed.toLowerCase())) {
+    return true;
+  }
+  const spelled = joinedSpelling(text);
+  return (
+    latest.words.every(word => spelled.includes(word)) &&
+    latest.findIn(text).length > 0
+  );
 }

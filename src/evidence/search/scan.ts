@@ -26,6 +26,7 @@ export interface Sought {
 const PART_LENGTH = 128_000;
 const MAX_PLACES = 10_000;
 const PARTIAL_EVERY_MS = 150;
+const SCREENFUL = 8;
 
 /** In order, without those that repeat or run out of the one before. A footnote's may lie inside another. */
 export function distinctPlaces(places: TextRange[]): TextRange[] {
@@ -40,14 +41,14 @@ export function distinctPlaces(places: TextRange[]): TextRange[] {
     });
 }
 
-/** Calls `report` when there is more to report: at once the first time, and then not too often. */
+/** Calls `report` when there is more to report: for the first hit, for the first screenful, and then now and again. */
 export function createReporter(report: () => void): (count: number) => void {
   let reported = { count: 0, at: -Infinity };
   return count => {
-    if (
-      count > reported.count &&
-      Date.now() - reported.at >= PARTIAL_EVERY_MS
-    ) {
+    const isDue =
+      Date.now() - reported.at >= PARTIAL_EVERY_MS ||
+      (reported.count < SCREENFUL && count >= SCREENFUL);
+    if (isDue && count > reported.count) {
       report();
       reported = { count, at: Date.now() };
     }
@@ -61,7 +62,7 @@ export function withRoomFor(
   length: number,
 ): TextRange {
   const needed = 2 * length + 40;
-  const { start } = widen(source.text, range, needed);
+  const { start } = widen(source.text, range, Math.min(needed, WINDOW));
   for (let margin = 2 * needed; ; margin *= 2) {
     const { end } = widen(source.text, range, margin);
     const after = { start: range.end, end };

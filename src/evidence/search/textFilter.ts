@@ -1,10 +1,8 @@
 import { flowsIn } from '../../document/flows';
-import { LENIENT, LENIENT_GAPS } from '../../document/fold/fold';
 import { isUnspaced, wordsOf } from '../../document/fold/terms';
 import { readRangeOf } from '../../document/reading';
-import { HYPHENS } from '../../document/typography';
 import type { SourceText } from '../../types/document';
-import { parseQuery } from './query';
+import { joinedSpelling, parseQuery } from './query';
 import { cutUp, withRoomFor } from './scan';
 
 /**
@@ -26,12 +24,6 @@ const PROBES_PER_RUN = 3;
 const LONGEST_FILTERED = 4_000_000;
 const SLICE_LENGTH = 8000;
 const RUNS_PER_PAUSE = 5000;
-
-/** The gaps that a query may leave out: a hyphen, and any in a script without spaces. */
-const JOINTS = new RegExp(
-  `[${HYPHENS}]|([\\u0E00-\\u17FF\\u3005-\\uFAFF])[${LENIENT_GAPS}]+`,
-  'g',
-);
 
 /* eslint-disable no-bitwise -- Hashes and a set of bits. */
 
@@ -85,8 +77,7 @@ export async function buildFilter(
     const range = withRoomFor(source, slice, LONGEST_RUN);
     for (const flow of flowsIn(source, range, { withAsides: true })) {
       const { start, end } = readRangeOf(flow, range);
-      const text = LENIENT.spell(flow.text.slice(start, end));
-      wordsOf(text.replace(JOINTS, '$1')).forEach(word => {
+      wordsOf(joinedSpelling(flow.text.slice(start, end))).forEach(word => {
         if (!words.has(word)) {
           words.add(word);
           addRuns(runs, word);

@@ -46,7 +46,7 @@ test('any range found lies in the given chunks and splits no character', () => {
         }
       }
     }),
-    SEEDED,
+    { ...SEEDED, numRuns: 100 },
   );
   expect(found).toBeGreaterThan(10);
 });
@@ -65,7 +65,7 @@ test('an excerpt has the letters and digits of its quote, whatever was put into 
         lettersAndDigits(quote),
       );
     }),
-    SEEDED,
+    { ...SEEDED, numRuns: 100 },
   );
 });
 
@@ -89,7 +89,7 @@ test('any run of whole words is found again after it is typeset', () => {
         expect(placesOf(markdownFile(text), quote)).not.toEqual([]);
       },
     ),
-    SEEDED,
+    { ...SEEDED, numRuns: 100 },
   );
 });
 

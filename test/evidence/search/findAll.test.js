@@ -117,6 +117,16 @@ test('a phrase is found past a footnote and a header, and so are they', async ()
   expect(await hitsOf(source, 'wall')).toEqual(['wall', 'Wall', 'wall']);
 });
 
+test.each([
+  ['²', `${'2'.repeat(30)}3`],
+  ['ａ', `${'a'.repeat(30)}b`],
+  ['ﬀ', `${'f'.repeat(30)}x`],
+  ['a\n', `${'a '.repeat(20)}b`],
+])('a text that repeats %j is searched to its end', async (piece, query) => {
+  const source = textFile(`${piece.repeat(1000)}. So ${query}`);
+  expect(await hitsOf(source, query)).toEqual([query]);
+});
+
 describe('in a long text', () => {
   const line = `An otter slept. ${'Gulls flew by. '.repeat(332)}Hm\n\n`;
   const source = textFile(line.repeat(60));

@@ -1,2 +1,0 @@
-/** @deprecated Use `containsQuery`. */
-export { containsQuery as titleMatches } from './query';
