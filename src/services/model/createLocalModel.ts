@@ -1,4 +1,3 @@
-import { codePointEdge } from '../../document/codePoints';
 import { ModelError } from '../../types/errors';
 import type {
   Availability,
@@ -11,6 +10,9 @@ interface ModelBackend {
   /** Stops its work when the signal aborts. How it then settles is ignored. */
   request(prompt: string, options: Required<GenerateOptions>): Promise<string>;
 }
+
+/** A cut, or a piece of a stream, can end between the two halves of a surrogate pair. */
+const HALF_CHARACTER = /[\uD800-\uDBFF]$/;
 
 function asModelError(error: unknown): ModelError {
   return error instanceof ModelError
@@ -34,7 +36,7 @@ function streamReply(
       if (settled || signal.aborted) {
         return;
       }
-      const capped = text.slice(0, codePointEdge(text, maxChars));
+      const capped = text.slice(0, maxChars).replace(HALF_CHARACTER, '');
       try {
         if (capped !== soFar) {
           soFar = capped;

@@ -33,7 +33,7 @@ const MODELS = {
     createStandInModel({
       mode,
       delayMs,
-      replies: [reply, reply],
+      replies: [reply, reply, reply],
       offReason: 'downloadable',
     }),
 };
