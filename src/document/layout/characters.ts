@@ -5,8 +5,10 @@ export const STRUCK = '\u0001';
 
 const UNMAPPED = '\uFFFD';
 const NO_CHARACTER = /(?![\t\n\r])[\p{Cc}\p{Cs}]/gu;
-/** Ligatures, radicals that a font gives for their characters, and the punctuation of vertical writing. */
-const GLYPH_FORMS = /[\uFB00-\uFB06\u2F00-\u2FD5\uFE10-\uFE19\uFE30-\uFE48]/g;
+/** Ligatures, and the radicals that a font gives for the characters that look the same. */
+const GLYPH_FORMS = /[\uFB00-\uFB06\u2F00-\u2FD5]/g;
+const VERTICAL_PUNCTUATION = /[\uFE10-\uFE18\uFE35\uFE36\uFE39-\uFE48]/g;
+const TO_FULL_WIDTH = 0xfee0;
 const UNSEEN = /[\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g;
 
 /**
@@ -15,11 +17,19 @@ const UNSEEN = /[\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g;
  */
 export const storable = (text: string) => text.replace(NO_CHARACTER, UNMAPPED);
 
+function levelForm(vertical: string): string {
+  const sign = vertical.normalize('NFKC');
+  return sign > '~'
+    ? sign
+    : String.fromCharCode(sign.charCodeAt(0) + TO_FULL_WIDTH);
+}
+
 export function cleanRun(text: string): string {
   return storable(text)
     .replace(UNSEEN, '')
     .replace(/\s/g, ' ')
-    .replace(GLYPH_FORMS, form => form.normalize('NFKC'));
+    .replace(GLYPH_FORMS, form => form.normalize('NFKC'))
+    .replace(VERTICAL_PUNCTUATION, levelForm);
 }
 
 const ILLEGIBLE = /[\uE000-\uF8FF\uFFFD\uDB80-\uDBFF]/g;

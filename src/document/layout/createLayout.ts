@@ -5,10 +5,10 @@ import { inFileOrder, isCrowded } from './crowdedPages';
 import { edgesOfPage, type EdgeRow, type Edges } from './edgeRows';
 import { takeLineNumbers } from './lineNumbers';
 import { blocksOfPage } from './pageBlocks';
-import { markRunning } from './runningRows';
+import { markRunning, mastheadOf } from './runningRows';
 import { pageOf } from './sheets';
 import { createStoredText } from './storedText';
-import type { Page, Word } from './types';
+import type { Page, PageBlock, Word } from './types';
 
 /** Pages to each side that are compared for headers: two of the same hand, odd or even. */
 const REACH = 4;
@@ -25,7 +25,9 @@ export function createLayout() {
   const types = createTypeCount();
   const held: Held[] = [];
   let next = 0;
+  // Of the page that was written last.
   let lineNumbers: Word[] = [];
+  let blocks: PageBlock[] = [];
 
   function layOut(page: Page, edges: Edges) {
     const body = types.bodyOf(page);
@@ -37,7 +39,12 @@ export function createLayout() {
       edges.rows
         .filter(row => row.isRunning && row.edge === edge)
         .map(row => row.phrases);
-    const top = [...runningAt('top'), ...runningAt('side')];
+    const headers = [...runningAt('top'), ...runningAt('side')];
+    const masthead = next === 0 ? mastheadOf(page, neighbours, body.size) : [];
+    const top = [
+      ...headers,
+      ...masthead.filter(([phrase]) => !headers.flat().includes(phrase)),
+    ];
     const bottom = runningAt('bottom').reverse();
     const running = new Set([...top, ...bottom].flat());
     const sheets = page.sheets.map(sheet => ({
@@ -53,6 +60,7 @@ export function createLayout() {
       { ...page, sheets },
       { top, bottom, lineNumbers },
       body,
+      blocks,
     );
   }
 
@@ -61,7 +69,8 @@ export function createLayout() {
     if (typeof page === 'string') {
       stored.addText(page);
     } else if (page) {
-      stored.addBlocks(layOut(page, edges));
+      blocks = layOut(page, edges);
+      stored.addBlocks(blocks);
     }
     held[next].page = null;
     if (next < REACH) {

@@ -30,6 +30,8 @@ export interface Edges {
   rows: EdgeRow[];
   /** The place and first words of each other row. */
   body: Set<string>;
+  /** How near those come to each edge. */
+  margins: { top: number; bottom: number };
   isPictured: boolean;
 }
 
@@ -111,6 +113,7 @@ function sideRowsOf(phrases: Line[]): EdgeRow[] {
 
 export function edgesOfPage({ sheets, isPictured }: Page): Edges {
   const body = new Set<string>();
+  const margins = { top: Infinity, bottom: Infinity };
   // A page that is turned for a wide table keeps its header upright.
   const rows = sheets
     .filter((sheet, index) => index === 0 || sheet.angle === 0)
@@ -120,10 +123,15 @@ export function edgesOfPage({ sheets, isPictured }: Page): Edges {
       const inner = all.filter(
         row => !atEdges.some(({ phrases }) => phrases === row),
       );
-      inner.forEach(([{ baseline, text }]) =>
-        body.add(`${Math.round(baseline)} ${text}`),
-      );
+      for (const [{ baseline, text }] of inner) {
+        body.add(`${Math.round(baseline)} ${text}`);
+        margins.top = Math.min(margins.top, baseline - sheet.paper.top);
+        margins.bottom = Math.min(
+          margins.bottom,
+          sheet.paper.bottom - baseline,
+        );
+      }
       return [...atEdges, ...sideRowsOf(inner.flat())];
     });
-  return { rows, body, isPictured };
+  return { rows, body, margins, isPictured };
 }

@@ -50,16 +50,21 @@ function valueAsWords(text: string, box: Box, words: Word[], size: number) {
     (box.top + box.bottom) / 2 + 0.3 * size,
     box.top + 1.5 * size,
   );
-  const level = beside.filter(word => isNear(word.baseline, ownBaseline, size));
+
   const label = nearest(
-    level.filter(word => !inside.includes(word)),
+    beside.filter(
+      word =>
+        !inside.includes(word) &&
+        (isNear(word.baseline, ownBaseline, size) ||
+          sharedWidth(word, box) > -8 * size),
+    ),
     word => 4 * Math.abs(word.baseline - ownBaseline) - sharedWidth(word, box),
   );
   const above = nearest(
     words.filter(word => word.baseline < ownBaseline && word.left < box.right),
     word => ownBaseline - word.baseline + Math.max(0, box.left - word.right),
   );
-  const isFollowed = level.some(word => isNear(word.left, box.right, size));
+  const isFollowed = beside.some(word => isNear(word.left, box.right, size));
   const left = box.left + 0.3 * size;
   const right = Math.max(left, box.right - 0.3 * size);
   return {

@@ -10,6 +10,11 @@ export const byOrder = (a: { order: number }, b: { order: number }) =>
 export const isNear = (a: number, b: number, tolerance: number) =>
   Math.abs(a - b) <= tolerance;
 
+export const isAligned = (a: Extent, b: Extent, tolerance: number) =>
+  isNear(a.left, b.left, tolerance) ||
+  isNear(a.right, b.right, tolerance) ||
+  isNear(middleOf(a), middleOf(b), tolerance);
+
 export const isSameSize = (a: number, b: number) =>
   isNear(a, b, 0.07 * Math.max(a, b));
 
@@ -115,3 +120,23 @@ export const sizeOf = (row: Row) => most(row, phrase => phrase.size);
 /** The distance from each row to the next. */
 export const pitchesOf = (rows: Row[]) =>
   rows.slice(1).map((row, index) => baselineOf(row) - baselineOf(rows[index]));
+
+/** Goes by `step` from the row `from`, for as long as rows belong. */
+export function lastRowThat(
+  rows: Row[],
+  from: number,
+  step: 1 | -1,
+  belongs: (row: Row, pitch: number) => boolean,
+): number {
+  let at = from;
+  while (
+    rows[at + step] &&
+    belongs(
+      rows[at + step],
+      step * (baselineOf(rows[at + step]) - baselineOf(rows[at])),
+    )
+  ) {
+    at += step;
+  }
+  return at;
+}

@@ -1,9 +1,13 @@
-import { endsInStop, startsInLowerCase } from '../sentenceBreaks';
+import {
+  endsInStop,
+  isCaption,
+  leadsOn,
+  startsInLowerCase,
+} from '../sentenceBreaks';
 import type { PrintMark } from '../../types/printMarks';
 import { groupBy, most } from './geometry';
 import {
   isCapitals,
-  isCaption,
   isContentsEntry,
   startsWithBullet,
   wordCount,
@@ -32,7 +36,9 @@ export function isHeading(lines: Line[], bodySize: number): boolean {
   }
   const words = wordCount(text);
   const isSentence =
-    /[,;]$/.test(text) ||
+    text.endsWith(';') ||
+    (words > 5 && leadsOn(text.toLowerCase()) && !isLarge) ||
+    text.endsWith(',') ||
     (endsInStop(text) && !text.endsWith('?') && !(isNumbered && words < 12));
   return (
     words <= (isLarge ? 25 : 16) &&

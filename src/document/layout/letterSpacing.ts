@@ -40,14 +40,24 @@ function closeUp(glyphs: Word[]): Word[] {
     return glyphs;
   }
   const [{ size }] = glyphs;
-  const spacing = median(gapsOf(glyphs));
+  const gaps = gapsOf(glyphs);
+  const spacing = median(gaps);
   if (spacing > WIDEST_SPACING * size) {
     return glyphs;
   }
+  // Letters can also be set at even steps, whatever their widths.
+  const steps = glyphs
+    .slice(1)
+    .map((glyph, at) => glyph.left - glyphs[at].left);
+  const step = median(steps);
+  const isEven =
+    share(steps, taken => isNear(taken, step, 0.01 * size)) >
+    share(gaps, gap => isNear(gap, spacing, 0.01 * size));
   const words = cutWhere(
     glyphs,
     (a, b, _, at) =>
-      b.left - a.right > spacing + 0.15 * size ||
+      (isEven ? b.left - a.left - step : b.left - a.right - spacing) >
+        0.15 * size ||
       (b.isSpaced && !isTyped(glyphs)) ||
       (at === 1 && isShortWord(a)) ||
       (at === glyphs.length - 1 && isShortWord(b)),

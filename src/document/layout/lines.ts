@@ -51,6 +51,10 @@ function shifted(text: string, rise: number): string {
 
 function isSpaceBetween(a: Word, b: Word): boolean {
   const gap = (b.left - a.right) / Math.max(a.size, b.size);
+  if (b.isSpaced && a.baseline !== b.baseline) {
+    return true;
+  }
+  // Some files draw a space inside a ligature, where it takes no room.
   if (b.isSpaced || gap > 0.5) {
     return gap > 0.03 || gap < -0.3;
   }

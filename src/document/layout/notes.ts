@@ -1,5 +1,5 @@
 import type { TextRange } from '../../types/document';
-import { CLOSERS } from '../sentenceBreaks';
+import { CLOSERS, endsInStop, startsInLowerCase } from '../sentenceBreaks';
 import { CJK, RAISED_DIGITS, SPACED_LETTERS } from '../typography';
 import { isNear, isSameSize, sharedWidth, widthOf } from './geometry';
 import { hasLetters } from './textClues';
@@ -77,24 +77,39 @@ export function footnotesAmong(
   const cited = raisedNumbersIn(
     blocks.filter(block => !atFoot.includes(block)),
   );
-  const firsts = atFoot.filter(block => {
+  const labelled = atFoot.filter(block => {
     const label = labelOf(block);
-    const isRuledOff = isUnderRule(block, rules.across);
-    if (label === undefined) {
-      return (
-        isRuledOff && depthOf(block) > 0.6 && widthOf(block) > 15 * bodySize
-      );
-    }
+    const isListed = (other: PageBlock) =>
+      isAbove(other, block) && PLAIN_LABEL.test(other.marked);
+    const isLow =
+      depthOf(block) > (RAISED_LABEL.test(block.marked) ? 0.5 : 0.8);
     return (
-      cited.includes(label) ||
-      isRuledOff ||
-      (isSmall(block) &&
-        depthOf(block) > (RAISED_LABEL.test(block.marked) ? 0.5 : 0.8) &&
-        !atFoot.some(
-          other => isAbove(other, block) && PLAIN_LABEL.test(other.marked),
-        ))
+      label !== undefined &&
+      (cited.includes(label) ||
+        isUnderRule(block, rules.across) ||
+        (isSmall(block) && isLow && !atFoot.some(isListed)))
     );
   });
+  const unlabelled = atFoot.filter(block => {
+    if (labelOf(block) !== undefined || depthOf(block) < 0.55) {
+      return false;
+    }
+    const isSetOff = blocks.every(
+      other =>
+        !isAbove(other, block) || block.top - other.bottom > 1.8 * bodySize,
+    );
+    const isLikeTheNotes = labelled.some(note =>
+      isSameSize(sizeOf(note), sizeOf(block)),
+    );
+    return (
+      (isUnderRule(block, rules.across) && widthOf(block) > 15 * bodySize) ||
+      (endsInStop(block.marked) &&
+        (startsInLowerCase(block.marked)
+          ? isSetOff || isLikeTheNotes
+          : isSetOff && depthOf(block) > 0.85))
+    );
+  });
+  const firsts = [...labelled, ...unlabelled];
   return atFoot.filter(block =>
     firsts.some(
       first =>

@@ -1,3 +1,4 @@
+import { endsInStop } from '../sentenceBreaks';
 import { CJK, HYPHENS, SOFT_HYPHEN } from '../typography';
 import type { BodyType } from './bodyType';
 import { isIllegible } from './characters';
@@ -14,16 +15,27 @@ import { isHeading } from './headings';
 import { joinPhrases, lineOf } from './lines';
 import { footnotesAmong } from './notes';
 import { continuesInNextColumn, paragraphsOf } from './paragraphs';
-import { inReadingOrder, type Item } from './readingOrder';
+import { inReadingOrder, isLine, isTable } from './readingOrder';
 import { startsWithBullet, wordCount } from './textClues';
 import { turnBox } from './turning';
-import type { Line, Page, PageBlock, Row, Sheet, Table, Word } from './types';
+import type {
+  Extent,
+  Line,
+  Page,
+  PageBlock,
+  Row,
+  Sheet,
+  Table,
+  Word,
+} from './types';
 
 /** A longer cell is running text beside a side heading, whose sentences should be cited singly. */
 const LONGEST_CELL = 600;
 const CODE_SIGN = /[=#{}_|]|;$|\/[/*]/;
-const UNSPACED_BREAK = new RegExp(
-  `(?<=\\S[${HYPHENS}${SOFT_HYPHEN}])\\n|(?<=[${CJK}])\\n(?=[${CJK}])`,
+/** A row is one line, so this stands where a cell's line ends in a hyphen or has no spaces. */
+const BREAK_IN_CELL = '\u2028';
+const TIGHT_BREAK = new RegExp(
+  `(?<=[${HYPHENS}${SOFT_HYPHEN}/${CJK}])\\n`,
   'g',
 );
 const KANA = /^[\u3040-\u30FF ]+$/;
@@ -49,7 +61,7 @@ function tableBlock(rows: Table['cells']): PageBlock {
     cell
       .map(line => line.marked)
       .join('\n')
-      .replace(UNSPACED_BREAK, '')
+      .replace(TIGHT_BREAK, BREAK_IN_CELL)
       .replaceAll('\n', ' ');
   return {
     ...blockOf('table', rows.flat(2)),
@@ -78,7 +90,7 @@ function textBlocks(lines: Line[], body: BodyType): PageBlock[] {
   });
 }
 
-function tableBlocks({ cells }: Table, body: BodyType): PageBlock[] {
+function tableBlocks({ cells, columns }: Table, body: BodyType): PageBlock[] {
   const isCode = (row: Line[][]) =>
     row.flat().some(({ text }) => CODE_SIGN.test(text));
   const lines = cells.flat(2);
@@ -94,15 +106,16 @@ function tableBlocks({ cells }: Table, body: BodyType): PageBlock[] {
   return cutWhere(cells, (a, b) => isLong(a) || isLong(b)).flatMap(rows =>
     isLong(rows[0])
       ? rows[0].flatMap(cell => textBlocks(cell, body))
-      : tableBlock(rows),
+      : { ...tableBlock(rows), columns },
   );
 }
 
-const isTable = (item: Item) => 'cells' in item;
-const isLine = (item: Item) => 'words' in item;
-
-function blocksOfSheet({ phrases, rules }: Sheet, body: BodyType): PageBlock[] {
-  const items = inReadingOrder(phrases, rules);
+function blocksOfSheet(
+  { phrases, rules }: Sheet,
+  body: BodyType,
+  columns?: Extent[],
+): PageBlock[] {
+  const items = inReadingOrder(phrases, rules, columns);
   return cutWhere(items, (a, b) => isTable(a) || isTable(b)).flatMap(group =>
     isTable(group[0])
       ? tableBlocks(group[0], body)
@@ -153,6 +166,9 @@ function isMarginal(
   const margin = 0.12 * (right - left);
   return (
     block.lines.length <= 3 &&
+    (!endsInStop(block.marked) ||
+      block.lines[0].size < 0.95 * body.size ||
+      lengthOf(main.phrases) > 5 * block.marked.length) &&
     (box.right < left + margin || box.left > right - margin) &&
     main.phrases.every(
       phrase =>
@@ -163,6 +179,7 @@ function isMarginal(
   );
 }
 
+const isBody = ({ role }: PageBlock) => role !== 'aside' && role !== 'footnote';
 const asAside = (block: PageBlock): PageBlock => ({ ...block, role: 'aside' });
 
 /** A page's blocks in the order stored: headers, body, footnotes, and the other asides. */
@@ -170,7 +187,9 @@ export function blocksOfPage(
   page: Page,
   furniture: { top: Line[][]; bottom: Line[][]; lineNumbers: Word[] },
   body: BodyType,
+  before: PageBlock[],
 ): PageBlock[] {
+  const [last] = before.filter(isBody).slice(-1);
   const asideRows = (rows: Line[][]) =>
     rows.map(row => blockOf('aside', [joinPhrases(row)]));
   const blocks = page.sheets.flatMap((sheet, index) => {
@@ -180,11 +199,12 @@ export function blocksOfPage(
     const phrases = sheet.phrases.filter(
       phrase => !isUnread(phrase, sheet, body),
     );
-    const read = blocksOfSheet({ ...sheet, phrases }, body).map(block =>
-      isIllegible(block.marked) ||
-      (index > 0 && isMarginal(block, sheet, page.sheets[0], body))
-        ? asAside(block)
-        : block,
+    const read = blocksOfSheet({ ...sheet, phrases }, body, last?.columns).map(
+      block =>
+        isIllegible(block.marked) ||
+        (index > 0 && isMarginal(block, sheet, page.sheets[0], body))
+          ? asAside(block)
+          : block,
     );
     for (const note of footnotesAmong(read, sheet, body.size)) {
       Object.assign(note, blockOf('footnote', note.lines));
@@ -196,9 +216,7 @@ export function blocksOfPage(
   const numbers = furniture.lineNumbers.map(word => lineOf([word]));
   return [
     ...asideRows(furniture.top),
-    ...withColumnsJoined(
-      blocks.filter(({ role }) => role !== 'aside' && role !== 'footnote'),
-    ),
+    ...withColumnsJoined(blocks.filter(isBody)),
     ...withColumnsJoined(withRole('footnote')),
     ...withRole('aside'),
     ...(numbers.length > 0 ? [blockOf('aside', numbers)] : []),

@@ -102,22 +102,24 @@ function stacksOf(lines: Line[]): Line[][] {
     const [next] = b.words;
     const changes = (trait: 'isBold' | 'isMonospace') =>
       a.face[trait] !== b.face[trait] && last.face[trait] !== next.face[trait];
-    if (!isSameSize(a.size, b.size) && !isSameSize(last.size, next.size)) {
-      const isSlight = isNear(a.size, b.size, 0.2 * a.size);
-      if (!isSlight || !(isRunOn || changes('isMonospace'))) {
-        return true;
-      }
-    }
+    const isTitle =
+      a.face.isBold ||
+      b.face.isBold ||
+      (stack.length === 1 && widthOf(a) < 20 * a.size);
+    const isResized =
+      !isSameSize(a.size, b.size) && !isSameSize(last.size, next.size);
     if (
-      changes('isBold') &&
-      !isRunOn &&
-      stack.every(line => line.face.isBold)
+      (isResized && !isNear(a.size, b.size, 0.2 * Math.max(a.size, b.size))) ||
+      (changes('isBold') && !isRunOn && stack.every(line => line.face.isBold))
     ) {
       return true;
     }
     return (
-      (changes('isMonospace') || (changes('isBold') && !isRunOn)) &&
+      (changes('isMonospace') ||
+        (!isRunOn && (isResized || changes('isBold')))) &&
       (endsClause(a.text) ||
+        (isResized &&
+          (isTitle || startsWithMarker(b.text) || NOTE_FIRST.test(b.text))) ||
         stopsShort(a, b, lines.slice(Math.max(0, at - 8), at + 8)))
     );
   });

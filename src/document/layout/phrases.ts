@@ -70,7 +70,8 @@ function follows(last: Word, word: Word, line: Word[]): boolean {
     2.5 * word.size,
   );
   const gap = word.left - last.right;
-  if (gap > -0.35 * em && isLevel(last, word)) {
+  const overlap = word.size < 0.85 * last.size ? 1 : 0.35;
+  if (gap > -overlap * em && isLevel(last, word)) {
     return true;
   }
   const { baseline } =

@@ -1,11 +1,5 @@
 import { baselineOf, quantile, sizeOf, sum } from './geometry';
-import {
-  endsClause,
-  hasLetters,
-  isCapitals,
-  startsCapital,
-  wordCount,
-} from './textClues';
+import { isCapitals, readsOn, wordCount } from './textClues';
 import type { Row } from './types';
 
 const spanOf = (row: Row) => row[row.length - 1].right - row[0].left;
@@ -23,9 +17,10 @@ export function runOns(rows: Row[]): boolean[] {
     return (
       baselineOf(row) - baselineOf(above) < 2.7 * em &&
       spanOf(above) > Math.max(0.65 * measure, 6 * em) &&
-      hasLetters(text.charAt(0)) &&
-      (!startsCapital(text) || (isCapitals(text) && wordCount(text) > 5)) &&
-      !endsClause(above[above.length - 1].text) &&
+      readsOn(
+        above[above.length - 1].text,
+        isCapitals(text) && wordCount(text) > 5 ? text.toLowerCase() : text,
+      ) &&
       sum(above, phrase => wordCount(phrase.text)) >= 3 * above.length
     );
   });

@@ -1,12 +1,13 @@
+import { startsInLowerCase } from '../sentenceBreaks';
 import { isRightToLeft } from './direction';
 import {
   boxOf,
   byOrder,
   cutWhere,
+  isAligned,
   isNear,
   least,
   median,
-  most,
   rowsOf,
   sharedWidth,
   widthOf,
@@ -15,8 +16,9 @@ import { takeGrids } from './grids';
 import { guttersOf } from './gutters';
 import { joinPhrases } from './lines';
 import { proseShare } from './prose';
-import { isMarker } from './textClues';
-import type { Box, Line, Row, Rules, Table } from './types';
+import { tableOf } from './tables';
+import { endsClause, isMarker } from './textClues';
+import type { Box, Extent, Line, Row, Rules, Table } from './types';
 import { zoneAt, type Zone } from './zones';
 
 export type Item = Line | Table;
@@ -33,12 +35,13 @@ const MOST_GUTTERS = 12;
 const DEEPEST = 12;
 
 function isOneLine(a: Line, b: Line): boolean {
-  const lastOrder = (line: Line) => most(line.words, word => word.order);
+  const precedes = ({ words }: Line, { order }: Line) =>
+    words.some(word => word.order === order - 1);
   const gap = (b.left - a.right) / b.size;
   return (
     gap > -0.5 &&
-    (b.order === lastOrder(a) + 1 ||
-      a.order === lastOrder(b) + 1 ||
+    (precedes(a, b) ||
+      precedes(b, a) ||
       a.text.endsWith(':') ||
       gap < (isMarker(a.text) ? 4 : 0.8))
   );
@@ -58,6 +61,20 @@ function stacksOf(rows: Row[]): Region[] {
   ).map(items => ({ ...boxOf(items), items, order: items[0].order }));
 }
 
+/** Whether a sentence runs from the foot of one column to the head of the one to its right. */
+function leadsInto(a: Region, b: Region): boolean {
+  const [last, first] = [a.items[a.items.length - 1], b.items[0]];
+  return (
+    a.right < b.left &&
+    a.items.length > 1 &&
+    isLine(last) &&
+    isLine(first) &&
+    isNear(a.top, b.top, first.size) &&
+    startsInLowerCase(first.text) &&
+    !endsClause(last.text)
+  );
+}
+
 /** The file's order, except that nothing comes before what stands above it. */
 function inOrder(unordered: Region[]): Item[] {
   const regions = [...unordered].sort(byOrder);
@@ -66,7 +83,7 @@ function inOrder(unordered: Region[]): Item[] {
   }
   const precedes = (a: Region, b: Region) =>
     a.top < b.bottom && b.top < a.bottom
-      ? a.order < b.order
+      ? leadsInto(a, b) || (a.order < b.order && !leadsInto(b, a))
       : a.bottom <= b.top && sharedWidth(a, b) > 0;
   const waits = regions.map(b => regions.filter(a => precedes(a, b)).length);
   const ordered: Region[] = [];
@@ -130,11 +147,42 @@ function regionsOf(phrases: Line[], rules: Box[], depth: number): Region[] {
   return stacksOf(rows);
 }
 
-/** A page's lines and tables, as a person would read them. */
-export function inReadingOrder(phrases: Line[], rules: Rules): Item[] {
+export const isTable = (item: Item) => 'cells' in item;
+export const isLine = (item: Item) => 'words' in item;
+
+/** The last rows of a table can leave a whole column empty, which only the page before shows. */
+function withTableContinued(
+  items: Item[],
+  [topRow]: Row[],
+  columns: Extent[],
+  rules: Box[],
+): Item[] {
+  const [first] = items;
+  const rows = isTable(first) ? rowsOf(first.cells.flat(2)) : [topRow];
+  const fitsColumn = (line: Line) => {
+    const under = columns.filter(column => sharedWidth(column, line) > 0);
+    return under.length === 1 && isAligned(line, under[0], line.size);
+  };
+  const isShortOfColumns = isTable(first)
+    ? first.columns.length < columns.length
+    : topRow.length > 1 && joinPhrases(topRow).text === first.text;
+  return isShortOfColumns && rows.flat().every(fitsColumn)
+    ? [tableOf(rows, rules, columns), ...items.slice(1)]
+    : items;
+}
+
+/** A page's lines and tables, as a person would read them. `columns` are of a table that ended the page before. */
+export function inReadingOrder(
+  phrases: Line[],
+  rules: Rules,
+  columns?: Extent[],
+): Item[] {
   const { tables, rest } = takeGrids(phrases, rules);
-  return inOrder([
+  const items = inOrder([
     ...tables.map(asRegion),
     ...regionsOf(rest, rules.across, 0),
   ]);
+  return columns && items.length > 0
+    ? withTableContinued(items, rowsOf(phrases), columns, rules.across)
+    : items;
 }

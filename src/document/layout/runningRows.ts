@@ -1,8 +1,8 @@
-import { endsInStop, startsInLowerCase } from '../sentenceBreaks';
+import { endsInStop, isCaption, startsInLowerCase } from '../sentenceBreaks';
 import { MARGIN, type EdgeRow, type Edges } from './edgeRows';
 import { cutWhere, isNear, isSameSize, lengthOf, share } from './geometry';
-import { isCaption, startsWithBullet, wordCount } from './textClues';
-import type { Line } from './types';
+import { startsWithBullet, wordCount } from './textClues';
+import type { Line, Page, Row } from './types';
 
 /** Another page, and how many pages later it comes. */
 export interface Neighbour extends Edges {
@@ -17,6 +17,8 @@ const PAGE_NUMBER = new RegExp(
 );
 const NOTE_LABEL = /^(?:[⁰¹²³⁴-⁹*†]|\d{1,3}\.? .*\.$)/;
 
+const isMidSentence = (text: string) =>
+  startsInLowerCase(text) && wordCount(text) > 3;
 const patternOf = ({ text }: Line) =>
   text.replace(NUMBERS, '').replaceAll(' ', '');
 const numbersOf = ({ text }: Line) => (text.match(/\d+/g) ?? []).map(Number);
@@ -44,11 +46,12 @@ function hasSameWords(a: EdgeRow, b: EdgeRow, step: number): boolean {
   const repeated = a.phrases.filter(phrase =>
     b.phrases.some(other => isSame(phrase, other)),
   );
-  const isProse = (phrase: Line) =>
-    startsInLowerCase(phrase.text) && wordCount(phrase.text) > 3;
+
   return (
     lengthOf(repeated) >= 0.6 * lengthOf(a.phrases) &&
-    a.phrases.every(phrase => repeated.includes(phrase) || !isProse(phrase))
+    a.phrases.every(
+      phrase => repeated.includes(phrase) || !isMidSentence(phrase.text),
+    )
   );
 }
 
@@ -97,6 +100,7 @@ function isRepeated(
     hasSameWords(row, other, mayCount ? offset : 0),
   );
   const witnesses = same.filter(other => !isCopy(page, other));
+  // Odd and even pages can each have a header of their own.
   const ofItsHand = neighbours.filter(({ offset }) => offset % 2 === 0);
   const isOnItsHand =
     share(ofItsHand, other => witnesses.includes(other)) === 1;
@@ -123,6 +127,11 @@ function isRepeated(
       (ofItsHand.length > 1 && isOnItsHand)
     );
   }
+  // The header of a short chapter has only its place to show what it is.
+  const isOutsideText = neighbours.every(
+    ({ margins }) =>
+      row.edge !== 'side' && row.distance < margins[row.edge] - size,
+  );
   const inItsPlace = pagesWith(
     other => other.isRunning === true && isSameSize(size, other.size),
   );
@@ -131,7 +140,7 @@ function isRepeated(
     (areMost(same) && page.body.size > 0) ||
     (witnesses.length > 0 &&
       (same.length > 1 || isSmall || isOnItsHand || neighbours.length <= 3)) ||
-    (inItsPlace.length > 1 && !mayBeBody && !endsInStop(text))
+    (inItsPlace.length > 1 && isOutsideText && !mayBeBody && !endsInStop(text))
   );
 }
 
@@ -146,7 +155,7 @@ function standsOutside(row: EdgeRow, page: Edges, bodySize: number): boolean {
       depth < MARGIN &&
       size < 0.95 * bodySize &&
       page.rows.filter(({ edge }) => edge === row.edge).length === 1 &&
-      !(startsInLowerCase(text) && wordCount(text) > 3) &&
+      !isMidSentence(text) &&
       !endsInStop(text)
     );
   }
@@ -191,4 +200,29 @@ export function markRunning(
   )) {
     rows.forEach(row => (row.isRunning = false));
   }
+}
+
+/** A first page can give, in a masthead, the issue and date that the others have in their header. */
+export function mastheadOf(
+  { sheets: [main] }: Page,
+  neighbours: Neighbour[],
+  bodySize: number,
+): Row[] {
+  const isInHeader =
+    (text: string) =>
+    ({ rows }: Neighbour) =>
+      rows.some(
+        row => row.isOutermost && row.text !== text && row.text.includes(text),
+      );
+  return (main?.phrases ?? [])
+    .filter(
+      ({ text, size, baseline }) =>
+        baseline < main.paper.top + (main.paper.bottom - main.paper.top) / 5 &&
+        size <= bodySize &&
+        text.length >= 10 &&
+        /\d/.test(text) &&
+        neighbours.length > 1 &&
+        share(neighbours, isInHeader(text)) >= 0.5,
+    )
+    .map(phrase => [phrase]);
 }

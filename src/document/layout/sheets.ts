@@ -5,7 +5,7 @@ import { isNear, lengthOf, median, share, widthOf } from './geometry';
 import { joinRules } from './grids';
 import { phrasesOf } from './phrases';
 import { withStrikes } from './strikes';
-import { runsByAngle, uprightBox } from './turning';
+import { exactAngle, runsByAngle, uprightBox } from './turning';
 import type { Box, Page, Sheet } from './types';
 import { joinPieces, piecesOf } from './words';
 
@@ -39,7 +39,8 @@ function withEvenSizes({ runs, isPictured }: PrintedPage): PdfRun[] {
       );
 }
 
-function sheetOf(page: PrintedPage, angle: number): Sheet {
+function sheetOf(page: PrintedPage, roundAngle: number): Sheet {
+  const angle = exactAngle(page.runs, roundAngle);
   const {
     width,
     height,
@@ -61,7 +62,7 @@ function sheetOf(page: PrintedPage, angle: number): Sheet {
     strikeOuts.map(box => uprightBox(box, angle)),
   );
   return {
-    angle,
+    angle: roundAngle,
     paper: uprightBox({ x: 0, y: 0, width, height }, angle),
     phrases: phrasesOf(withFields(joinPieces(pieces), fields, angle), down),
     rules: { across, down },

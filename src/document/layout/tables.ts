@@ -199,13 +199,13 @@ export function isFilled({ cells }: Table): boolean {
   return cells.length > 1 && share(cells, hasTwo) >= 0.5;
 }
 
-/** `grid` gives the columns where rules do. */
+/** `grid` gives the columns where they are known. */
 export function tableOf(rows: Row[], rules: Box[], grid?: Extent[]): Table {
   const phrases = rows.flat();
-  const columns = grid ?? columnsOf(rows);
-  if (isRightToLeft(phrases.map(phrase => phrase.text).join(''))) {
-    columns.reverse();
-  }
+  const extents = grid ?? columnsOf(rows);
+  const columns = isRightToLeft(phrases.map(phrase => phrase.text).join(''))
+    ? [...extents].reverse()
+    : extents;
   const bands = rows.map(printed => {
     const row = printed.flatMap(phrase => cutAtColumns(phrase, columns));
     const homes = row.map(phrase =>
@@ -219,6 +219,7 @@ export function tableOf(rows: Row[], rules: Box[], grid?: Extent[]): Table {
   });
   return {
     ...boxOf(phrases),
+    columns: extents,
     order: least(phrases, phrase => phrase.order),
     cells: tableRows(bands, columns, rules, Boolean(grid)).map(row =>
       columns.map((_, column) => linesUnder(row, column)),

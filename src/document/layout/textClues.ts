@@ -1,4 +1,4 @@
-import { endsInStop } from '../sentenceBreaks';
+import { endsInStop, leadsOn } from '../sentenceBreaks';
 import { CJK, RAISED_DIGITS, SPACED_LETTERS } from '../typography';
 
 const BULLETS = '•◦▪▫■□●○◆◇♦❖►▶▸‣⁃∙·➢➤✓✔☐☑☒\\uE000-\\uF8FF';
@@ -13,9 +13,10 @@ const MARKER_ALONE = new RegExp(
 const LETTER = new RegExp(`[${SPACED_LETTERS}${CJK}\\u0E00-\\u0EFF]`);
 const UNSPACED = new RegExp(`[${CJK}\\u0E00-\\u0EFF]`, 'g');
 const FIGURE = /^[-+−–(<>~≈$€£¥\s]*\d[\d.,:/\s%)±*-]*$/;
-const CAPTION = /^(?:fig|tab|abb|exhibit|chart|listing)\S* [A-Z]?[.-]?\d/i;
 const LEADER = /(?:[.·…] ?){4} ?[\w-]{1,6}$/;
-/** The pattern sees only this much of a line, which is far quicker. */
+const ARTICLE_LAST =
+  / (?:d(?:e[mnrs]|ie|as)|eine?[mnrs]?|und|für|vo[mnr]|mit|im|zu[mr]?)$/;
+/** Patterns for its end see only this much of a line, which is far quicker. */
 const TAIL = -16;
 
 export const startsWithBullet = (text: string) => BULLET_FIRST.test(text);
@@ -23,7 +24,6 @@ export const startsWithBullet = (text: string) => BULLET_FIRST.test(text);
 export const startsWithMarker = (text: string) => MARKER_FIRST.test(text);
 export const isMarker = (text: string) => MARKER_ALONE.test(text);
 export const hasLetters = (text: string) => LETTER.test(text);
-export const isCaption = (text: string) => CAPTION.test(text);
 export const isFigure = (text: string) => FIGURE.test(text);
 export const endsClause = (text: string) =>
   ':;：'.includes(text.slice(-1)) || endsInStop(text);
@@ -33,6 +33,17 @@ export const startsCapital = (text: string) =>
   text.charAt(0) !== text.charAt(0).toLowerCase();
 export const isCapitals = (text: string) =>
   text === text.toUpperCase() && text !== text.toLowerCase();
+
+/** Whether a sentence seems to run from one line into the next. German has capitals in mid-sentence. */
+export function readsOn(above: string, below: string): boolean {
+  return (
+    !endsClause(above) &&
+    hasLetters(below.charAt(0)) &&
+    (!startsCapital(below) ||
+      leadsOn(above) ||
+      ARTICLE_LAST.test(above.slice(TAIL)))
+  );
+}
 
 /** In scripts without spaces, two characters count as a word. */
 export function wordCount(text: string): number {

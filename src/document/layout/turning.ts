@@ -1,6 +1,6 @@
 import type { PdfBox, PdfRun } from '../../types/pdf';
 import { CJK } from '../typography';
-import { cutWhere, groupBy, isNear } from './geometry';
+import { cutWhere, groupBy, isNear, median } from './geometry';
 import type { Box } from './types';
 
 /** In degrees. The lines of a scan are never quite straight. */
@@ -71,6 +71,15 @@ function turnStacks(runs: PdfRun[]): PdfRun[] {
             angle: 90,
           })),
   );
+}
+
+/** The angle of runs that were grouped under `angle`, with the skew that they share. */
+export function exactAngle(runs: PdfRun[], angle: number): number {
+  const skewOf = (run: PdfRun) =>
+    (((run.angle ?? 0) - angle + 900) % 360) - 180;
+  return runs.some(run => skewOf(run) !== 0)
+    ? angle + median(runs.map(skewOf))
+    : angle;
 }
 
 export function runsByAngle(runs: PdfRun[]): Map<number, PdfRun[]> {

@@ -47,6 +47,8 @@ export type Row = Line[];
 export interface Table extends Box {
   /** The lines of each cell of each row. */
   cells: Line[][][];
+  /** From left to right. */
+  columns: Extent[];
   order: number;
 }
 
@@ -74,4 +76,6 @@ export interface PageBlock extends Box {
   lines: Line[];
   /** As in `Line`. */
   marked: string;
+  /** Of a table. */
+  columns?: Extent[];
 }

@@ -3,7 +3,7 @@ import { createLayout } from '../../document/layout/createLayout';
 import { characterCount } from '../../document/layout/crowdedPages';
 import { pagesWithoutText } from '../../document/outline';
 import type { SourceText } from '../../types/document';
-import type { OpenPdf, PdfText } from '../../types/pdf';
+import type { OpenPdf, PdfPage, PdfText } from '../../types/pdf';
 import { createPause } from '../pacing';
 import type { OnProgress } from '../storage/slices';
 import { ImportRefusal } from './ImportRefusal';

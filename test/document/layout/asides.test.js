@@ -108,15 +108,12 @@ describe('footnotes', () => {
     );
   });
 
-  test('go on from the page before under their rule', () => {
+  test('go on from the page before, with or without their rule', () => {
     const rest = 'and was not repaired until the spring of the following year.';
     const rules = [{ x: 72, y: 688, width: 140, height: 0.5 }];
-    expect(
-      withRole(
-        'footnote',
-        read(page([body(0), run(rest, 72, 700, SMALL)], { rules })),
-      ),
-    ).toEqual([rest]);
+    const runs = [body(0), run(rest, 72, 700, SMALL)];
+    expect(withRole('footnote', read(page(runs, { rules })))).toEqual([rest]);
+    expect(withRole('footnote', read(page(runs)))).toEqual([rest]);
   });
 });
 

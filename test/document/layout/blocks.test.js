@@ -1,11 +1,13 @@
 import {
   BOLD,
+  layOut,
   line,
   page,
   paragraph,
   prose,
   read,
   run,
+  sentencesOf,
   tableOf,
   TYPED,
 } from '../../support/printedPages';
@@ -255,5 +257,91 @@ test('a note in the margin does not get into the sentence beside it', () => {
   expect(read(page([body.slice(0, 2), note, body.slice(2)]))).toEqual([
     prose(0, 6),
     'See the chart of the north quay',
+  ]);
+});
+
+test('columns drawn row by row are no table where nouns have capitals', () => {
+  const columns = [
+    [
+      'Die Fähre verließ den Hafen vor',
+      'Sonnenaufgang und erreichte die',
+      'Insel am Mittag.',
+    ],
+    [
+      'Der Kapitän schrieb lange über das',
+      'Schiff und schickte alles an die',
+      'Behörde in der Stadt.',
+    ],
+  ];
+  const runs = [0, 1, 2].map(row =>
+    columns.map((lines, at) => run(lines[row], 72 + 250 * at, 200 + 13 * row)),
+  );
+  expect(read(page(runs))).toEqual(columns.map(lines => lines.join(' ')));
+});
+
+test('values that are printed after all the labels stand beside them', () => {
+  const rows = [
+    ['Skipper', 'Ada Lund'],
+    ['Street', '4 Quay Road'],
+    ['Town', 'Bergen'],
+  ];
+  const runs = [0, 1].map(column =>
+    rows.map((row, at) => run(row[column], 72 + 130 * column, 200 + 20 * at)),
+  );
+  expect(read(page(runs))).toEqual([tableOf(rows)]);
+});
+
+test("a page with thousands of names keeps them all, in the file's order", () => {
+  const names = Array.from({ length: 4000 }, (_, at) => `Skerry${at}`);
+  const runs = names.map((name, at) =>
+    run(name, (at * 97) % 600, (at * 61) % 780, { size: 3 }),
+  );
+  expect(
+    layOut([page(runs)])
+      .text.trim()
+      .split(/\s/),
+  ).toEqual(names);
+});
+
+test.each([1, 2])(
+  '%d rows on the next page keep the columns of their table',
+  count => {
+    const first = [
+      ['Vessel', 'Trips', 'Cost'],
+      ['Tern', '4', '120'],
+    ];
+    const rest = [
+      ['Skua', '', '80'],
+      ['Puffin', '', '95'],
+    ].slice(0, count);
+    const drawn = rows =>
+      page(
+        rows.map((row, at) =>
+          row.map((text, column) =>
+            run(text, 72 + 110 * column, 200 + 14 * at),
+          ),
+        ),
+      );
+    expect(read(drawn(first), drawn(rest))).toEqual([
+      tableOf(first),
+      tableOf(rest),
+    ]);
+  },
+);
+
+test('a word that is split in a cell reads whole', () => {
+  const cells = [
+    ['Vessel', 'Work'],
+    ['Tern', 'Yearly inspec-'],
+    ['', 'tion of the hull'],
+    ['Skua', 'Paint'],
+  ];
+  const runs = cells.map((row, at) =>
+    row.map((text, column) => run(text, 72 + 110 * column, 200 + 13 * at)),
+  );
+  expect(sentencesOf([page(runs)], 'words')).toEqual([
+    'Vessel | Work',
+    'Tern | Yearly inspection of the hull',
+    'Skua | Paint',
   ]);
 });
