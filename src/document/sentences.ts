@@ -14,7 +14,9 @@ import { sentenceBreaks } from './sentenceBreaks';
 /** A longer one is cut, at a semicolon or comma if it has one. */
 const LONGEST_SENTENCE = 1200;
 /** Text that runs on without end starts afresh at these intervals, so that it is never followed far. */
-const FRESH_START = 2048;
+const FRESH_START = 1024;
+/** Automatic subtitles have no punctuation, so a run of them is taken to be endless sooner. */
+const ENDLESS_SPEECH = 500;
 
 function splitAtBreaks({ kind }: ParsedBlock, reading: Reading): Reading[] {
   let start = 0;
@@ -46,17 +48,18 @@ function startsAfresh(
   ) {
     return false;
   }
+  const endless = block.turn?.isCue ? ENDLESS_SPEECH : LONGEST_SENTENCE;
   let length = 0;
   let other: ParsedBlock | null = previous;
-  while (other && length <= LONGEST_SENTENCE) {
+  while (other) {
     const parts = partsAt(source, other.start);
     length += parts[parts.length - 1].text.length;
     other =
-      parts.length === 1 && length <= LONGEST_SENTENCE
+      parts.length === 1 && length <= endless
         ? runsOnFrom(source, other)
         : null;
   }
-  return length > LONGEST_SENTENCE;
+  return length > endless;
 }
 
 function blockBefore(

@@ -73,6 +73,7 @@ test.each([
     'The pier at Port Wrenlow is shut.',
   ],
   ['港口的\n灯光变暗了。', '港口的灯光变暗了。'],
+  ['**注意：**灯**很**暗，**快**修。', '注意：灯很暗，快修。'],
   ['항구의\n불빛이 어둡다.', '항구의 불빛이 어둡다.'],
 ])('%j says %j', (typed, sentence) => {
   expect(said(note(typed))).toEqual([sentence]);

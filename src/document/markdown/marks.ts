@@ -61,11 +61,11 @@ export function writeMark(
       writer.showOnly(wikiWords(writer.text, range), end, 'link');
       break;
     case 'Embed': {
-      const name = { start: start + 3, end: start + typed().search(/[|\]]/) };
+      const file = { start: start + 3, end: start + typed().search(/[|\]]/) };
       if (/\.(?:png|jpe?g|gif|webp|svg|bmp|avif)\b/i.test(typed())) {
-        writer.picture(end, name);
+        writer.picture(end, file);
       }
-      writer.showOnly(name, end, 'aside');
+      writer.showOnly(file, end, 'aside');
       break;
     }
     case 'NoteMark':

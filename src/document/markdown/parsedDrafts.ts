@@ -36,6 +36,8 @@ const LEAVES: Partial<Record<string, BlockKind | 'prose' | 'html'>> = {
 const STYLES: Partial<Record<string, InlineStyle>> = {
   Emphasis: 'emphasis',
   StrongEmphasis: 'strong',
+  UnspacedEmphasis: 'emphasis',
+  UnspacedStrong: 'strong',
   Highlight: 'strong',
   TableHeader: 'strong',
   InlineCode: 'code',

@@ -93,6 +93,19 @@ const EXTRAS = [
     /(?<![\w=])==[^\s=](?:[^=]*[^\s=])?==(?![\w=])/y,
     [2, 2],
   ),
+  // CommonMark wants a space beside these marks, which Chinese and Japanese do not have.
+  inline(
+    'UnspacedStrong',
+    '*',
+    /\*\*(?:[（「“《][^*\n]*[^*\s]|[^*\s][^*\n]*[。，：；！？）」”》])\*\*(?!\*)(?<=^(?:[^*]*\*\*[^*]*\*\*)+)/y,
+    [2, 2],
+  ),
+  inline(
+    'UnspacedEmphasis',
+    '_',
+    /(?<=[。，、：；！？（「])_[^_\s][^_\n]*_(?!\w)/y,
+    [1, 1],
+  ),
   inline('PercentComment', '%', /(?<!\d)%%[^]+?%%/y),
   inline(
     'Attributes',

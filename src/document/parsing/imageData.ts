@@ -11,7 +11,7 @@ const MIN_DATA = 600;
 /** The most that is taken for a picture's own marks, before its data and after. */
 const MAX_MARKS = 500;
 const ALL_DATA = /^[\w+/=%-]+$/;
-const AFTER_DATA = [')', '"', "'", '>', ' ', '\n', ':'];
+const AFTER_DATA = /[^\w+/=%-]|$/;
 const OPENING =
   /(?:!\[([^[\]\n]*)\]\(<?|<img\b[^<>]*|\[[^[\]\n]+\]: *<?)?\bdata:[\w/+.;=-]*,$/;
 const CLOSING = /^(?:>?(?: +"[^"<[!:\n]*")?\)|["'](?:(?!data:)[^<>[!])*>|>)/;
@@ -44,24 +44,34 @@ export function isPlaceholder({ text, styles }: Span): boolean {
   return styles === ASIDE && text.startsWith(PLACEHOLDER);
 }
 
+function isDataAt(text: string, offset: number): boolean {
+  return (
+    offset + MIN_DATA <= text.length &&
+    ALL_DATA.test(text.slice(offset, offset + MIN_DATA))
+  );
+}
+
+/** It comes before the next comma or line break, and is found by halving, since a pattern would take too long. */
+function endOfData(text: string, start: number): number {
+  const [comma, lineEnd] = [',', '\n'].map(
+    mark => text.indexOf(mark, start) + 1 || text.length,
+  );
+  let inside = start;
+  let outside = Math.min(comma, lineEnd);
+  while (outside - inside > MIN_DATA) {
+    const middle = Math.floor((inside + outside) / 2);
+    [inside, outside] = isDataAt(text, middle)
+      ? [middle, outside]
+      : [inside, middle];
+  }
+  return inside + text.slice(inside, outside + MIN_DATA).search(AFTER_DATA);
+}
+
 const pictureWithDataAt = remembered(({ text }, start): Span[] | null => {
-  const head = text.slice(start, start + MIN_DATA);
-  if (
-    !text.endsWith(DATA_MARK, start) ||
-    head.length < MIN_DATA ||
-    !ALL_DATA.test(head)
-  ) {
+  if (!text.endsWith(DATA_MARK, start) || !isDataAt(text, start)) {
     return null;
   }
-  const comma = text.indexOf(',', start);
-  const data = AFTER_DATA.reduce(
-    (rest, mark) => {
-      const end = rest.indexOf(mark);
-      return end < 0 ? rest : rest.slice(0, end);
-    },
-    text.slice(start, comma < 0 ? text.length : comma),
-  );
-  const end = start + data.length;
+  const end = endOfData(text, start);
   const opening = OPENING.exec(textBefore(text, start, MAX_MARKS));
   const closing = CLOSING.exec(text.slice(end, end + MAX_MARKS));
   const from = start - (opening?.[0].length ?? 0);
