@@ -13,6 +13,7 @@ export function useDocuments() {
 
 /** Apart from the other stored data, since only an import or a new title changes it. */
 export const textKey = (id: string) => ['text', id];
+export const positionKey = (id: string) => ['position', id];
 
 export function useDocument(id: string) {
   const { library } = useServices();

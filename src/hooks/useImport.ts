@@ -16,7 +16,7 @@ import type {
 } from '../types/importing';
 import { storedKey } from './storedData';
 import { toastError } from './toasts';
-import { textKey } from './useDocuments';
+import { positionKey, textKey } from './useDocuments';
 import { useCancelRuns } from './useGeneration';
 
 export interface OpenConflict extends ImportConflict {
@@ -61,6 +61,18 @@ export function useImportsState() {
     return choice;
   }
 
+  /** A replaced text can be open. It goes last, so that it never meets the old text's reading place. */
+  async function refresh(documentIds: string[]): Promise<void> {
+    const keys = [
+      storedKey(),
+      ...documentIds.map(positionKey),
+      ...documentIds.map(textKey),
+    ];
+    for (const queryKey of keys) {
+      await client.invalidateQueries({ queryKey });
+    }
+  }
+
   async function run(isHandedOver: boolean): Promise<void> {
     const controller = new AbortController();
     const { signal } = controller;
@@ -81,9 +93,7 @@ export function useImportsState() {
           }),
       });
       if (report.documentIds.length > 0) {
-        [storedKey(), ...report.documentIds.map(textKey)].forEach(queryKey =>
-          client.invalidateQueries({ queryKey }),
-        );
+        await refresh(report.documentIds);
       }
       if (underWay.has(controller) && report.failures.length > 0) {
         setFailures(earlier => [...earlier, ...report.failures]);

@@ -36,12 +36,6 @@ export function formatMoment(iso: string): string {
   return `${formatDay(iso)}, ${time}`;
 }
 
-/** Rounded down, so that only the whole is 100%. */
-export function formatShare(part: number, whole: number): string {
-  const percent = Math.floor((100 * part) / whole);
-  return percent === 0 && part > 0 ? 'under 1%' : `${percent}%`;
-}
-
 /** A control's name from its visible texts, in their order, so that voice control can match them. */
 export const spoken = (...parts: (string | false | null)[]) =>
   parts.filter(Boolean).join(', ');
