@@ -53,6 +53,7 @@ export function createStandInModel({
     const lines = reply.split('\n');
     const count = pace ? lines.length : PIECES;
     for (let done = 1; done <= count; done++) {
+      signal.throwIfAborted();
       await (pace?.() ?? wait(delayMs / count, signal));
       onText(
         pace

@@ -12,7 +12,7 @@ import { isBorneOut } from '../../wording/isBorneOut';
 import { inOrder } from '../reading/passages';
 import type { Draft } from '../writing/readReply';
 import { carriedOn } from './quoteExtent';
-import { tidyWording } from './tidyWording';
+import { wordingsOf } from './wordings';
 
 const MOST_CITATIONS = 3;
 /** Enough of the text around a sentence to tell its language and who "he" is. */
@@ -111,7 +111,7 @@ export function checkClaim(
   }
   const citedFor = (text: string) =>
     mergeRanges(found.map(quote => carriedOn(quote, sentences, text)));
-  const wording = [...new Set([tidyWording(claim), claim])].find(text =>
+  const wording = wordingsOf(claim, quotes).find(text =>
     bearsOut(source, found, text),
   );
   if (wording === undefined) {

@@ -16,11 +16,8 @@ function withoutOpener(claim: string): string {
   return isSpare ? speaker + claim.slice(whole.length) : claim;
 }
 
-/**
- * A model copies what makes sense only on the page: "However,", "[12]", "um".
- * The result is checked like any other wording.
- */
-export function tidyWording(claim: string): string {
+/** A model copies what makes sense only on the page: "However,", "[12]", "um". */
+function tidied(claim: string): string {
   const isEnglish = lexiconOf(claim).grammar === 'english';
   const fluent = isEnglish
     ? claim.replace(HESITATION, '').replace(STUTTER, '$1$2')
@@ -28,4 +25,12 @@ export function tidyWording(claim: string): string {
   return withoutOpener(
     fluent.replace(POINTERS, '').replace(SPACE_BEFORE_MARK, ''),
   ).replace(/^[a-zà-ÿ](?=[a-zà-ÿ'’]*[ ,])/, letter => letter.toUpperCase());
+}
+
+/** What the model may have meant to say, the best to show first. Each has yet to be checked. */
+export function wordingsOf(claim: string, quotes: string[]): string[] {
+  // A claim that starts in lower case often runs on from its quote.
+  const runsOn = quotes.length === 1 && !/^\P{L}?\p{Lu}/u.test(claim);
+  const meant = runsOn ? [`${quotes[0]} ${claim}`, claim] : [claim];
+  return [...new Set(meant.flatMap(text => [tidied(text), text]))];
 }
