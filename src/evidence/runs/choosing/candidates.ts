@@ -23,8 +23,8 @@ export interface Candidate extends Subjects {
   worth: number;
 }
 
-const RECURRING_TERMS = 0.5;
-const RECURRING_PAIRS = 0.7;
+const RECURRING_TERMS = 0.7;
+const RECURRING_PAIRS = 1.1;
 const SENTENCES_A_TURN = 40;
 
 export function subjectsOf(text: string, stopWords: StopWords): Subjects {

@@ -11,11 +11,11 @@ import {
   type Subjects,
 } from './candidates';
 
-const NOTED_IN_LEAD = 2;
-const NOTED = 1.2;
+const NOTED_IN_LEAD = 2.5;
+const NOTED = 1.6;
 /** What is left of a noted subject once a chosen sentence has it. */
 const FADING = 0.5;
-const SAID_AGAIN = 3;
+const SAID_AGAIN = 2.5;
 /** So that a summary has the document's start and its outcome. */
 const SECTION_NOT_YET_CITED = 0.3;
 /** The model trims about a tenth. */
@@ -41,7 +41,7 @@ function closenessTo(noted: Subjects, candidates: Candidate[]) {
     (shared.get(candidate) ?? []).reduce(
       (sum, it) => sum + rarity(it) * (said?.has(it) ? FADING : 1),
       0,
-    ) / Math.sqrt(candidate.terms.length + 8);
+    ) / Math.sqrt(candidate.terms.length + 12);
   const closest = Math.max(...candidates.map(it => raw(it))) || 1;
   return (candidate: Candidate, said?: Set<string>) =>
     raw(candidate, said) / closest;

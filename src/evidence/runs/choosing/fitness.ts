@@ -14,14 +14,16 @@ export interface Place {
 
 /** At a section's start, falling to half of it some sentences in. */
 const SECTION_WORTH = {
-  summary: 1,
-  conclusion: 0.8,
-  opening: 0.35,
-  ending: 0.2,
+  summary: 1.4,
+  conclusion: 1.1,
+  opening: 0.5,
+  ending: 0.4,
 };
 const HALVING_LENGTH = 800;
 const APPARATUS = -2;
-const CUE_WORTH = 0.4;
+const CUE_WORTH = 0.5;
+const NAME = /[a-z,] [A-Z][a-z]/;
+const NAME_WORTH = 0.15;
 
 /** What keeps a sentence from standing alone in a summary, and what that costs. */
 const FLAWS: [RegExp, number][] = [
@@ -33,7 +35,9 @@ const FLAWS: [RegExp, number][] = [
   [/\[\d|et al\.|https?:|www\./, 0.25],
   [/\b(?:Table|Figure|Section|Appendix) [\dA-Z]\b(?![^(]*\))/, 0.5],
   [/\(/, 0.1],
-  [/["“”«»「]/, 0.2],
+  // A line of dialogue or of small talk.
+  [/^["“«„「]|["”»“」]$|,["”]/, 0.6],
+  [/\b(?:I|[Yy]our?|me|[Mm]y|Welcome|Thanks?)\b/, 0.3],
 ];
 
 export function placeOf({ source }: RunState, sentence: Sentence): Place {
@@ -52,7 +56,7 @@ export function placeOf({ source }: RunState, sentence: Sentence): Place {
 
 function lengthWorth(words: number): number {
   const tooShort = words < 8 ? 0.5 : 0;
-  return Math.min(words, 25) / 80 - tooShort - Math.max(0, words - 35) / 60;
+  return Math.min(words, 25) / 55 - tooShort - Math.max(0, words - 35) / 60;
 }
 
 /** How well a sentence would stand in a summary, going by its form alone. */
@@ -67,7 +71,8 @@ export function fitness(
   const isProse = ['paragraph', 'listItem', 'quote'].includes(kind);
   return (
     lengthWorth(words) +
-    (hasCue ? CUE_WORTH : 0) -
+    (hasCue ? CUE_WORTH : 0) +
+    (NAME.test(text) ? NAME_WORTH : 0) -
     (leansBack ? 0.3 : 0) -
     (isProse ? 0 : 1) -
     FLAWS.reduce((sum, [flaw, cost]) => sum + (flaw.test(text) ? cost : 0), 0)

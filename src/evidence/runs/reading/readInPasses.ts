@@ -16,7 +16,7 @@ export interface Pass<Answer> {
 }
 
 /** What writing about 120 words takes, with their quotes. */
-const WRITING = { promptTokens: 700, replyTokens: 310 };
+const WRITING = { promptTokens: 700, replyTokens: 290 };
 /** Android refuses an app that makes many requests in a row. */
 const MOST_PASSES = 8;
 const CHUNKS_A_PASS = 12;
@@ -54,6 +54,11 @@ export async function readInPasses<Answer>(run: RunState, pass: Pass<Answer>) {
     try {
       const reply = await run.model.ask(prompt, pass);
       answers.push(pass.read(reply, sentences));
+      const written = (await run.countTokens(prompt + reply)) - tokens;
+      pace.measure(
+        { promptTokens: tokens, replyTokens: Math.max(0, written) },
+        run.model.elapsedMs() - startedAt,
+      );
     } catch (error) {
       if (hasCode(error, 'overflow') && chunks.length > 1) {
         room = tokens * SHRINK_AFTER_OVERFLOW;
@@ -65,8 +70,6 @@ export async function readInPasses<Answer>(run: RunState, pass: Pass<Answer>) {
       }
       throw error;
     }
-    const tookMs = run.model.elapsedMs() - startedAt;
-    pace.measure({ promptTokens: tokens, replyTokens }, tookMs);
     read.push(...sentences);
     chunksLeft -= chunks.length;
     recordAsRead(run, chunks);

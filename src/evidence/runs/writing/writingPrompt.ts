@@ -7,11 +7,13 @@ type Asked = Pick<RunState, 'kind' | 'task' | 'question'>;
 
 const FORMAT = `For each sentence, write one JSON object:
 - "quote": the first five words of the sentence, copied exactly.
-- "claim": the sentence shortened to its main statement, of at most 20 words. Use only the sentence's own words, in their order.`;
+- "claim": the sentence cut to its main statement. Delete its opener, its brackets and its closing side remark. Keep all other words exactly as they are.`;
 
-/** A small model follows an example far better than a rule. With several, it starts to reword. */
-const EXAMPLE = `Example: for "After a long debate, the board agreed to close the old mill in May (Table 2), as the engineers had advised in their report last winter." write
-{"quote": "After a long debate, the", "claim": "The board agreed to close the old mill in May."}`;
+/** Without the second example, a small model starts its claim where the quote ends. */
+const EXAMPLE = `Example: for "After a long debate, the board agreed to close the old mill in May, as the engineers had advised." write
+{"quote": "After a long debate, the", "claim": "The board agreed to close the old mill in May."}
+and for "The new pump will cost the town about $900 a year (see Table 2), which is less than the old one." write
+{"quote": "The new pump will cost", "claim": "The new pump will cost the town about $900 a year."}`;
 const GLOSSARY_EXAMPLE = `Example: for "In short, a weir is a low dam across a river (see Figure 2)." write
 {"term": "weir", "quote": "In short, a weir is", "claim": "A weir is a low dam across a river."}`;
 
