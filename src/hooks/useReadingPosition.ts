@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { toastError } from './toasts';
+import { positionKey } from './useDocuments';
 
 const REST_BEFORE_SAVING_MS = 500;
 const SCREENS_IN_A_GLANCE = 2;
@@ -21,7 +22,7 @@ export interface Place {
 export function useSavedPosition(documentId: string) {
   const { library } = useServices();
   return useQuery({
-    queryKey: ['position', documentId],
+    queryKey: positionKey(documentId),
     gcTime: 0,
     queryFn: () => library.readPosition(documentId),
   });
