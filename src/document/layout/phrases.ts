@@ -138,7 +138,10 @@ function isWideGap(line: Word[], at: number): boolean {
   }
   const isTyped = a.face.isMonospace || b.face.isMonospace;
   const mayBeCells =
-    !isTyped && isFigure(b.text) && (gap > 0.45 || isFigure(a.text));
+    !isTyped &&
+    isFigure(b.text) &&
+    ((gap > 0.45 && !b.isSpaced) || isFigure(a.text)) &&
+    !a.text.endsWith(',');
   const isAfterBullet =
     gap < 3 &&
     a.text.length === 1 &&

@@ -86,7 +86,7 @@ function isRepeated(
     length > 0 && length >= 0.7 * neighbours.length;
   const isInMargin = row.depth < MARGIN;
   const isSmall = size < 0.95 * bodySize;
-  const isLarge = size > 1.14 * bodySize;
+  const isLarge = size > (isInMargin ? 1.25 : 1.14) * bodySize;
   const mayBeHeading =
     row.edge === 'top' && (isLarge || (!isSmall && phrases[0].face.isBold));
   const mayBeBody =
@@ -113,7 +113,7 @@ function isRepeated(
   }
   if (
     (isStamp && same.length > 0) ||
-    (!isLarge && (counted.length > 1 || areMost(counted)))
+    ((isInMargin || !isLarge) && (counted.length > 1 || areMost(counted)))
   ) {
     return true;
   }

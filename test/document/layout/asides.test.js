@@ -29,6 +29,22 @@ describe('asides', () => {
     ).toEqual(headers);
   });
 
+  test('include a header that is larger than the text, and its issue in the masthead', () => {
+    const header = 'Harbour News / Issue 12, May 2024';
+    const pages = pagesOf(4, at => [
+      at === 0
+        ? run('Issue 12, May 2024', 400, 90, SMALL)
+        : run(header, 72, 40, { size: 12 }),
+      body(at),
+    ]);
+    expect(asidesOf(pages)).toEqual([
+      'Issue 12, May 2024',
+      header,
+      header,
+      header,
+    ]);
+  });
+
   test("include a printer's code, a line up the margin and a watermark", () => {
     const pages = pagesOf(2, at => [
       run('DRAFT', 150, 400, { size: 60, angle: -45 }),
