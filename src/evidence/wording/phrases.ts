@@ -1,7 +1,13 @@
-import { is, type Word } from './words';
+import { is, keysOf, type Word } from './words';
 
-const IRREGULAR_PAST =
-  /^(?:rose|fell|grew|took|gave|made|came|went|won|lost|met|held|paid|sold|bought|built|ran|saw|sent|spent|left|led|began|became|broke|brought|chose|drew|drove|got|kept|knew|felt|stood|sat|struck|threw|lent|repaid|flew|caught|taught|shot|sank|shrank|wore|ate|drank|heard|read|hid|dug|cut|put|hit|set|shut)$/;
+const IRREGULAR_PAST = new Set(
+  `ate became began blew bought broke brought built burst came caught chose cut
+  drank drew drove dug fed fell felt fled flew fought froze gave got grew heard
+  held hid hit kept knew laid led left lent lost made met paid put ran rebuilt
+  repaid rode rose sang sank sat saw sent set shook shot shrank shut slept sold
+  spent spoke stole stood struck swam swept taught threw took tore went withdrew
+  woke won wore`.split(/\s+/),
+);
 const SUBJECT = /^(?:i|we|you|he|she|it|they)$/;
 
 /** A word that says something, as opposed to one that holds the sentence together. */
@@ -29,7 +35,7 @@ export function isVerb(words: Word[], at: number): boolean {
       !is(after, 'time'));
   return (
     SUBJECT.test(before.key) ||
-    IRREGULAR_PAST.test(word.key) ||
+    IRREGULAR_PAST.has(word.key) ||
     is(word, 'finding', 'saying') ||
     (is(word, 'participle') && word.key.endsWith('ed')) ||
     (after?.pause === '' &&
@@ -52,7 +58,7 @@ export function hasVerb(words: Word[]): boolean {
 export function isEvent(words: Word[]): boolean {
   return words.some(
     ({ key }, at) =>
-      (/ed$|^(?:will|found|had|been)$/.test(key) || IRREGULAR_PAST.test(key)) &&
+      (/ed$|^(?:will|found|had|been)$/.test(key) || IRREGULAR_PAST.has(key)) &&
       isVerb(words, at),
   );
 }
@@ -95,6 +101,12 @@ export function phrasesOf(words: Word[]): Word[][] {
 
 export function lastPhrase(words: Word[]): Word[] {
   return phrasesOf(words).at(-1) ?? [];
+}
+
+/** The last phrase, from after any "that". */
+export function lastClause(words: Word[]): Word[] {
+  const phrase = lastPhrase(words);
+  return phrase.slice(keysOf(phrase).lastIndexOf('that') + 1);
 }
 
 /** It does not change what its sentence states. */

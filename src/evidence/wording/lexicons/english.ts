@@ -21,7 +21,7 @@ export const ENGLISH: Lexicon = {
       CONTRACTIONS.reduce((all, pair) => all.replace(...pair), text),
     ),
   endings: [
-    [/...(?:ing|[^e]ed)$/, 'participle'],
+    [/...ing$|.[^e]ed$|agreed$/, 'participle'],
     [/^(?!inter|for|requ|prot|harv|sugg|inv|arr|cont).{3,}est$/, 'narrowing'],
   ],
   roles: rolesOf({
@@ -45,12 +45,14 @@ export const ENGLISH: Lexicon = {
       specifically greatly significantly substantially considerably markedly
       dramatically sharply strongly successfully unanimously quickly slowly
       suddenly carefully quietly immediately already recently currently again
-      entire whole various novel both now later afterwards eventually subsequently`,
+      entire whole various at_once shortly soon
+      novel both now later afterwards eventually subsequently`,
     preposition: `in on at by for from to of with within into onto over under
       above below across along around among between through throughout during
       near beside behind inside outside toward towards via upon about up down
       than like using after before since despite as due_to because_of thanks_to
       contrary_to together_with along_with unlike
+      off beyond beneath opposite out_of regarding involving
       owing_to amid following ahead_of alongside`,
     scoping: 'in on at for of with among during under',
     among: 'in among for',
@@ -60,10 +62,11 @@ export const ENGLISH: Lexicon = {
     opener: `because since after before while whereas although though as so
       so_that which who whom whose where including such_as especially
       particularly namely as_well_as compared_with compared_to`,
-    time: `today yesterday tomorrow overnight earlier last next this here first
+    time: `today yesterday tomorrow overnight early late earlier last next this here first
       second third overall monday tuesday wednesday thursday friday saturday
       sunday`,
-    period: `year years month months week weeks day days morning afternoon evening
+    period: `hour hours minutes decade decades
+      year years month months week weeks day days morning afternoon evening
       night spring summer autumn winter ago twice times daily`,
     and: 'and but yet so as_well_as',
     contrast: 'but yet while whereas although though',
@@ -78,14 +81,17 @@ export const ENGLISH: Lexicon = {
       mentions added adds remarked reported reports suggested suggests thinks
       thought believes believed`,
     label: `abstract summary background objective objectives methods results
-      findings conclusion conclusions note decision`,
+      findings conclusion conclusions note decision well yes right`,
     negation: `not no never none nobody nothing nowhere neither nor
       hardly barely scarcely rarely seldom few unable unlikely impossible`,
     condition: `if unless until when whenever once whether provided providing
       assuming suppose supposing imagine depending otherwise except excluding
       as_long_as so_long_as in_case in_the_event on_condition subject_to
       to_the_extent insofar barring pending permitting contingent conditional`,
-    hedge: `plus minus knowledge proposal film story legend version error mistake
+    hedge: `vitro vivo silico negatively adversely poorly badly weakly slightly
+      marginally briefly provisionally tentatively conditionally nominally
+      annually yearly monthly weekly hourly exclusively merely
+      plus minus knowledge proposal film story legend version error mistake
       unclear uncertain without only solely or either per instead rather apart_from other_than
       at_least at_most at_best at_worst at_first up_to on_average in_part
       in_some for_some in_most in_many in_certain in_rare in_general a_few
@@ -116,7 +122,7 @@ export const ENGLISH: Lexicon = {
       denies denied told wrote reckon reckons respectively ? |`,
     narrowing: `without all every any anyone anything everyone those only first second
       third last most least best worst sole against too between combination
-      mixture total sum difference ratio fail fails failed refuse refuses
+      mixture sum difference ratio fail fails failed refuse refuses
       refused decline declined reject rejects rejected deny denies denied ban
       bans banned prohibit prohibits prohibited forbid forbids forbidden illegal
       prevent prevents prevented avoid avoids avoided oppose opposes opposed

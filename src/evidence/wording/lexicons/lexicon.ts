@@ -35,7 +35,7 @@ export type Role =
   | 'finding'
   /** Reports speech and adds no colour to it. */
   | 'saying'
-  /** A run-in label that does not change what follows: "Results:". */
+  /** Opens a sentence, before punctuation, and does not change it: "Results:", "Well,". */
   | 'label'
   | 'negation'
   | 'condition'

@@ -1,4 +1,5 @@
-import { cutOf, isScope, type Cut } from './cuts';
+import { cutOf, type Cut } from './cuts';
+import { isScope } from './scope';
 import type { Lexicon } from '../lexicons/lexicon';
 import { holdsLimit } from './limits';
 import {

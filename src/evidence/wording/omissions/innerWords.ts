@@ -9,6 +9,7 @@ import {
   isPlain,
   isPlural,
   isVerb,
+  lastClause,
   lastPhrase,
   phrasesOf,
 } from '../phrases';
@@ -31,14 +32,19 @@ function restOfClause(words: Word[]): Word[] {
   return end === -1 ? words : words.slice(0, end);
 }
 
-function isDetail({ gap, after: [next] }: Cut): boolean {
+function isDetail({ before, gap, after: [next] }: Cut): boolean {
   const words = keysOf(gap).join(' ');
   const isPerfect =
     /^ha(?:s|ve|d)$/.test(words) && next?.key.endsWith('ed') === true;
+  const isCounted =
+    /^of (?:its|their|his|her)$/.test(words) &&
+    /^\d+$/.test(before[before.length - 1].key) &&
+    next !== undefined;
   const endsPhrase = !next || followsPause(next) || !isContent(next);
 
   return (
     isPerfect ||
+    isCounted ||
     (endsPhrase && isDate(gap) && !is(gap[0], 'preposition')) ||
     (DETAIL.test(words) && (endsPhrase || !is(gap[0], 'figure')))
   );
@@ -51,7 +57,7 @@ function isAdjective({
   after: [noun, ...rest],
   grammar,
 }: Cut): boolean {
-  const clause = lastPhrase(before);
+  const clause = lastClause(before);
   const opening = clause
     .slice(-3)
     .filter(word => !isPlain(word) || isVerb(clause, clause.indexOf(word)))
@@ -105,6 +111,26 @@ function isDescription(cut: Cut): boolean {
   );
 }
 
+/** How or when it happened: "voted [narrowly] to sell", "was found [two days later]". */
+function isManner(cut: Cut): boolean {
+  const { before, gap, after } = cut;
+  const isAdverb =
+    gap[0].roles.length === 0 &&
+    /^(?!un|in|im|il|ir|mis|dis|non).{4,}ly$/.test(gap[0].key);
+  const isLapse =
+    is(gap[0], 'figure', 'indefinite') &&
+    is(gap[1], 'period') &&
+    /^(?:after|before|ago|earlier)$/.test(gap[2]?.key);
+  return (
+    isEvent(lastClause(before)) &&
+    isContent(before.at(-1)) &&
+    ((isAdverb && gap.length === 1 && !isContent(after[0])) ||
+      (isLapse &&
+        after.length === 0 &&
+        canOmitClose({ ...cut, gap: gap.slice(2) })))
+  );
+}
+
 /** One of several things joined by "and". Those that share a figure cannot be parted. */
 function isConjunct({ before, gap, after }: Cut): boolean {
   const words = [...before, ...gap, ...after];
@@ -139,7 +165,7 @@ function isAdjunct(cut: Cut): boolean {
   // As in "40% [of voters]", "5 [to 10] days" and "1 [in 500]".
   const isShare =
     is(before.at(-1), 'figure', 'symbol') &&
-    (is(first, 'binding') ||
+    ((is(first, 'binding') && gap[1]?.key !== 'them') ||
       (/^(?:to|in|a|à)$/.test(first.key) &&
         is(gap[1], 'figure', 'symbol') &&
         !isDate(gap.slice(0, 2)) &&
@@ -167,7 +193,7 @@ function isAdjunct(cut: Cut): boolean {
   }
   if (after.length === 0) {
     const opens =
-      is(first, 'preposition') ||
+      is(first, 'preposition', 'condition') ||
       (is(first, 'opener') && !is(first, 'binding'));
     return opens && canOmitClose(cut);
   }
@@ -185,7 +211,7 @@ function isAdjunct(cut: Cut): boolean {
     !hasVerb(gap) &&
     isContent(gap.at(-1)) &&
     endsPhrase &&
-    !leansBack(after)
+    (isDate(gap) ? !is(after[0], 'binding') : !leansBack(after))
   );
 }
 
@@ -207,8 +233,13 @@ export function canOmitWords(cut: Cut): boolean {
     ) || has([...phrase, ...restOfClause(after)], 'negation');
   return (
     (!claimsMore || gap[0].key === 'during') &&
-    [isDetail, isAdjective, isDescription, isConjunct, isAdjunct].some(test =>
-      test(cut),
-    )
+    [
+      isDetail,
+      isAdjective,
+      isDescription,
+      isManner,
+      isConjunct,
+      isAdjunct,
+    ].some(test => test(cut))
   );
 }

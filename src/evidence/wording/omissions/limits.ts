@@ -1,6 +1,12 @@
 import type { Lexicon } from '../lexicons/lexicon';
-import { followsPause, isVerb, lastPhrase } from '../phrases';
-import { has, is, type Word } from '../words';
+import {
+  followsPause,
+  isEvent,
+  isVerb,
+  lastClause,
+  lastPhrase,
+} from '../phrases';
+import { has, is, keysOf, type Word } from '../words';
 
 /** ", but not in winter" and ", which is unlikely" take back what came before. */
 function speaksOfRest(omitted: Word[]): boolean {
@@ -27,11 +33,23 @@ function withinReach(words: Word[], from: number, to: number): Word[] {
       (is(word, 'opener') ||
         isVerb(omitted, at) ||
         (followsPause(word) &&
-          (word.key === 'with' || is(word, 'participle')))),
+          (word.key === 'with' || is(word, 'participle', 'article')))),
   );
   return ownClause === -1 || (to === words.length && speaksOfRest(omitted))
     ? omitted
     : omitted.slice(0, ownClause);
+}
+
+/** In "It flooded when a main burst", "when" sets no condition. */
+function onlyDates(words: Word[], at: number): boolean {
+  return (
+    words[at].key === 'when' &&
+    is(words[at + 1], 'article', 'pronoun', 'name') &&
+    isEvent(lastClause(words.slice(0, at))) &&
+    isEvent(words.slice(at)) &&
+    !has(words, 'modal') &&
+    !keysOf(words).includes('will')
+  );
 }
 
 /** Whether the words `from` to `to` hold something that limits the rest of their sentence. */
@@ -56,7 +74,10 @@ export function holdsLimit(
       omitted.some(({ key }) => key.endsWith('though')));
   return (
     qualifies ||
-    has(omitted, 'condition', 'doubt') ||
+    has(omitted, 'doubt') ||
+    omitted.some(
+      (word, at) => is(word, 'condition') && !onlyDates(words, from + at),
+    ) ||
     has(near, 'negation', 'hedge') ||
     cutsBracket ||
     hardensNegation

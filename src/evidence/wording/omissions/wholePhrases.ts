@@ -1,5 +1,5 @@
-import { isAddition, isScope, leansBack, type Cut } from './cuts';
-
+import { isAddition, leansBack, type Cut } from './cuts';
+import { isScope } from './scope';
 import {
   countVerbs,
   followsPause,
