@@ -38,9 +38,7 @@ export function isVerb(words: Word[], at: number): boolean {
     IRREGULAR_PAST.has(word.key) ||
     is(word, 'finding', 'saying') ||
     (is(word, 'participle') && word.key.endsWith('ed')) ||
-    (after?.pause === '' &&
-      !is(word, 'time', 'period', 'figure', 'symbol') &&
-      takesObject)
+    (after?.pause === '' && isPlain(word) && takesObject)
   );
 }
 

@@ -37,7 +37,7 @@ export function cutOf(
 /** Whether a phrase opens as one that only adds to its sentence. */
 export function isAddition([first, second]: Word[]): boolean {
   return (
-    is(first, 'preposition', 'opener', 'and', 'indefinite') ||
+    is(first, 'preposition', 'opener', 'condition', 'and', 'indefinite') ||
     (is(first, 'participle') &&
       (first.key.endsWith('ing') || is(second, 'preposition')))
   );

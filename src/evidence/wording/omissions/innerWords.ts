@@ -135,7 +135,11 @@ function isManner(cut: Cut): boolean {
 function isConjunct({ before, gap, after }: Cut): boolean {
   const words = [...before, ...gap, ...after];
   if (is(gap[0], 'and') && after.length === 0) {
-    return hasVerb(gap) || !has(lastPhrase(before), 'figure');
+    const startsAfresh =
+      gap.length > 1 &&
+      isPlain(gap[1]) &&
+      has([...before.slice(-1), ...gap], 'figure');
+    return hasVerb(gap) || startsAfresh || !has(lastPhrase(before), 'figure');
   }
   if (
     gap.every(word => is(word, 'and') || isPlain(word)) &&
