@@ -11,13 +11,14 @@ import {
   passageProblem,
   topicProblem,
 } from '../../src/evidence/clips/fieldRules';
+import { readQuote } from '../../src/evidence/clips/quoteAsRead';
 import {
   findQuote,
   withVerification,
 } from '../../src/evidence/clips/verification';
 import { ExplainedError } from '../../src/types/errors';
 import { aClip, HASH } from '../support/clips';
-import { pdfText, textFile } from '../support/sourceTexts';
+import { markdownFile, pdfText, textFile } from '../support/sourceTexts';
 
 const NOW = new Date('2027-02-01T08:30:00.000Z');
 const MIB = 1_048_576;
@@ -88,6 +89,23 @@ describe('making a clip', () => {
       withNotes(aClip(), { topic: '', note: 'n'.repeat(2001) }, NOW),
     ).toThrow('note');
   });
+});
+
+test.each([
+  ['1. Pay |the **toll**.\n2. Cross| the weir.', 'the toll.\n2. Cross'],
+  ['Rules\n\n|1. Pay the *toll*|.\n2. Cross.', '1. Pay the toll'],
+  ['1. |Pay the *toll*|.\n2. Cross.', 'Pay the toll'],
+  ['|- [x] Paint\n- [ ] Dredge|', '☑ Paint\n☐ Dredge'],
+  ['It is |~~not~~| safe.', '~~not~~'],
+])('the quote in %j reads as %j', (marked, words) => {
+  const range = {
+    start: marked.indexOf('|'),
+    end: marked.lastIndexOf('|') - 1,
+  };
+
+  expect(readQuote(markdownFile(marked.replaceAll('|', '')), range)).toBe(
+    words,
+  );
 });
 
 describe("the board's capacity", () => {

@@ -1,5 +1,5 @@
 import { CLIP_STATUS_LABELS } from '../../constants/messages/clips';
-import { quoteAsRead } from '../../evidence/clips/createClip';
+import { quoteAsRead } from '../../evidence/clips/quoteAsRead';
 import type { Clip } from '../../types/clip';
 import { Card } from '../common/Card';
 import { spoken } from '../common/format';

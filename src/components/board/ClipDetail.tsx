@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { quoteAsRead } from '../../evidence/clips/createClip';
+import { quoteAsRead } from '../../evidence/clips/quoteAsRead';
 import { useDeleteClip, useVerifyClip } from '../../hooks/useClips';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useVisit } from '../../hooks/useVisit';

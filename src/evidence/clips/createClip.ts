@@ -1,10 +1,10 @@
 import { NO_EXACT_MATCH, TEXT_REPLACED } from '../../constants/messages/clips';
-import { inSentence } from '../../document/snippets';
 import type { Clip, ClipDraft, ClipNotes } from '../../types/clip';
 import type { SourceDocument } from '../../types/document';
 import { ExplainedError } from '../../types/errors';
 import { noteProblem, passageProblem, topicProblem } from './fieldRules';
 import { findOccurrences } from './occurrences';
+import { readQuote, wordsToKeep } from './quoteAsRead';
 
 function refuse(problem: string | undefined): void {
   if (problem) {
@@ -17,12 +17,6 @@ function checkedNotes({ topic, note }: ClipNotes): ClipNotes {
   refuse(topicProblem(topic) ?? noteProblem(note));
   return { topic: topic.trim(), note };
 }
-
-/** A quote of hidden marks alone reads as nothing, and is shown as it is stored. */
-export const wordsToKeep = (quote: string, words: string) =>
-  words === quote || words.trim() === '' ? undefined : words;
-
-export const quoteAsRead = ({ words, quote }: Clip) => words ?? quote;
 
 /** Throws an `ExplainedError` when a field breaks its rule, the text has changed or the occurrence does not exist. */
 export function createClip(
@@ -47,7 +41,7 @@ export function createClip(
     documentId: source.id,
     documentTitle: source.title,
     quote,
-    words: wordsToKeep(quote, inSentence(source, chosen).words),
+    words: wordsToKeep(quote, readQuote(source, chosen)),
     occurrenceIndex,
     start: chosen.start,
     end: chosen.end,

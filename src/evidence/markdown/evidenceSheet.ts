@@ -5,7 +5,7 @@ import {
 } from '../../constants/messages/clips';
 import type { Clip } from '../../types/clip';
 import { groupedByTopic } from '../clips/boardFilter';
-import { quoteAsRead } from '../clips/createClip';
+import { quoteAsRead } from '../clips/quoteAsRead';
 import { escapedLines, heading, inline, joinBlocks } from './escape';
 
 const HASH_DIGITS = 12;

@@ -16,6 +16,7 @@ const makeNewer = path => device.disk.set(path, Buffer.from(NEWER));
 
 beforeEach(async () => {
   ({ device, ids } = await smallLibrary());
+  await device.picker.clearCopies();
 });
 
 describe('data from a newer version', () => {

@@ -1,6 +1,6 @@
-import { readFragment, inSentence } from '../../../document/snippets';
+import { readFragment } from '../../../document/snippets';
 import { fitsOnBoard } from '../../../evidence/clips/capacity';
-import { wordsToKeep } from '../../../evidence/clips/createClip';
+import { readQuote, wordsToKeep } from '../../../evidence/clips/quoteAsRead';
 import type { SourceText } from '../../../types/document';
 import { createPause } from '../../pacing';
 import { CLIPS_FILE, SPARE_CLIPS_FILE, textFile } from '../../storage/paths';
@@ -28,13 +28,13 @@ function wordsOf(
   const isInPlace =
     clip.sourceHash === details?.info.textHash &&
     source?.text.slice(clip.start, clip.end) === clip.quote;
-  const { words } = isInPlace
-    ? inSentence(source, clip)
+  const words = isInPlace
+    ? readQuote(source, clip)
     : readFragment(kindOfSlice(clip, details?.info), {
         before: '',
         excerpt: clip.quote,
         after: '',
-      });
+      }).words;
   return wordsToKeep(clip.quote, words);
 }
 
