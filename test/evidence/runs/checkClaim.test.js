@@ -109,3 +109,19 @@ test.each([
 ])('a copy of %j loses only what needs the page', (text, tidied = text) => {
   expect(check(text, text, text).text).toBe(tidied);
 });
+
+test('a claim that runs on from its quote is read with it', () => {
+  expect(check(VOTE, 'The council voted', 'eight to one to close the pier.')).toMatchObject({
+    text: 'The council voted eight to one to close the pier.',
+    wording: 'model',
+  });
+});
+
+test.each([
+  ['The tenant must not:', 'The tenant must not: […] Keep a dog in the flat.'],
+  ['These are the plans:', 'Keep a dog in the flat.'],
+])('an item of the list after %j is shown as %j', (leadIn, shown) => {
+  const item = 'Keep a dog in the flat.';
+  const text = `${leadIn}\n\n- Paint the walls.\n- ${item}\n`;
+  expect(check(text, item, item).text).toBe(shown);
+});

@@ -11,6 +11,7 @@ import { locateQuote } from '../../locating/locateQuote';
 import { isBorneOut } from '../../wording/isBorneOut';
 import { inOrder } from '../reading/passages';
 import type { Draft } from '../writing/readReply';
+import { limitingLeadIn } from './listLeadIn';
 import { carriedOn } from './quoteExtent';
 import { wordingsOf } from './wordings';
 
@@ -24,6 +25,9 @@ const sentencesOf = (source: SourceText, ranges: TextRange[]) =>
 
 function bearsOut(source: SourceText, ranges: TextRange[], claim: string) {
   const sentences = sentencesOf(source, ranges);
+  if (sentences.some(item => limitingLeadIn(source, item).length > 0)) {
+    return false;
+  }
   const passage = mergeRanges(
     sentences.map(sentence => widen(source.text, sentence, PASSAGE_REACH)),
   )
@@ -86,8 +90,12 @@ function claimOf(
 export const unverifiedClaim = (text: string) => claimOf(text, 'model');
 
 export function inDocumentsWords(source: SourceText, cited: TextRange[]) {
+  const sentences = sentencesOf(source, cited).flatMap(item => [
+    ...limitingLeadIn(source, item),
+    item,
+  ]);
   return claimOf(
-    ownWords(source, sentencesOf(source, cited)),
+    ownWords(source, inOrder(sentences)),
     'document',
     cited.map(range => inSentence(source, range)),
   );
