@@ -111,7 +111,9 @@ test.each([
 });
 
 test('a claim that runs on from its quote is read with it', () => {
-  expect(check(VOTE, 'The council voted', 'eight to one to close the pier.')).toMatchObject({
+  expect(
+    check(VOTE, 'The council voted', 'eight to one to close the pier.'),
+  ).toMatchObject({
     text: 'The council voted eight to one to close the pier.',
     wording: 'model',
   });

@@ -16,7 +16,9 @@ export function limitingLeadIn(source: SourceText, item: Sentence): Sentence[] {
   const [own, ...above] = blocksIn(source, { start, end: item.start + 1 })
     .filter(({ kind }) => kind !== 'aside' && kind !== 'footnote')
     .reverse();
-  const opener = above.find(it => it.kind !== 'listItem' || it.level < own.level);
+  const opener = above.find(
+    it => it.kind !== 'listItem' || it.level < own.level,
+  );
   const leadIn = opener && sentencesIn(source, opener).at(-1);
   if (!leadIn || /[.!?。]$/.test(leadIn.text)) {
     return [];
@@ -25,6 +27,13 @@ export function limitingLeadIn(source: SourceText, item: Sentence): Sentence[] {
   const mayLimit =
     lexicon.grammar === 'unknown'
       ? /[:：]$/.test(leadIn.text)
-      : has(wordsOf(leadIn.text, lexicon), 'negation', 'condition', 'hedge', 'doubt', 'narrowing');
+      : has(
+          wordsOf(leadIn.text, lexicon),
+          'negation',
+          'condition',
+          'hedge',
+          'doubt',
+          'narrowing',
+        );
   return mayLimit ? [leadIn] : [];
 }

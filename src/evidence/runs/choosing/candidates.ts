@@ -25,6 +25,8 @@ export interface Candidate extends Subjects {
 
 const RECURRING_TERMS = 0.7;
 const RECURRING_PAIRS = 1.1;
+/** With fewer terms, a sentence may hold little but a recurring name. */
+const FULL_STATEMENT = 9;
 const SENTENCES_A_TURN = 40;
 
 export function subjectsOf(text: string, stopWords: StopWords): Subjects {
@@ -80,7 +82,8 @@ export async function weighSentences(run: RunState, sentences: Sentence[]) {
   const pairs = recurrence(candidates, 'pairs');
   candidates.forEach((candidate, at) => {
     candidate.worth +=
-      RECURRING_TERMS * terms[at] + RECURRING_PAIRS * pairs[at];
+      (RECURRING_TERMS * terms[at] + RECURRING_PAIRS * pairs[at]) *
+      Math.min(1, candidate.terms.length / FULL_STATEMENT);
   });
   return { candidates, stopWords };
 }

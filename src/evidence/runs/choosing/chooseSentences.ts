@@ -15,6 +15,8 @@ const NOTED_IN_LEAD = 2.5;
 const NOTED = 1.6;
 /** What is left of a noted subject once a chosen sentence has it. */
 const FADING = 0.5;
+/** A subject that one sentence in so many has, such as the hero's name, tells little. */
+const COMMON = 8;
 const SAID_AGAIN = 2.5;
 /** So that a summary has the document's start and its outcome. */
 const SECTION_NOT_YET_CITED = 0.3;
@@ -34,9 +36,8 @@ function closenessTo(noted: Subjects, candidates: Candidate[]) {
     }),
   );
   const rarity = (subject: string) =>
-    subject.includes(' ')
-      ? 1
-      : Math.sqrt(Math.log(1 + candidates.length / (uses.get(subject) ?? 1)));
+    (subject.includes(' ') ? 0.5 : 1) *
+    Math.log(1 + candidates.length / (COMMON * (uses.get(subject) ?? 1)));
   const raw = (candidate: Candidate, said?: Set<string>) =>
     (shared.get(candidate) ?? []).reduce(
       (sum, it) => sum + rarity(it) * (said?.has(it) ? FADING : 1),
@@ -77,7 +78,10 @@ export async function chooseSentences(
   const toMainPoint = closeness(mainPoint?.text ?? '');
   const toNotes = closeness(notes.join('\n'));
   const chosen = [
-    best(candidates, it => it.worth + NOTED_IN_LEAD * toMainPoint(it)),
+    best(
+      candidates,
+      it => it.worth + NOTED_IN_LEAD * toMainPoint(it) + toNotes(it),
+    ),
   ];
 
   const { mostClaims, words } = run.task;

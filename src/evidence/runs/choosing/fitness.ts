@@ -20,7 +20,7 @@ const SECTION_WORTH = {
   ending: 0.4,
 };
 const HALVING_LENGTH = 800;
-const APPARATUS = -2;
+const APPARATUS = -3;
 const CUE_WORTH = 0.5;
 const NAME = /[a-z,] [A-Z][a-z]/;
 const NAME_WORTH = 0.15;
@@ -28,16 +28,17 @@ const NAME_WORTH = 0.15;
 /** What keeps a sentence from standing alone in a summary, and what that costs. */
 const FLAWS: [RegExp, number][] = [
   // A question, a piece of a sentence, and one that is left unfinished.
-  [/[?？]/, 0.6],
-  [/^\P{L}*\p{Ll}/u, 0.8],
-  [/[^.!?。！？।"'”’»)」』\]]$/, 0.6],
+  [/[?？]/, 1],
+  [/^\P{L}*\p{Ll}/u, 1.4],
+  [/[^.!?。！？।"'”’»)」』\]]$/, 1],
   // It leans on other work, a figure or a table.
-  [/\[\d|et al\.|https?:|www\./, 0.25],
-  [/\b(?:Table|Figure|Section|Appendix) [\dA-Z]\b(?![^(]*\))/, 0.5],
+  [/\[\d|et al\.|https?:|www\./, 0.35],
+  [/\b(?:Table|Figure|Section|Appendix) [\dA-Z]\b(?![^(]*\))/, 0.9],
   [/\(/, 0.1],
   // A line of dialogue or of small talk.
-  [/^["“«„「]|["”»“」]$|,["”]/, 0.6],
-  [/\b(?:I|[Yy]our?|me|[Mm]y|Welcome|Thanks?)\b/, 0.3],
+  [/^["“«„「]|["”»“」]$|,["”]|\.'$/, 2],
+  [/\b(?:I|[Yy]our?|me|[Mm]y)\b/, 0.4],
+  [/\b(?:Welcome|Thanks?|Good morning)\b/, 2.5],
 ];
 
 export function placeOf({ source }: RunState, sentence: Sentence): Place {
@@ -73,8 +74,8 @@ export function fitness(
     lengthWorth(words) +
     (hasCue ? CUE_WORTH : 0) +
     (NAME.test(text) ? NAME_WORTH : 0) -
-    (leansBack ? 0.3 : 0) -
-    (isProse ? 0 : 1) -
+    (leansBack ? 0.6 : 0) -
+    (isProse ? 0 : 1.5) -
     FLAWS.reduce((sum, [flaw, cost]) => sum + (flaw.test(text) ? cost : 0), 0)
   );
 }

@@ -14,8 +14,8 @@ export interface RequestSize {
 /** Google's figures for a Pixel 9 Pro. */
 export const SLOW_PHONE: Speed = { reads: 510, writes: 11 };
 
-/** The plan leaves this much for what it cannot foresee. */
-const SPARE_MS = 5000;
+/** The rest of the time limit is left for what the plan cannot foresee. */
+export const PLANNED_MS = RUN_TIME_LIMIT_MS - 5000;
 
 export function durationMs(size: RequestSize, speed = SLOW_PHONE): number {
   return (
@@ -38,7 +38,7 @@ export function createPace(writing: RequestSize) {
       const slowness = expectedMs === 0 ? 1 : measuredMs / expectedMs;
       // A phone that reads fast may still write slowly, so only bad news moves the writing.
       const writingMs = durationMs(writing) * Math.max(1, slowness);
-      const leftMs = RUN_TIME_LIMIT_MS - SPARE_MS - writingMs - elapsedMs;
+      const leftMs = PLANNED_MS - writingMs - elapsedMs;
       const replyMs = durationMs({ promptTokens: 0, replyTokens });
       return leftMs <= 0
         ? 0

@@ -7,11 +7,15 @@ import {
 } from '../checking/checkClaim';
 import { FEWEST_CLAIMS, withClaim, wordsIn } from '../checking/claimList';
 import { definedTerm, headingAbove } from '../checking/entryTerm';
+import { PLANNED_MS } from '../model/pace';
 import { statementsAmong } from '../reading/sentenceList';
 import { READING_SHARE, type RunState } from '../runState';
 import { meaningOfProse } from './proseReply';
 import { breaksOff, readReply, type Draft } from './readReply';
 import { entriesAskedFor } from './writingPrompt';
+
+/** The next claim may take this many times as long as those so far. */
+const LONG_CLAIM = 1.3;
 
 interface Writing extends Given {
   prompt: string;
@@ -41,9 +45,18 @@ export function createClaimCollector(run: RunState, count: number) {
       cited().length / count,
       Math.min(cited().length / FEWEST_CLAIMS, wordsIn(cited()) / enough, 1),
     );
+  const startedAt = run.model.elapsedMs();
+  let offered = 0;
+  let isOutOfTime = false;
   return {
-    isFull: () => fullness() >= 1,
+    /** A summary that has its lead and three claims is whole, so it does not risk the time limit for one more. */
+    isFull: () =>
+      fullness() >= 1 ||
+      (isOutOfTime && !run.task.isList && cited().length >= FEWEST_CLAIMS),
     add(claim: Claim): void {
+      const nowMs = run.model.elapsedMs();
+      isOutOfTime =
+        nowMs + (LONG_CLAIM * (nowMs - startedAt)) / ++offered > PLANNED_MS;
       run.record({ items: withClaim(run.outcome().items, claim, room) });
       run.show('writing', READING_SHARE + (1 - READING_SHARE) * fullness());
     },
