@@ -54,7 +54,7 @@ test('a PDF is summarized, its citation is followed, and both outlive a reload',
 test('each claim has its numbered page chips, and a tap unfolds its evidence', async ({
   page,
 }) => {
-  await summarizeClassrooms(page);
+  await summarizeClassrooms(page, { paged: true });
   await expect(byId(page, 'citation')).toHaveText([
     '1p. 1',
     '2p. 2',
@@ -65,7 +65,7 @@ test('each claim has its numbered page chips, and a tap unfolds its evidence', a
   ]);
   await expect.poll(foldsOf(page)).toEqual([true, false, false, false, false]);
   await expect(byId(page, 'claim').first()).toHaveText(
-    /^Outside blinds.*In the trial, outside blinds.*for their cost\.p\. 1 · chars 74–131.*Quote found.*Clip.*Leave out$/,
+    /^Outside blinds.*In the trial, outside blinds.*for their cost\.p\. 1 · chars 74–132.*Quote found.*Clip.*Leave out$/,
   );
   await claimAt(page, 0).click();
   await claimAt(page, 2).click();
@@ -76,7 +76,7 @@ test('each claim has its numbered page chips, and a tap unfolds its evidence', a
 test("wording that is not borne out gives way to the document's, said once", async ({
   page,
 }) => {
-  await summarizeClassrooms(page);
+  await summarizeClassrooms(page, { paged: true });
   await claimAt(page, 3).click();
   const claim = byId(page, 'claim').nth(3);
   await expect(claim).toHaveText(
@@ -139,7 +139,7 @@ test('Show all evidence is remembered, and so is its undoing', async ({
 test('Leave out changes the summary, its export and the Library row, and is undone after a restart', async ({
   page,
 }) => {
-  await summarizeClassrooms(page);
+  await summarizeClassrooms(page, { paged: true });
   await press(page, 'Leave out', 'Undo');
   await expect(claimAt(page, 0)).toHaveAccessibleName(LEAD);
   await press(page, 'Leave out');

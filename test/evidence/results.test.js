@@ -9,6 +9,7 @@ import {
 import {
   aResult,
   citedClaim,
+  coverageOf,
   quoteIn,
   unverifiedClaim,
 } from '../support/results';
@@ -190,6 +191,12 @@ describe('coverageCells', () => {
 
   test('puts a citation over the passage that was read, also in its overlap with the next', () => {
     expect(drawn(5, [0, 3], [410])).toBe('r..C.');
+  });
+
+  test('fills a merged cell by the share of its passages that were read', () => {
+    const shares = read => coverageCells(coverageOf(read, 150), []).map(cell => cell.read);
+    expect(shares([0, 3, 4]).slice(0, 3)).toEqual([1 / 3, 1, 0]);
+    expect(shares([...Array(150).keys()])).toEqual(Array(60).fill(1));
   });
 
   test('merges many passages into 60 cells', () => {

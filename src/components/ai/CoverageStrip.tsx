@@ -10,10 +10,17 @@ import type { Coverage } from '../../types/run';
 import { Label } from '../common/Label';
 import { WrapRow } from '../common/WrapRow';
 
+/** A cell of several passages fills only as far as they were read. */
 const Cell = memo(({ read, cited }: CoverageCell) => (
   <View
-    className={`h-2 flex-1 items-center rounded-[2px] ${read ? 'bg-accent' : 'bg-line'}`}
+    className={`h-2 flex-1 items-center justify-end rounded-[2px] ${read >= 1 ? 'bg-accent' : 'bg-line'}`}
   >
+    {read > 0 && read < 1 && (
+      <View
+        className="min-h-0.5 w-full rounded-b-[2px] bg-accent"
+        style={{ height: `${100 * read}%` }}
+      />
+    )}
     {cited && (
       <View className="absolute -top-[9px] h-1.5 w-1.5 rounded-full bg-highlight-line" />
     )}

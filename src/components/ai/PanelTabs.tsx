@@ -28,7 +28,7 @@ export function PanelTabs({ chosen, onChoose }: Props) {
           label={label}
           aria-selected={tab === chosen}
           onPress={() => onChoose(tab)}
-          className={`grow items-center justify-center border-b-2 ${tab === chosen ? 'border-accent' : 'border-card'}`}
+          className={`min-w-[33%] grow items-center justify-center border-b-2 ${tab === chosen ? 'border-accent' : 'border-card'}`}
         >
           <Label
             variant="strong"

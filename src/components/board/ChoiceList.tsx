@@ -9,7 +9,7 @@ import { useScrollProps } from '../common/useScrollProps';
 interface ListProps {
   role: 'radiogroup' | 'group';
   name: string;
-  prompt?: string;
+  prompt: string;
   children: ReactNode;
 }
 
@@ -17,7 +17,7 @@ interface ListProps {
 export function ChoiceList({ role, name, prompt, children }: ListProps) {
   return (
     <View className="gap-1">
-      {prompt && <Label variant="field">{prompt}</Label>}
+      <Label variant="field">{prompt}</Label>
       <ScrollView
         {...useScrollProps()}
         nestedScrollEnabled

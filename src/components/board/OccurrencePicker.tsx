@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { widen } from '../../document/ranges';
 import { snippetAt } from '../../document/snippets';
 import type { Place } from '../../evidence/clips/passageChoice';
 import { placeLabel } from '../../evidence/display/labels';
@@ -7,8 +8,15 @@ import { Label } from '../common/Label';
 import { MarkedText, shownText } from '../common/MarkedText';
 import { ChoiceList, ChoiceRow } from './ChoiceList';
 
-/** The field shows all of a long passage, so a row needs only its ends. */
-const LONG_MIDDLE = /^(.{40}\S{0,15}).{20,}?(\S{0,15}.{40})$/su;
+/** The field holds all of a long passage, so a row needs only its start. */
+const MOST_SHOWN = 160;
+
+function previewOf(source: SourceText, { start, end }: TextRange) {
+  const cut = widen(source.text, { start, end: start }, MOST_SHOWN).end;
+  return end <= cut
+    ? snippetAt(source, { start, end })
+    : { ...snippetAt(source, { start, end: cut }), end, after: '…' };
+}
 
 interface RowProps extends Place {
   source: SourceText;
@@ -18,11 +26,9 @@ interface RowProps extends Place {
 
 const PlaceRow = memo(
   ({ source, ordinal, checked, onChoose, ...range }: RowProps) => {
-    const snippet = snippetAt(source, range);
-    const words = snippet.words.replace(LONG_MIDDLE, '$1 … $2');
-    const preview = { ...snippet, words };
+    const preview = previewOf(source, range);
     const name = ordinal ? `Occurrence ${ordinal}` : 'Printed differently';
-    const heading = `${name} · ${placeLabel(snippet)}`;
+    const heading = `${name} · ${placeLabel(preview)}`;
     return (
       <ChoiceRow
         role="radio"
@@ -49,7 +55,7 @@ export function OccurrencePicker({ places, chosen, ...shared }: Props) {
     <ChoiceList
       role="radiogroup"
       name="Occurrences"
-      prompt={places.length > 1 ? 'Choose the one you mean' : undefined}
+      prompt={places.length > 1 ? 'Choose the one you mean' : 'Where it stands'}
     >
       {places.map((place, index) => (
         <PlaceRow

@@ -4,7 +4,8 @@ import type { Coverage } from '../../types/run';
 const MAX_CELLS = 60;
 
 export interface CoverageCell {
-  read: boolean;
+  /** The share of its passages that were read, from 0 to 1. */
+  read: number;
   cited: boolean;
 }
 
@@ -15,23 +16,20 @@ export function coverageCells(
 ): CoverageCell[] {
   // A run that has yet to count its passages gets one empty cell.
   const count = Math.min(chunkCount, MAX_CELLS) || 1;
-  const cells = Array.from({ length: count }, () => ({
-    read: false,
-    cited: false,
-  }));
-  const read = contextChunkIndexes.map(
-    index => cells[Math.floor((index * count) / chunkCount)],
+  const cellOf = contextChunkIndexes.map(index =>
+    Math.floor((index * count) / chunkCount),
   );
-  for (const cell of read) {
-    cell.read = true;
-  }
-  for (const { start } of citations) {
-    const sent = contextRanges.findIndex(
-      range => range.start <= start && start < range.end,
-    );
-    if (sent >= 0) {
-      read[sent].cited = true;
-    }
-  }
-  return cells;
+  const readIn = Array<number>(count).fill(0);
+  cellOf.forEach(cell => readIn[cell]++);
+  const cited = citations.map(
+    ({ start }) =>
+      cellOf[
+        contextRanges.findIndex(sent => sent.start <= start && start < sent.end)
+      ],
+  );
+  const firstPassageOf = (cell: number) => Math.ceil((cell * chunkCount) / count);
+  return readIn.map((read, cell) => ({
+    read: read && read / (firstPassageOf(cell + 1) - firstPassageOf(cell)),
+    cited: cited.includes(cell),
+  }));
 }

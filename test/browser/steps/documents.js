@@ -55,16 +55,19 @@ const SAMPLE_REPLY = reply(
   INVENTED_CLAIM,
 );
 
-const classroomsPdf = async () => ({
-  name: 'Cooler Classrooms.pdf',
-  content: await makePdf([
+const CLASSROOM_PAGES = [
     'Twelve schools tried three ways of keeping classrooms cool. In the trial, outside blinds gave the hottest classrooms the most relief for their cost.',
     'Each room had a sensor on its inner wall. Rooms with blinds were 2.8 degrees cooler at noon than the bare rooms next door. The gap lasted into the evening.',
     'Ceiling fans cooled the front desks, and their motors hummed through lessons. Painted roofs need a fresh coat every six years.',
     'Eight in ten teachers said that afternoon lessons had become easier. Caretakers found the blinds simple to mend.',
     'The board met in June. The school board will fit blinds to 300 classrooms by 2031, starting on the top floors of the oldest buildings.',
-  ]),
-});
+  ];
+
+/** As text unless a test needs its pages, since a PDF takes longer to import. */
+const classrooms = async paged =>
+  paged
+    ? { name: 'Cooler Classrooms.pdf', content: await makePdf(CLASSROOM_PAGES) }
+    : { name: 'Cooler Classrooms.txt', content: CLASSROOM_PAGES.join('\n\n') };
 
 /** The third has two quotes, and the fourth's wording is not borne out. */
 const CLASSROOM_CLAIMS = [
@@ -130,7 +133,7 @@ function longLog(entries) {
 
 module.exports = {
   CLASSROOM_CLAIMS,
-  classroomsPdf,
+  classrooms,
   FIELD_NOTES,
   INVENTED_CLAIM,
   longLog,

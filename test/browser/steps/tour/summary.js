@@ -34,7 +34,7 @@ module.exports = {
   },
 
   async 'a summary and its evidence'(page, stop) {
-    await summarizeClassrooms(page);
+    await summarizeClassrooms(page, { paged: true });
     await stop('summary-pdf', button(page, 'Share'));
     await press(page, 'Show all evidence');
     await stopAt(stop, 'summary-all-evidence', claimAt(page, 3));
