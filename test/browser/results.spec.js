@@ -64,6 +64,7 @@ test('History reopens and deletes saved runs', async ({ page }) => {
   await expect(field(page, 'Question')).toHaveValue('');
   await ask(page, 'How many grounded birds were found?');
   await expect(byId(page, 'claim')).toContainText('94 grounded birds');
+  await button(page, 'Share').waitFor();
   await press(page, 'History', /^What did each new lamp cost/);
   await expect(byId(page, 'claim')).toContainText('cost $420');
   await press(page, 'History', 'Delete What did each new lamp cost?', 'Delete');
