@@ -2,7 +2,7 @@ import { RIGHT_TO_LEFT } from '../../src/document/layout/direction';
 import type { PdfRun } from '../../src/types/pdf';
 import { apply, type Matrix } from './matrix';
 
-export interface Font {
+interface Font {
   name?: string;
   fontMatrix?: Matrix;
   bbox?: number[];
@@ -11,7 +11,7 @@ export interface Font {
   defaultVMetrics?: number[];
 }
 
-export interface Glyph {
+interface Glyph {
   unicode: string;
   width: number;
   isSpace: boolean;

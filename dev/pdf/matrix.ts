@@ -1,7 +1,7 @@
 import type { PdfBox } from '../../src/types/pdf';
 
 export type Matrix = ArrayLike<number>;
-export type Point = [x: number, y: number];
+type Point = [x: number, y: number];
 
 export const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
 

@@ -141,7 +141,7 @@ export function sentencesOf(pages, grain) {
   return sentencesIn(source, wholeOf(source)).map(({ text }) => text);
 }
 
-export const SENTENCES = [
+const SENTENCES = [
   'The ferry left the north quay before dawn and reached the island by noon.',
   'Nobody on board had been told that the old landing stage was not in use.',
   'Fares were collected in cash by the purser, who kept them in a tin under the chart table.',

@@ -5,7 +5,7 @@ import { startsWithBullet, wordCount } from './textClues';
 import type { Line, Page, Row } from './types';
 
 /** Another page, and how many pages later it comes. */
-export interface Neighbour extends Edges {
+interface Neighbour extends Edges {
   offset: number;
 }
 

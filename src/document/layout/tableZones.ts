@@ -95,7 +95,7 @@ function linesCut({ cells }: Table): number[] {
   ) =>
     last &&
     next &&
-    wordCount(last.text) > 3 &&
+    wordCount(last.text) > 2 &&
     readsOn(last.text, next.text) &&
     widthOf(last) > 0.65 * width &&
     next.baseline - last.baseline < 1.15 * (leading ?? 2.2 * last.size);
