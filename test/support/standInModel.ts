@@ -19,6 +19,8 @@ interface StandInOptions {
   mode?: 'stand-in' | 'off' | 'unsupported' | 'slow' | 'declined';
   /** For the requests that write claims, used up in order. After them, replies are built from the prompt. */
   replies?: string[];
+  /** The same for the reading passes. */
+  notes?: string[];
   delayMs?: number;
   offReason?: OffReason;
   /** Awaited before each line of claims and before their end, in place of a delay. */
@@ -38,11 +40,13 @@ async function wait(ms: number, signal?: AbortSignal): Promise<void> {
 export function createStandInModel({
   mode = 'stand-in',
   replies = [],
+  notes = [],
   delayMs = 0,
   offReason = 'disabled',
   pace,
 }: StandInOptions = {}): { model: LocalModel; modelSupport: ModelSupport } {
   const canned = [...replies];
+  const cannedNotes = [...notes];
   let availability: Availability =
     mode === 'off' || mode === 'unsupported' ? mode : 'available';
 
@@ -77,7 +81,7 @@ export function createStandInModel({
       throw new ModelError('declined');
     }
     return asksForNote(prompt)
-      ? standInReply(prompt)
+      ? (cannedNotes.shift() ?? standInReply(prompt))
       : stream(canned.shift() ?? standInReply(prompt), options);
   }
 
