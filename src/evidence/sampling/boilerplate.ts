@@ -1,4 +1,4 @@
-import { countPhrases } from './phrases';
+import { countPhrases } from './cues';
 
 /** Set phrases of notices and licences, which a text that only discusses them seldom uses. */
 const FORMULAS = [

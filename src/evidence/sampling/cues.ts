@@ -1,5 +1,5 @@
 import type { RunKind } from '../../types/run';
-import { countPhrases } from './phrases';
+
 
 export type SampledKind = Exclude<RunKind, 'answer'>;
 
@@ -83,6 +83,12 @@ export const SAMPLED_KINDS = Object.keys(CUES) as SampledKind[];
 
 const CUE_BONUS = 0.15;
 const MAX_CUES = 3;
+
+/** How many of the lower-case phrases a text holds. Hermes does this far faster than one long pattern. */
+export function countPhrases(text: string, phrases: string[]): number {
+  const flat = text.toLowerCase().replaceAll('\n', ' ');
+  return phrases.filter(phrase => flat.includes(phrase)).length;
+}
 
 /** A factor from 1 for the phrases that mark what this kind of run looks for. */
 export function cueFactor(text: string, kind: SampledKind): number {

@@ -1,7 +1,7 @@
 import { englishFigures } from '../figures';
 import { rolesOf, type Lexicon } from './lexicon';
 
-const CONTRACTIONS: [RegExp, string][] = [
+const RESPELLINGS: [RegExp, string][] = [
   [/\bcan(?:'t|not)\b/gi, 'can not'],
   [/\bwon't\b/gi, 'will not'],
   [/n't\b/gi, ' not'],
@@ -12,13 +12,15 @@ const CONTRACTIONS: [RegExp, string][] = [
   [/\b(it|that|there|here|he|she|what)'s\b/gi, '$1 is'],
   [/\bgonna\b/g, 'going to'],
   [/\bwanna\b/g, 'want to'],
+[/\bas (?=compared (?:to|with)\b)/g, ''],
+[/\bevery single\b/g, 'every'],
 ];
 
 export const ENGLISH: Lexicon = {
   grammar: 'english',
   respell: text =>
     englishFigures(
-      CONTRACTIONS.reduce((all, pair) => all.replace(...pair), text),
+      RESPELLINGS.reduce((all, pair) => all.replace(...pair), text),
     ),
   endings: [
     [/...ing$|.[^e]ed$|agreed$/, 'participle'],
@@ -46,7 +48,7 @@ export const ENGLISH: Lexicon = {
       dramatically sharply strongly successfully unanimously quickly slowly
       suddenly carefully quietly immediately already recently currently again
       entire whole various at_once shortly soon
-      novel both now later afterwards eventually subsequently`,
+      novel now later afterwards eventually subsequently`,
     preposition: `in on at by for from to of with within into onto over under
       above below across along around among between through throughout during
       near beside behind inside outside toward towards via upon about up down

@@ -5,8 +5,7 @@ import {
   followsPause,
   hasVerb,
   isDate,
-  isContent,
-  isVerb,
+  isContent, isPlain, isVerb,
   lastPhrase,
   phrasesOf,
 } from '../phrases';
@@ -23,6 +22,17 @@ function isFinding(phrase: Word[]): boolean {
   );
 }
 
+const POINTER = /^(?:both|either|these|those|such|former|latter)$/;
+
+/** Whether the rest of a sentence needs a phrase to say what "both" or "he" is. */
+function isPointedAt(phrase: Word[], rest: Word[]): boolean {
+  return (
+    !isDate(phrase) &&
+    ((phrase.some(isPlain) && rest.some(({ key }) => POINTER.test(key))) ||
+      (is(rest[0], 'pronoun') && hasVerb(phrase)))
+  );
+}
+
 /** What comes before the words that a claim starts with: a setting, a label, a finding's frame or a whole clause. */
 export function canOmitOpening({ gap, after, grammar }: Cut): boolean {
   const [next] = after;
@@ -36,13 +46,16 @@ export function canOmitOpening({ gap, after, grammar }: Cut): boolean {
         (!followsPause(joint) && has(gap.slice(0, -1), 'opener')));
     return hasVerb(gap) && !keysOf(gap).includes('that') && !mayBeInner;
   }
-  const isSetting = (phrase: Word[]) =>
+  // The scope can lie deep, as in "In a trial of two diets for older men,".
+const setsScope = (phrase: Word[]) => phrase.some((word, at) => (at === 0 || (is(word, 'among') && phrase[at + 1]?.roles.length === 0)) && isScope({ before: [], gap: phrase.slice(at), after, grammar }));
+const isSetting = (phrase: Word[]) =>
     phrase.length === 1
       ? is(phrase[0], 'time', 'label', 'and')
       : !is(phrase[0], 'indefinite') &&
         (isAddition(phrase) ||
           (has(phrase, 'time', 'period') && !hasVerb(phrase))) &&
-        !isScope({ before: [], gap: phrase, after, grammar }) &&
+        !setsScope(phrase) &&
+!isPointedAt(phrase, after) &&
         !(is(phrase[0], 'scoping') && has(after, 'modal', 'negation'));
   const phrases = phrasesOf(gap);
   const last = phrases.pop() ?? [];
