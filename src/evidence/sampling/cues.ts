@@ -1,6 +1,5 @@
 import type { RunKind } from '../../types/run';
 
-
 export type SampledKind = Exclude<RunKind, 'answer'>;
 
 /** An author saying what the whole text is about. */

@@ -1,4 +1,3 @@
-import { stem } from '../../document/fold/stem';
 import { stopWordsFor, termsOf } from '../../document/fold/terms';
 import type { Claim } from '../../types/run';
 import { isBorneOut } from './isBorneOut';
@@ -17,10 +16,10 @@ function follows(claim: string, sentence: string): boolean {
 /** "Lamps cut groundings" does not follow from "Amber lamps cut bird groundings", but is no news after it. */
 function isVaguer(claim: string, earlier: string): boolean {
   const lexicon = lexiconOf(earlier);
-  const stems = keysOf(wordsOf(claim, lexicon)).map(stem);
+  const keys = keysOf(wordsOf(claim, lexicon));
   let shared = 0;
   const dropped = wordsOf(earlier, lexicon).filter(({ key }) => {
-    const isShared = stem(key) === stems[shared];
+    const isShared = key === keys[shared];
     shared += isShared ? 1 : 0;
     return !isShared;
   });

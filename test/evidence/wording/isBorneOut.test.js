@@ -19,12 +19,15 @@ test.each(CASES.filter(({ mark }) => mark === '-'))(
 test.each([
   ['wrong', '-', 0, 0.05],
   ['faithful', '+', 0.8, 1],
-])('the share kept of %s claims that no rule was fitted to', (_, wanted, least, most) => {
-  const cases = readCases('heldBack').filter(({ mark }) => mark === wanted);
-  const share = cases.filter(({ isKept }) => isKept()).length / cases.length;
-  expect(share).toBeGreaterThanOrEqual(least);
-  expect(share).toBeLessThanOrEqual(most);
-});
+])(
+  'the share kept of %s claims that no rule was fitted to',
+  (_, wanted, least, most) => {
+    const cases = readCases('heldBack').filter(({ mark }) => mark === wanted);
+    const share = cases.filter(({ isKept }) => isKept()).length / cases.length;
+    expect(share).toBeGreaterThanOrEqual(least);
+    expect(share).toBeLessThanOrEqual(most);
+  },
+);
 
 test('a sentence bears out itself, but no empty claim', () => {
   for (const passage of new Set(CASES.map(each => each.passage))) {

@@ -12,8 +12,8 @@ const RESPELLINGS: [RegExp, string][] = [
   [/\b(it|that|there|here|he|she|what)'s\b/gi, '$1 is'],
   [/\bgonna\b/g, 'going to'],
   [/\bwanna\b/g, 'want to'],
-[/\bas (?=compared (?:to|with)\b)/g, ''],
-[/\bevery single\b/g, 'every'],
+  [/\bas (?=compared (?:to|with)\b)/g, ''],
+  [/\bevery single\b/g, 'every'],
 ];
 
 export const ENGLISH: Lexicon = {

@@ -16,7 +16,8 @@ import {
 import { has, is, keysOf, type Word } from '../words';
 
 /** "[The size of] the catch" falls when the catch does, and a vote of "[8 to 1]" is a vote. */
-const DETAIL = /^(?:(?:size|amount|level|number|use|total) of|both|\d+ to \d+)$/;
+const DETAIL =
+  /^(?:(?:size|amount|level|number|use|total) of|both|\d+ to \d+)$/;
 
 /** What raises one kind of cost need not raise costs. */
 const CHANGE =
@@ -175,7 +176,11 @@ function isAdjunct(cut: Cut): boolean {
         !isDate(gap.slice(0, 2)) &&
         !(first.key === 'in' && is(gap[2], 'period'))));
   // Who "resigned [as chair]" may still be mayor, and what costs "less [to run]" may cost more.
-const saysInWhatWay = first.key === 'as' ? !hasVerb(gap) : first.key === 'to' && /^(?:more|less)$/.test(before[before.length - 1].key);
+  const saysInWhatWay =
+    first.key === 'as'
+      ? !hasVerb(gap)
+      : first.key === 'to' &&
+        /^(?:more|less)$/.test(before[before.length - 1].key);
   // A rule names whom it binds, and on what terms.
   const limitsRule = has(lastPhrase(before), 'modal')
     ? is(first, 'terms')

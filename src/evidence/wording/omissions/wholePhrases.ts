@@ -5,7 +5,9 @@ import {
   followsPause,
   hasVerb,
   isDate,
-  isContent, isPlain, isVerb,
+  isContent,
+  isPlain,
+  isVerb,
   lastPhrase,
   phrasesOf,
 } from '../phrases';
@@ -47,15 +49,21 @@ export function canOmitOpening({ gap, after, grammar }: Cut): boolean {
     return hasVerb(gap) && !keysOf(gap).includes('that') && !mayBeInner;
   }
   // The scope can lie deep, as in "In a trial of two diets for older men,".
-const setsScope = (phrase: Word[]) => phrase.some((word, at) => (at === 0 || (is(word, 'among') && phrase[at + 1]?.roles.length === 0)) && isScope({ before: [], gap: phrase.slice(at), after, grammar }));
-const isSetting = (phrase: Word[]) =>
+  const setsScope = (phrase: Word[]) =>
+    phrase.some(
+      (word, at) =>
+        (at === 0 ||
+          (is(word, 'among') && phrase[at + 1]?.roles.length === 0)) &&
+        isScope({ before: [], gap: phrase.slice(at), after, grammar }),
+    );
+  const isSetting = (phrase: Word[]) =>
     phrase.length === 1
       ? is(phrase[0], 'time', 'label', 'and')
       : !is(phrase[0], 'indefinite') &&
         (isAddition(phrase) ||
           (has(phrase, 'time', 'period') && !hasVerb(phrase))) &&
         !setsScope(phrase) &&
-!isPointedAt(phrase, after) &&
+        !isPointedAt(phrase, after) &&
         !(is(phrase[0], 'scoping') && has(after, 'modal', 'negation'));
   const phrases = phrasesOf(gap);
   const last = phrases.pop() ?? [];
