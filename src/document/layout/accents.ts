@@ -1,6 +1,7 @@
 import { countUpTo } from '../offsets';
 import { edgesOf, sliceWord } from './characters';
-import { isNear, middleOf } from './geometry';
+import { isNear, middleOf, sharedWidth, widthOf } from './geometry';
+import { hasLetters } from './textClues';
 import type { Word } from './types';
 
 const SPACING = '`´ˆ^˜~¯ˉ˘˙¨˚˝ˇ¸˛';
@@ -67,5 +68,43 @@ export function withAccentsJoined(pieces: Word[]): Word[] {
       }
     }
     return true;
+  });
+}
+
+/** This font has no digits: its "6" is a stroke through the next sign, and its "7" the bar of "↦". */
+const TEX_SYMBOLS = /CMB?SY\d/;
+const STROKE = '\u0338';
+
+const negated = (text: string) =>
+  (text[0] + STROKE).normalize() + text.slice(1);
+
+/** TeX draws "≠" and "∉" as two glyphs, which would read as "6=" and "∈/". */
+export function withSignsJoined(pieces: Word[]): Word[] {
+  return pieces.filter((piece, index) => {
+    const { text, face } = piece;
+    const crossed =
+      text === '/' &&
+      [pieces[index - 1], pieces[index + 1]].find(
+        other =>
+          other?.text === '∈' && sharedWidth(other, piece) > widthOf(piece) / 2,
+      );
+    if (crossed) {
+      crossed.text = '∉';
+      return false;
+    }
+    if (
+      (text.includes('6') || text.includes('7')) &&
+      TEX_SYMBOLS.test(face.name)
+    ) {
+      const next = pieces[index + 1];
+      piece.text = text
+        .replace('7→', '↦')
+        .replace(/6(.)/g, (_, sign) => negated(sign));
+      if (next && !hasLetters(next.text[0]) && piece.text.endsWith('6')) {
+        next.text = negated(next.text);
+        piece.text = piece.text.slice(0, -1);
+      }
+    }
+    return piece.text !== '';
   });
 }

@@ -1,5 +1,5 @@
 import type { PdfRun, PrintedPage } from '../../types/pdf';
-import { withAccentsJoined } from './accents';
+import { withAccentsJoined, withSignsJoined } from './accents';
 import { withFields } from './fields';
 import { isNear, lengthOf, median, share, widthOf } from './geometry';
 import { joinRules } from './grids';
@@ -57,7 +57,7 @@ function sheetOf(page: PrintedPage, roundAngle: number): Sheet {
     down: turnedRules.filter(rule => !isAcross(rule)),
   });
   const pieces = withStrikes(
-    withAccentsJoined(piecesOf(runs, angle)),
+    withSignsJoined(withAccentsJoined(piecesOf(runs, angle))),
     strokes,
     strikeOuts.map(box => uprightBox(box, angle)),
   );

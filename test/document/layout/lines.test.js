@@ -264,3 +264,14 @@ test('a change of font within a word makes no space', () => {
     'It is unsafe to land.',
   ]);
 });
+
+test('a sign that TeX draws as two glyphs is one', () => {
+  const font = 'CMSY10';
+  expect(readLine('So x ', ['6', { font }], ['= y', { gap: -5 }])).toEqual([
+    'So x ≠ y',
+  ]);
+  expect(readLine('So x ', ['∈', { font }], ['/', { gap: -4 }], ' A')).toEqual([
+    'So x ∉ A',
+  ]);
+  expect(readLine('So 6=2×3')).toEqual(['So 6=2×3']);
+});
