@@ -25,7 +25,7 @@ function isVaguer(claim: string, earlier: string): boolean {
   });
   return (
     lexicon.grammar === 'english' &&
-    shared === stems.length &&
+    shared === keys.length &&
     !has(dropped, 'negation', 'condition', 'doubt', 'narrowing', 'symbol')
   );
 }
