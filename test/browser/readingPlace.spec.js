@@ -124,25 +124,30 @@ test('scrolling reaches both ends of a text, with only a few screens drawn', asy
   expect(await text(page, /^On day/).count()).toBeLessThan(50);
 });
 
-test('the text never jumps as rows come and go', async ({ page }) => {
-  await importAndOpen(page, longLog(1000));
-  await press(page, 'Back');
-  await openSearchHit(page, 'On day 900 the survey');
-  await drawnInFull(page);
-  const moves = await byId(page, 'source-text').evaluate(async view => {
-    const distances = new Set();
-    for (let step = 0; step < 80; step++) {
-      const paragraph = document.elementFromPoint(100, 300);
-      const before = paragraph.getBoundingClientRect().y;
-      view.scrollTop += step < 40 ? -250 : 250;
-      await new Promise(requestAnimationFrame);
-      await new Promise(resolve => setTimeout(resolve, 60));
-      distances.add(Math.round(paragraph.getBoundingClientRect().y - before));
-    }
-    return [...distances];
+for (const anchoring of ['auto', 'none']) {
+  test(`the text never jumps as rows come and go, with scroll anchoring ${anchoring}`, async ({
+    page,
+  }) => {
+    await page.addStyleTag({ content: `* { overflow-anchor: ${anchoring} }` });
+    await importAndOpen(page, longLog(1000));
+    await press(page, 'Back');
+    await openSearchHit(page, 'On day 900 the survey');
+    await drawnInFull(page);
+    const moves = await byId(page, 'source-text').evaluate(async view => {
+      const distances = new Set();
+      for (let step = 0; step < 80; step++) {
+        const paragraph = document.elementFromPoint(100, 300);
+        const before = paragraph.getBoundingClientRect().y;
+        view.scrollTop += step < 40 ? -250 : 250;
+        await new Promise(requestAnimationFrame);
+        await new Promise(resolve => setTimeout(resolve, 60));
+        distances.add(Math.round(paragraph.getBoundingClientRect().y - before));
+      }
+      return [...distances];
+    });
+    expect(moves).toEqual([250, -250]);
   });
-  expect(moves).toEqual([250, -250]);
-});
+}
 
 test.describe('the reading place', () => {
   let day;

@@ -9,6 +9,7 @@ import { cellsOf, columnsOf } from '../../src/evidence/display/tables';
 import { awkwardText, SEEDED } from '../support/awkwardText';
 import {
   markdownFile,
+  markedPdf,
   pdfText,
   textFile,
   wholeOf,
@@ -95,6 +96,14 @@ test.each(['\n\n', ''])('a run of blank pages ending in %j is one row', end => {
     [6, null],
     'Six.',
     [7, 8],
+  ]);
+});
+
+test('a page with only a stamp is named as lacking text', () => {
+  const source = markedPdf(['One.', '⟦aside:Received 4 May⟧']);
+  expect(rowsFrom(source).slice(2).map(shown)).toEqual([
+    [2, 2],
+    'Received 4 May',
   ]);
 });
 

@@ -5,10 +5,11 @@ import {
   useRef,
   useState,
 } from 'react';
-import type {
-  NativeScrollEvent,
-  ScrollViewInstance,
-  ViewInstance,
+import {
+  Platform,
+  type NativeScrollEvent,
+  type ScrollViewInstance,
+  type ViewInstance,
 } from 'react-native';
 import type { ReaderRow } from '../../evidence/display/readerRows';
 import type { Place } from '../../hooks/useReadingPosition';
@@ -55,7 +56,10 @@ export function useTextScroll(
   const gauge = useRef<ViewInstance>(null);
   const wordDepth = useRef(0);
   // The scroll position is kept from a row's top, so it stays true as rows come and go above.
-  const anchor = useRef<{ row?: ReaderRow; depth: number }>({ depth: 0 });
+  const anchor = useRef<{ row?: ReaderRow; depth: number; y: number }>({
+    depth: 0,
+    y: 0,
+  });
   const distance = useRef<number | null>(null);
 
   const viewHeight = () => frame.current?.offsetHeight ?? 0;
@@ -65,7 +69,7 @@ export function useTextScroll(
 
   function anchorAt(y: number) {
     const row = boxes.rowAt(rows, y + viewHeight() * READING_LINE);
-    anchor.current = { row, depth: y - boxes.topOf(row) };
+    anchor.current = { row, depth: y - boxes.topOf(row), y };
     return row;
   }
 
@@ -95,10 +99,6 @@ export function useTextScroll(
       !isNear(scrollTop(), landingTop())
     ) {
       scrollTo(landingTop());
-    }
-    // At the very top, a browser does not hold its place under added rows.
-    if (!hasStart && scrollTop() < 1) {
-      scrollTo(1);
     }
     slideTo(scrollTop(), scrollTop() + viewHeight());
   }
@@ -132,6 +132,26 @@ export function useTextScroll(
   });
   useLayoutEffect(() => land(), []);
 
+  // Phones hold their place when rows come and go above. A browser does not always.
+  const holdPlace = useEffectEvent(() => {
+    const y = scroller.current?.getNativeScrollRef()?.scrollTop ?? 0;
+    if (Math.abs(y - anchor.current.y) < Math.abs(y - scrollTop())) {
+      scrollTo(scrollTop());
+    }
+    anchor.current.y = scrollTop();
+  });
+  useLayoutEffect(() => {
+    if (Platform.OS === 'web') {
+      holdPlace();
+    }
+  }, [rows]);
+
+  // A browser's last scroll event comes late, to the handler of an earlier render.
+  const latestOnScroll = useRef(onScroll);
+  useLayoutEffect(() => {
+    latestOnScroll.current = onScroll;
+  });
+
   const settleOnceDrawn = useEffectEvent(settle);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
@@ -154,7 +174,7 @@ export function useTextScroll(
       !landedAt && row === landingRow
         ? { offset: landing.offset, ref: gauge }
         : undefined,
-    onScroll,
+    onScroll: (event: NativeScrollEvent) => latestOnScroll.current(event),
     onResize: settle,
   };
 }

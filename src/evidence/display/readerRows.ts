@@ -1,5 +1,6 @@
 import { blocksIn } from '../../document/blocks';
 import { countUpTo } from '../../document/offsets';
+import { pageHasText } from '../../document/outline';
 import type { SourceText, TextRange } from '../../types/document';
 import type { Block } from '../../types/reading';
 
@@ -46,7 +47,8 @@ function endOfInk(text: string, upTo: number): number {
   return 0;
 }
 
-function pageRows({ text, pageStarts }: SourceText, range: TextRange) {
+function pageRows(source: SourceText, range: TextRange) {
+  const { text, pageStarts } = source;
   const isBlank = (page: number) =>
     !text.slice(pageStarts[page - 1], pageStarts[page]).trim();
   // Blank last pages can start at the very end of the text.
@@ -57,7 +59,9 @@ function pageRows({ text, pageStarts }: SourceText, range: TextRange) {
   for (; page <= lastPage; page++) {
     const start = pageStarts[page - 1];
     if (!isBlank(page)) {
-      rows.push({ kind: 'page', start, page, lastBlankPage: null });
+      // A page with only a stamp lacks text, but its stamp still shows.
+      const lastBlankPage = pageHasText(source, page - 1) ? null : page;
+      rows.push({ kind: 'page', start, page, lastBlankPage });
     } else if (page === 1 || !isBlank(page - 1)) {
       let last = page;
       while (last < pageStarts.length && isBlank(last + 1)) {
