@@ -3,6 +3,9 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
+/** Each hit of a far longer query would hold up the screen. */
+const LONGEST_QUERY = 1000;
+
 interface Props {
   label: string;
   value: string;
@@ -18,6 +21,7 @@ export function SearchField({ label, value, onChange, autoFocus }: Props) {
         placeholder={label}
         value={value}
         onChangeText={onChange}
+        maxLength={LONGEST_QUERY}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
