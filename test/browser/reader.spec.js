@@ -51,6 +51,7 @@ test.describe('Markdown', () => {
       ['at six', 'text-decoration-line', 'line-through'],
       [/Plan of the slipway/, 'font-size', '12px'],
       ['The rota hangs by the door.', 'font-size', '14px'],
+      ['חובה', 'font-weight', '700'],
       [/GPS/, 'direction', 'rtl'],
     ]) {
       await expect(shown(page, words)).toHaveCSS(property, value);

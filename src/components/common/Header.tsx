@@ -41,8 +41,8 @@ export function Header({ title, subtitle, action, children }: Props) {
           <Label
             role="heading"
             variant={subtitle ? 'strong' : 'lead'}
-            numberOfLines={2}
-            className="text-center"
+            numberOfLines={subtitle ? 1 : 2}
+            className={`text-center ${subtitle ? 'web:line-clamp-1 web:whitespace-normal web:break-all' : ''}`}
           >
             {title}
           </Label>

@@ -40,7 +40,7 @@ tide --port "Outer Harbour" --from 06:00 --until 21:00 --metres
 
 #### For visitors
 
-GPS הוא כלי חובה בכל סירה שיוצאת מן הנמל.
+GPS הוא כלי **חובה** בכל סירה שיוצאת מן הנמל.
 
 [^1]: The rota hangs by the door.
 `,
