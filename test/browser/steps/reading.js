@@ -52,7 +52,7 @@ const pierReport = async () => {
     `On day ${day} the divers went down twice and wrote up what they saw.`;
   const bodies = [
     filler(1),
-    `${filler(2)} In the end they found no sign that the old timber`,
+    `${filler(2)} However, they found no sign that the old timber`,
     'pier is safe for the public. It stays shut until the spring.',
     filler(4),
   ];
