@@ -9,11 +9,12 @@ export const FAST_PHONE: Speed = { reads: 1670, writes: 30 };
 interface Replies {
   replyTo(prompt: string, maxChars: number): Promise<string>;
   tokensIn(text: string): Promise<number>;
+  betweenTokens?(): Promise<unknown>;
 }
 
 /** Gives the replies token by token, on a clock that moves only as a phone of this speed would work. */
 export function createPhoneModel(
-  { replyTo, tokensIn }: Replies,
+  { replyTo, tokensIn, betweenTokens }: Replies,
   speed: Speed,
 ): { model: LocalModel; clock: Clock; idle(): void } {
   let nowMs = 0;
@@ -51,6 +52,9 @@ export function createPhoneModel(
         for (let done = 1; done <= tokens && !signal.aborted; done++) {
           spend(0, 1);
           onText(reply.slice(0, (reply.length * done) / tokens));
+          if (betweenTokens) {
+            await betweenTokens();
+          }
         }
         return reply;
       },

@@ -1,7 +1,6 @@
-import { LRUCache } from 'lru-cache';
 import { CJK_LETTERS, HANGUL } from '../scripts';
 import { DIGITS, SPACED_LETTERS } from '../typography';
-import { lenientSpelling } from './spelling';
+import { isPlain, lenientSpelling } from './spelling';
 import { stem } from './stem';
 import { STOP_WORD_LISTS } from './stopWords';
 
@@ -16,6 +15,8 @@ const WORD = new RegExp(
   `[${ALPHABETS}${DIGITS}]+|[${SYLLABLES}]+|[${UNSPACED_ALPHABETS}]+`,
   'g',
 );
+/** The same for plain text, and twice as quick. */
+const PLAIN_WORD = /[a-z\d]+/g;
 const IN_SYLLABLES = new RegExp(`^[${SYLLABLES}]`);
 const UNSPACED = new RegExp(`^[${SYLLABLES}${UNSPACED_ALPHABETS}]`);
 
@@ -25,7 +26,10 @@ export const isUnspaced = (word: string): boolean =>
 
 /** Runs of letters and digits in their lenient spelling, in order. */
 export function wordsOf(text: string): string[] {
-  return lenientSpelling(text).match(WORD) ?? [];
+  const words = isPlain(text)
+    ? text.toLowerCase().match(PLAIN_WORD)
+    : lenientSpelling(text).match(WORD);
+  return words ?? [];
 }
 
 let languages: StopWords[] | undefined;
@@ -49,12 +53,18 @@ export function stopWordsFor(text: string): StopWords {
   return stopWordsAmong(wordsOf(text));
 }
 
-function overlapping(run: string, size: number): string[] {
-  const length = Math.max(1, run.length - size + 1);
-  return Array.from({ length }, (_, at) => run.slice(at, at + size));
-}
+const KEPT_STEMS = 10_000;
+/** On Hermes, looking into an `LRUCache` takes about as long as stemming. */
+const stems = new Map<string, string>();
 
-const stems = new LRUCache<string, string>({ max: 5000, memoMethod: stem });
+function newStem(word: string): string {
+  if (stems.size >= KEPT_STEMS) {
+    stems.clear();
+  }
+  const stemmed = stem(word);
+  stems.set(word, stemmed);
+  return stemmed;
+}
 
 /**
  * The stems of the words that carry meaning, in order and with repeats. Without
@@ -67,9 +77,11 @@ export function termsOf(text: string, stopWords?: StopWords): string[] {
   for (const word of words) {
     if (isUnspaced(word)) {
       const size = IN_SYLLABLES.test(word) ? 2 : 3;
-      overlapping(word, size).forEach(term => terms.push(term));
+      for (let at = 0; at === 0 || at + size <= word.length; at++) {
+        terms.push(word.slice(at, at + size));
+      }
     } else if (!leftAside.has(word)) {
-      terms.push(stems.memo(word));
+      terms.push(stems.get(word) ?? newStem(word));
     }
   }
   return terms;

@@ -167,8 +167,10 @@ function scan(
 ): Enclosure[] {
   const { text } = source;
   const found = [...before];
+  const unclosed = unclosedFrom(source);
   openersInRegion(source, region).forEach(offset => {
-    if (offset >= (found.at(-1)?.end ?? 0)) {
+    const neverCloses = offset >= unclosed.offset && text[offset] === '<';
+    if (!neverCloses && offset >= (found.at(-1)?.end ?? 0)) {
       const isSure = knowsStart || found.length > 0;
       const fence = fenceAt(text, offset);
       const isComment = text[offset] === '<' || text[offset] === '%';

@@ -1,6 +1,7 @@
 import type { SourceText } from '../../types/document';
 import { blockAt } from '../blocks';
 import type { ParsedBlock } from '../parsing/draft';
+import { remembered } from '../remembered';
 import { startsInLowerCase } from '../sentenceBreaks';
 import {
   isFloat,
@@ -92,6 +93,17 @@ function linked(
   return isLinked ? near : null;
 }
 
+/** A search asks about the same blocks again and again. */
+function rememberedLink(step: Step) {
+  return remembered((source, start) => {
+    const block = blockAt(source, start);
+    return block && linked(source, block, step);
+  });
+}
+
+const linkAfter = rememberedLink(1);
+const linkBefore = rememberedLink(-1);
+
 function wasOneLine(
   first: ParsedBlock | null,
   second: ParsedBlock | null,
@@ -112,7 +124,7 @@ export function runsOnTo(
   if (wasOneLine(block, next)) {
     return next;
   }
-  return isOpen ? linked(source, block, 1) : null;
+  return isOpen ? linkAfter(source, block.start) : null;
 }
 
 /** The block whose last sentence goes on in this one. */
@@ -124,5 +136,5 @@ export function runsOnFrom(
   if (previous && wasOneLine(previous, block)) {
     return runsOnTo(source, previous) && previous;
   }
-  return mayContinue(block) ? linked(source, block, -1) : null;
+  return mayContinue(block) ? linkBefore(source, block.start) : null;
 }

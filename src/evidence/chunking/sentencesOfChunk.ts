@@ -5,6 +5,7 @@ import {
   readRangeOf,
   sliceReading,
 } from '../../document/reading';
+import { remembered } from '../../document/remembered';
 import { sentencesIn } from '../../document/sentences';
 import type { SourceText } from '../../types/document';
 import type { Sentence } from '../../types/reading';
@@ -21,11 +22,8 @@ function pieceIn(chunk: Chunk, sentence: Sentence): Sentence[] {
   return [{ ...sentence, ...piece, ...extentOf(piece.spans) }];
 }
 
-/**
- * The sentences that lie wholly in the chunk. A long one that no chunk holds whole
- * comes as the piece that this one holds, so nothing is lost and nothing lies outside.
- */
-export function sentencesOfChunk(source: SourceText, chunk: Chunk): Sentence[] {
+const sentencesAt = remembered((source, index) => {
+  const chunk = chunkAt(source, index);
   return sentencesIn(source, chunk).flatMap(sentence => {
     if (contains(chunk, sentence)) {
       return [sentence];
@@ -37,4 +35,12 @@ export function sentencesOfChunk(source: SourceText, chunk: Chunk): Sentence[] {
       contains(chunkAt(source, neighbour), sentence);
     return isHeldWhole ? [] : pieceIn(chunk, sentence);
   });
+});
+
+/**
+ * The sentences that lie wholly in the chunk. A long one that no chunk holds whole
+ * comes as the piece that this one holds, so nothing is lost and nothing lies outside.
+ */
+export function sentencesOfChunk(source: SourceText, chunk: Chunk): Sentence[] {
+  return sentencesAt(source, chunk.index);
 }

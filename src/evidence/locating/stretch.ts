@@ -8,7 +8,7 @@ import {
   readRangeOf,
   sourceRangeOf,
 } from '../../document/reading';
-import { HYPHENS } from '../../document/typography';
+import { foldCase, HYPHENS } from '../../document/typography';
 import type { SourceText, TextRange } from '../../types/document';
 import type { Reading } from '../../types/reading';
 import type { View } from './gaps';
@@ -28,6 +28,28 @@ const LINK_TARGET = /\](?:\(.+\)|\[.{3,}\])/;
 const MARK = /[*_`>[\]]/g;
 /** An invisible character takes a mark's place, so that offsets still hold. */
 const HIDDEN = '\u2060';
+
+/** Letters that folding keeps as they are, whatever stands beside them. */
+const STEADY = 'a-z\\d\\u4E00-\\u9FFF';
+const STEADY_LETTER = new RegExp(`[${STEADY}]`, 'g');
+const LETTERS_TRIED = 16;
+const openings = new WeakMap<Folded, RegExp>();
+
+/** Folding is slow, so it waits for a quote whose first letters the text has in a row. */
+function whenNeeded(text: string, prepareNow: () => Stretch): Stretch {
+  const spelled = foldCase(STRICT.spell(text));
+  let find: Stretch | undefined;
+  return quote => {
+    if (!openings.has(quote)) {
+      const letters = quote.key.match(STEADY_LETTER) ?? [];
+      const pattern = letters.slice(0, LETTERS_TRIED).join(`[^${STEADY}]*`);
+      openings.set(quote, new RegExp(pattern));
+    }
+    return openings.get(quote)?.test(spelled)
+      ? (find ??= prepareNow())(quote)
+      : [];
+  };
+}
 
 function shows(flow: Reading, range: TextRange): boolean {
   const { start, end } = readRangeOf(flow, range);
@@ -113,14 +135,21 @@ export function prepareStretch(
 ): Stretch {
   const context = widen(source.text, range, CONTEXT_LENGTH);
   const flows = flowsIn(source, context, rules);
-  const finders = flows.map(flow => prepare(source, flow, range, rules));
+  const finders = flows.map(flow => {
+    const { start, end } = readRangeOf(flow, range);
+    return whenNeeded(flow.text.slice(start, end), () =>
+      prepare(source, flow, range, rules),
+    );
+  });
   let findAsStored: Stretch | undefined;
   return quote => {
     const places = finders.flatMap(find => find(quote));
     if (places.length > 0) {
       return places;
     }
-    findAsStored ??= prepareAsStored(source, flows, range, rules);
+    findAsStored ??= whenNeeded(source.text.slice(range.start, range.end), () =>
+      prepareAsStored(source, flows, range, rules),
+    );
     return findAsStored(quote);
   };
 }

@@ -29,6 +29,9 @@ export function unwrap(quote: string): TextRange {
 }
 
 function sameMark(a = ' ', b = ' '): boolean {
+  if (a === ' ' || b === ' ') {
+    return false;
+  }
   const [plainA, plainB] = [a, b].map(plainForms).map(plainPunctuation);
   return plainA === plainB && plainA.trim() !== '';
 }

@@ -78,8 +78,6 @@ const CUES: Record<SampledKind, string[]> = {
   glossary: DEFINITIONS,
 };
 
-export const SAMPLED_KINDS = Object.keys(CUES) as SampledKind[];
-
 const CUE_BONUS = 0.15;
 const MAX_CUES = 3;
 

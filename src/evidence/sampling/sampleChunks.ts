@@ -4,8 +4,9 @@ import { sentencesOfChunk } from '../chunking/sentencesOfChunk';
 import { mergeRanges } from '../../document/ranges';
 import type { SampledKind } from './cues';
 import { createSpread, evenlySpaced, gapsAfter } from './spread';
+import { atOnce, type Steps } from './steps';
 import {
-  surveyOf,
+  surveySteps,
   unweighed,
   type Candidate,
   type SampledChunk,
@@ -63,14 +64,14 @@ function offer(
  * conclusion, then the most informative that keep the whole evenly covered.
  * None when all have been read.
  */
-export function sampleChunks(
+export function* samplingSteps(
   source: SourceText,
   { count, alreadyRead = [], kind = 'summary' }: SampleOptions,
-): SampledChunk[] {
+): Steps<SampledChunk[]> {
   if (passageCount(source) === 0) {
     return [];
   }
-  const survey = surveyOf(source, kind);
+  const survey = yield* surveySteps(source, kind);
   const { candidates, essential, body } = survey;
   const read = new Set(
     alreadyRead.flatMap(range =>
@@ -96,10 +97,11 @@ export function sampleChunks(
     return isPassage;
   }
 
-  essential
-    .filter(candidate => open.has(candidate))
-    .slice(0, Math.floor(count * KEY_SHARE))
-    .forEach(take);
+  const keys = essential.filter(candidate => open.has(candidate));
+  for (const key of keys.slice(0, Math.floor(count * KEY_SHARE))) {
+    take(key);
+    yield;
+  }
   const length = body.reduce((sum, { start, end }) => sum + end - start, 0);
   const spread = createSpread(
     mergeRanges([...alreadyRead, ...chosen]).reduce(gapsAfter, body),
@@ -125,15 +127,20 @@ export function sampleChunks(
     if (take(best)) {
       spread.take(best.chunk);
     }
+    yield;
   }
   // The last few chunks of prose can prove empty while apparatus is still unread.
   const wereAllEmpty =
     chosen.length === 0 && offered.length > 0 && offered.length < count;
   return wereAllEmpty
-    ? sampleChunks(source, {
+    ? yield* samplingSteps(source, {
         count,
         kind,
         alreadyRead: [...alreadyRead, ...offered],
       })
     : chosen.sort((a, b) => a.index - b.index);
+}
+
+export function sampleChunks(source: SourceText, options: SampleOptions) {
+  return atOnce(samplingSteps(source, options));
 }

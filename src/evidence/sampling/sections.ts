@@ -2,6 +2,7 @@ import { blocksIn } from '../../document/blocks';
 import type { SourceText, TextRange } from '../../types/document';
 import { countFormulas } from './boilerplate';
 import { contentsShare } from './contents';
+import type { Steps } from './steps';
 import { titlesIn, type Title } from './titles';
 
 export interface KeySection extends TextRange {
@@ -104,10 +105,10 @@ function paragraphAt(source: SourceText, edge: number, step: 1 | -1) {
  * The sections of a body of text that say most about all of it. The first opens it
  * and the second closes it; a third is another summary.
  */
-export function keySectionsOf(
+export function* keySectionsOf(
   source: SourceText,
   body: TextRange,
-): KeySection[] {
+): Steps<KeySection[]> {
   const { text } = source;
   const openingEnd = text.indexOf('\n', body.start + OPENING_SEARCHED) + 1;
   const titles = [
@@ -117,6 +118,7 @@ export function keySectionsOf(
       end: body.end + OPENING_SEARCHED,
     },
   ].flatMap(range => titlesIn(text, range));
+  yield;
   const end = mainTextEnd(source, titles, body.end);
 
   const early = titles.filter(

@@ -11,10 +11,11 @@ import {
 } from '../chunking/chunks';
 import { countFormulas, findBoilerplate } from './boilerplate';
 import { contentsShare } from './contents';
-import { cueFactor, SAMPLED_KINDS, type SampledKind } from './cues';
+import { cueFactor, type SampledKind } from './cues';
 import { referenceShare } from './references';
 import { keySectionsOf, type KeySection } from './sections';
 import { evenlySpaced, gapsAfter } from './spread';
+import { atOnce, type Steps } from './steps';
 import { recurringTopics, type Topics } from './topics';
 
 export interface SampledChunk extends Chunk {
@@ -130,7 +131,7 @@ function bodyOf(chunks: Chunk[], isProse: boolean[]): TextRange[] {
     .reduce(gapsAfter, [extentOf(chunks)]);
 }
 
-function makeSurvey(source: SourceText, kind: SampledKind): Survey {
+function* makeSurvey(source: SourceText, kind: SampledKind): Steps<Survey> {
   const chunks = evenlySpaced(passageCount(source), SURVEYED).map(index =>
     chunkAt(source, index),
   );
@@ -141,7 +142,8 @@ function makeSurvey(source: SourceText, kind: SampledKind): Survey {
   // A document that is all contents or references has them for its body.
   const isProse = found.includes(true) ? found : found.map(() => true);
   const { opening, ending } = bodyEdges(source, chunks, isProse);
-  const sections = keySectionsOf(source, extentOf([opening, ending]));
+  yield;
+  const sections = yield* keySectionsOf(source, extentOf([opening, ending]));
   const { heads, rest } = keyChunks(source, sections);
   const others = chunks
     .filter((_, at) => isProse[at])
@@ -149,7 +151,7 @@ function makeSurvey(source: SourceText, kind: SampledKind): Survey {
   const weighed = [...heads, ...rest, ...others]
     .sort((a, b) => a.index - b.index)
     .filter(({ index }, at, all) => index !== all[at - 1]?.index);
-  const topics = recurringTopics(weighed.map(chunk => chunk.text));
+  const topics = yield* recurringTopics(weighed.map(chunk => chunk.text));
   const candidates = weighed.map((chunk, at) => ({
     chunk,
     topics: topics.ofText[at],
@@ -169,13 +171,18 @@ function makeSurvey(source: SourceText, kind: SampledKind): Survey {
   };
 }
 
-const surveys = remembered((source, kind) =>
-  makeSurvey(source, SAMPLED_KINDS[kind]),
-);
+const surveys = remembered((): Partial<Record<SampledKind, Survey>> => ({}));
 
 /** The source must have a passage. */
+export function* surveySteps(
+  source: SourceText,
+  kind: SampledKind,
+): Steps<Survey> {
+  return (surveys(source)[kind] ??= yield* makeSurvey(source, kind));
+}
+
 export function surveyOf(source: SourceText, kind: SampledKind): Survey {
-  return surveys(source, SAMPLED_KINDS.indexOf(kind));
+  return surveys(source)[kind] ?? atOnce(surveySteps(source, kind));
 }
 
 /** A chunk that the survey did not weigh. */

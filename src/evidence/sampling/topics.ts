@@ -4,6 +4,7 @@ import {
   termsOf,
   wordsOf,
 } from '../../document/fold/terms';
+import type { Steps } from './steps';
 
 /** The words, and pairs of neighbouring words, that a document keeps coming back to. A topic is an index into `weights`. */
 export interface Topics {
@@ -20,7 +21,7 @@ const WORD_FADING = 0.6;
 const PAIR_FADING = 0.3;
 
 /** Plain loops over numbers, since Hermes runs this on ten thousand words. */
-export function recurringTopics(texts: string[]): Topics {
+export function* recurringTopics(texts: string[]): Steps<Topics> {
   const stopWords = stopWordsFor(texts[Math.floor(texts.length / 2)]);
   const ids = new Map<string | number, number>();
   const weights: number[] = [];
@@ -49,24 +50,29 @@ export function recurringTopics(texts: string[]): Topics {
     }
   }
 
-  const sequences = texts.map((text, at) => {
+  const sequences: number[][] = [];
+  for (const [at, text] of texts.entries()) {
     // Stemming is slow, so `termsOf` serves only where no space ends a word.
     const words = wordsOf(text);
     const keys = words.some(isUnspaced)
       ? termsOf(text, stopWords).filter(term => term.length > 1)
       : words.filter(word => word.length > SHORT_WORD && !stopWords.has(word));
-    return keys.map(key => count(key, at, Math.min(key.length, LONG_WORD)));
-  });
+    sequences.push(
+      keys.map(key => count(key, at, Math.min(key.length, LONG_WORD))),
+    );
+    yield;
+  }
   const firstPair = weights.length;
   weighByRecurrence(0);
-  sequences.forEach((words, text) => {
+  for (const [text, words] of sequences.entries()) {
     for (let at = 1; at < words.length; at += 1) {
       const product = weights[words[at - 1]] * weights[words[at]];
       if (product > 0) {
         count(words[at - 1] * firstPair + words[at], text, Math.sqrt(product));
       }
     }
-  });
+    yield;
+  }
   weighByRecurrence(firstPair);
   const ofText = held.map(topics => topics.filter(id => weights[id] > 0));
   return { ofText, weights, firstPair };
@@ -78,7 +84,7 @@ export function createTopicCoverage({ weights, firstPair }: Topics) {
   return {
     worth(topics: number[]): number {
       let sum = 0;
-      for (let at = 0; at < topics.length; at += 1) {
+      for (let at = 0, { length } = topics; at < length; at += 1) {
         sum += left[topics[at]];
       }
       return sum;

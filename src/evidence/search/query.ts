@@ -93,10 +93,16 @@ export function parseQuery(untrimmed: string): Query {
   const spaced = joints.map((joint, i) =>
     joint || isUnspaced(sought.key[i]) ? sought.key[i] : ` ${sought.key[i]}`,
   );
+  const words = wordsOf(spaced.join(''));
   return {
     typed,
-    words: wordsOf(spaced.join('')),
+    words,
     findIn(text, range) {
+      // Most texts are settled without the slow fold.
+      const spelled = joinedSpelling(text.slice(range?.start, range?.end));
+      if (!words.every(word => spelled.includes(word))) {
+        return [];
+      }
       const folded = fold(text, LENIENT, range);
       return placesOf(sought, folded, at => placeAt(folded, at));
     },
@@ -111,13 +117,8 @@ export function containsQuery(text: string, typed: string): boolean {
   if (latest?.typed !== typed.trim()) {
     latest = parseQuery(typed);
   }
-  // Most texts are settled without the slow fold.
-  if (text.toLowerCase().includes(latest.typed.toLowerCase())) {
-    return true;
-  }
-  const spelled = joinedSpelling(text);
   return (
-    latest.words.every(word => spelled.includes(word)) &&
+    text.toLowerCase().includes(latest.typed.toLowerCase()) ||
     latest.findIn(text).length > 0
   );
 }

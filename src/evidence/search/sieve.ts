@@ -1,6 +1,8 @@
 import { decodeHTML } from 'entities';
 import { firstWhere } from '../../document/offsets';
+import { mergeRanges } from '../../document/ranges';
 import { remembered } from '../../document/remembered';
+import { RAISED_DIGITS } from '../../document/typography';
 import type { SourceText, TextRange } from '../../types/document';
 import {
   exactPattern,
@@ -29,6 +31,8 @@ export const WINDOW = 400;
 const MAX_TRIES = 3000;
 const ENTITY = /&(?!amp;|[lg]t;|nbsp;|quot;)#?\w{2,32};/y;
 const HAS_LETTER = new RegExp(`[${LETTERS}\\d]`);
+/** These are seams or signs as they stand. */
+const ONLY_SIGNS = new RegExp(`^[${RAISED_DIGITS}*∗†‡]+$`);
 
 function letterEntities(text: string): number[] {
   const places: number[] = [];
@@ -43,23 +47,26 @@ function letterEntities(text: string): number[] {
   return places;
 }
 
-/** Where the stored text does not show which letters are read: entities, and words that a PDF marks. */
-function unsurePlaces(
-  { kind, text, printMarks }: SourceText,
+/** A range of a PDF's text with seams for the letters that only its marks show to be passed over. Null if it has none. */
+function withMarksAsSeams(
+  { text, printMarks }: SourceText,
   { start, end }: TextRange,
-): number[] {
-  if (kind === 'markdown') {
-    return letterEntities(text.slice(start, end)).map(at => start + at);
-  }
+): string | null {
   const marks = printMarks ?? [];
   const [first, last] = [start, end].map(offset =>
     firstWhere(marks, mark => mark.start >= offset),
   );
-  return marks
+  const passedOver = marks
     .slice(first, last)
     .filter(({ role }) => role === 'struck' || role === 'noteMark')
-    .filter(mark => HAS_LETTER.test(text.slice(mark.start, mark.end)))
-    .map(mark => mark.start);
+    .filter(mark => !ONLY_SIGNS.test(text.slice(mark.start, mark.end)));
+  let done = start;
+  const pieces = mergeRanges(passedOver).map(mark => {
+    const before = text.slice(done, mark.start);
+    done = mark.end;
+    return before + '~'.repeat(mark.end - mark.start);
+  });
+  return pieces.length > 0 ? pieces.join('') + text.slice(done, end) : null;
 }
 
 /** Gives the ranges, which may overlap, in which a hit that starts in `part` can have its first letter. */
@@ -116,14 +123,9 @@ export function createSieve(typed: string): Sieve {
   const findAllIn = finderFor(letters);
   const findRarestIn = finderFor(letters.slice(rarest));
 
-  const sieve: Sieve = (source, part) => {
-    const reached = { start: part.start, end: part.end + REACH };
-    const text = source.text.slice(reached.start, reached.end);
-    const ranges = unsurePlaces(source, reached).map(at => ({
-      start: Math.max(part.start, at - REACH),
-      end: Math.min(part.end, at + 1),
-    }));
-    if (rarest > 0 && findRarestIn(text)(0) === Infinity) {
+  function rangesIn(text: string | null, part: TextRange): TextRange[] {
+    const ranges: TextRange[] = [];
+    if (text === null || (rarest > 0 && findRarestIn(text)(0) === Infinity)) {
       return ranges;
     }
     const find = findAllIn(text);
@@ -133,6 +135,21 @@ export function createSieve(typed: string): Sieve {
       start = part.start + find(start + WINDOW - part.start);
     }
     return ranges;
+  }
+
+  const sieve: Sieve = (source, part) => {
+    const reached = { start: part.start, end: part.end + REACH };
+    const text = source.text.slice(reached.start, reached.end);
+    // An entity does not show which letter it is, so all that could lead up to it is read.
+    const entities = source.kind === 'markdown' ? letterEntities(text) : [];
+    return [
+      ...entities.map(at => ({
+        start: part.start + Math.max(0, at - REACH),
+        end: Math.min(part.end, part.start + at + 1),
+      })),
+      ...rangesIn(text, part),
+      ...rangesIn(withMarksAsSeams(source, reached), part),
+    ];
   };
 
   return (source, part) => {

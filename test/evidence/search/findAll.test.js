@@ -106,6 +106,14 @@ describe('in Markdown', () => {
   });
 });
 
+test.each(['⟦struck:old⟧', '⟦struck:ＷＸ⟧', '⟦noteMark:w⟧'])(
+  'a phrase is found past %s',
+  async mark => {
+    const source = markedPdf([`So the ${mark} wall leans.`]);
+    expect(await startsOf(source, 'the wall')).toEqual([3]);
+  },
+);
+
 test('a phrase is found past a footnote and a header, and so are they', async () => {
   const source = markedPdf([
     `So the east-\n\n⟦footnote:¹ The wall is old.${' It leans.'.repeat(300)}⟧`,

@@ -101,24 +101,29 @@ export function inDocumentsWords(source: SourceText, cited: TextRange[]) {
   );
 }
 
+/** Its places in the sentences that were sent, or else in all that was read, which takes longer to search. */
+function placesOf(source: SourceText, given: Given, quote: string) {
+  const isSent = (range: TextRange) =>
+    given.sentences.some(sentence => overlaps(sentence, range));
+  const holders = mergeRanges(given.ranges).filter(isSent);
+  const sent = locateQuote(source, holders, quote).filter(isSent);
+  return sent.length > 0 ? sent : locateQuote(source, given.ranges, quote);
+}
+
 /** The model's wording if the quoted sentences bear it out, else their own. With no quote found it is unverified. */
 export function checkClaim(
   source: SourceText,
-  { ranges, sentences }: Given,
+  given: Given,
   { quotes, claim }: Pick<Draft, 'quotes' | 'claim'>,
 ): Claim {
-  const found = quotes.slice(0, MOST_CITATIONS).flatMap(quote => {
-    const places = locateQuote(source, ranges, quote);
-    const sent = places.filter(place =>
-      sentences.some(sentence => overlaps(sentence, place)),
-    );
-    return bestPlace(source, sent.length > 0 ? sent : places, claim);
-  });
+  const found = quotes
+    .slice(0, MOST_CITATIONS)
+    .flatMap(quote => bestPlace(source, placesOf(source, given, quote), claim));
   if (found.length === 0) {
     return unverifiedClaim(claim);
   }
   const citedFor = (text: string) =>
-    mergeRanges(found.map(quote => carriedOn(quote, sentences, text)));
+    mergeRanges(found.map(quote => carriedOn(quote, given.sentences, text)));
   const wording = wordingsOf(claim, quotes).find(text =>
     bearsOut(source, found, text),
   );

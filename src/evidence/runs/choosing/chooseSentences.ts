@@ -5,6 +5,7 @@ import { FEWEST_CLAIMS } from '../checking/claimList';
 import { inOrder } from '../reading/passages';
 import type { RunState } from '../runState';
 import {
+  SENTENCES_A_TURN,
   subjectsOf,
   weighSentences,
   type Candidate,
@@ -48,14 +49,33 @@ function closenessTo(noted: Subjects, candidates: Candidate[]) {
     raw(candidate, said) / closest;
 }
 
-function likeness(a: Candidate, b: Candidate): number {
-  const shared = a.terms.filter(term => b.terms.includes(term)).length;
+/** `terms` are those of the first that the second may have. */
+function likeness(a: Candidate, b: Candidate, terms: string[]): number {
+  const shared = terms.filter(term => b.terms.includes(term)).length;
   return shared / (Math.min(a.terms.length, b.terms.length) + 2);
 }
 
-function best(candidates: Candidate[], score: (it: Candidate) => number) {
-  const scores = candidates.map(score);
-  return candidates[scores.indexOf(Math.max(...scores))];
+type Score = (candidate: Candidate) => number;
+
+/** Finds the first candidate with the best score, and scores only those whose `highest` could beat it. */
+function createContest(run: RunState, candidates: Candidate[], highest: Score) {
+  const ranked = candidates
+    .map((candidate, at) => ({ at, limit: highest(candidate) }))
+    .sort((a, b) => b.limit - a.limit);
+  return async (scoreOf: Score) => {
+    let best = { at: 0, score: -Infinity };
+    for (let rank = 0; ranked[rank]?.limit >= best.score; rank++) {
+      const { at } = ranked[rank];
+      const score = scoreOf(candidates[at]);
+      if (score > best.score || (score === best.score && at < best.at)) {
+        best = { at, score };
+      }
+      if (rank % SENTENCES_A_TURN === 0) {
+        await run.pause();
+      }
+    }
+    return candidates[best.at];
+  };
 }
 
 /**
@@ -77,12 +97,20 @@ export async function chooseSentences(
   const [mainPoint] = sentencesIn(note, { start: 0, end: note.text.length });
   const toMainPoint = closeness(mainPoint?.text ?? '');
   const toNotes = closeness(notes.join('\n'));
-  const chosen = [
-    best(
-      candidates,
-      it => it.worth + NOTED_IN_LEAD * toMainPoint(it) + toNotes(it),
-    ),
-  ];
+  const asLead = (it: Candidate, worth: number) =>
+    worth + NOTED_IN_LEAD * toMainPoint(it) + toNotes(it);
+  const bestLead = createContest(run, candidates, it =>
+    asLead(it, it.highestWorth),
+  );
+  const chosen = [await bestLead(it => asLead(it, it.worth()))];
+  const bestOther = createContest(
+    run,
+    candidates,
+    it =>
+      it.highestWorth +
+      NOTED * toNotes(it) +
+      (it.place.section ? SECTION_NOT_YET_CITED : 0),
+  );
 
   const { mostClaims, words } = run.task;
   const most = Math.min(mostClaims, candidates.length);
@@ -90,18 +118,20 @@ export async function chooseSentences(
     chosen.length > FEWEST_CLAIMS &&
     chosen.reduce((sum, it) => sum + it.words, 0) >=
       SOURCE_WORDS_PER_WORD * (words?.enough ?? Infinity);
-  const likest = new Map<Candidate, number>();
   while (chosen.length < most && !isEnough()) {
     const said = new Set(chosen.flatMap(it => [...it.terms, ...it.pairs]));
     const cited = [null, ...chosen.map(it => it.place.section)];
-    const last = chosen[chosen.length - 1];
-    const open = candidates.filter(it => !chosen.includes(it));
     chosen.push(
-      best(open, it => {
-        const alike = Math.max(likest.get(it) ?? 0, likeness(it, last));
-        likest.set(it, alike);
+      await bestOther(it => {
+        if (chosen.includes(it)) {
+          return -Infinity;
+        }
+        const saidAgain = it.terms.filter(term => said.has(term));
+        const alike = Math.max(
+          ...chosen.map(other => likeness(it, other, saidAgain)),
+        );
         return (
-          it.worth +
+          it.worth() +
           NOTED * toNotes(it, said) +
           (cited.includes(it.place.section) ? 0 : SECTION_NOT_YET_CITED) -
           SAID_AGAIN * alike ** 2

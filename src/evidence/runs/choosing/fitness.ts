@@ -60,6 +60,14 @@ function lengthWorth(words: number): number {
   return Math.min(words, 25) / 55 - tooShort - Math.max(0, words - 35) / 60;
 }
 
+const kindCost = (kind: Sentence['kind']) =>
+  kind === 'paragraph' || kind === 'listItem' || kind === 'quote' ? 0 : 1.5;
+
+/** The most that `fitness` can be, which is far quicker to tell. */
+export function highestFitness({ kind }: Sentence, words: number): number {
+  return lengthWorth(words) + CUE_WORTH + NAME_WORTH - kindCost(kind);
+}
+
 /** How well a sentence would stand in a summary, going by its form alone. */
 export function fitness(
   { text, kind }: Sentence,
@@ -69,13 +77,12 @@ export function fitness(
   const hasCue = cueFactor(text, 'summary') > 1;
   const [first] = wordsOf(text.slice(0, 16), lexicon);
   const leansBack = !hasCue && is(first, 'pronoun', 'and', 'contrast');
-  const isProse = ['paragraph', 'listItem', 'quote'].includes(kind);
   return (
     lengthWorth(words) +
     (hasCue ? CUE_WORTH : 0) +
     (NAME.test(text) ? NAME_WORTH : 0) -
     (leansBack ? 0.6 : 0) -
-    (isProse ? 0 : 1.5) -
+    kindCost(kind) -
     FLAWS.reduce((sum, [flaw, cost]) => sum + (flaw.test(text) ? cost : 0), 0)
   );
 }

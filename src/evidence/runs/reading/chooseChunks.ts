@@ -1,6 +1,7 @@
 import { chunksWithin, type Chunk } from '../../chunking/chunks';
 import { rankChunks } from '../../ranking/rankChunks';
-import { sampleChunks } from '../../sampling/sampleChunks';
+import { samplingSteps } from '../../sampling/sampleChunks';
+import { withPauses } from '../../sampling/steps';
 import type { RunState } from '../runState';
 
 const byIndex = (a: Chunk, b: Chunk) => a.index - b.index;
@@ -8,7 +9,7 @@ const byIndex = (a: Chunk, b: Chunk) => a.index - b.index;
 /** Gives up to so many of the chunks to read next, in document order. */
 export async function createChunkChooser(
   run: RunState,
-): Promise<(count: number) => Chunk[]> {
+): Promise<(count: number) => Chunk[] | Promise<Chunk[]>> {
   const { kind, question, source, task, earlier } = run;
   if (kind === 'answer') {
     const ranked = await rankChunks(source, question ?? '', run.pause);
@@ -24,9 +25,12 @@ export async function createChunkChooser(
   if (mayHoldMore && task.wantsAll) {
     return readLast;
   }
-  return count => {
+  return async count => {
     const alreadyRead = run.outcome().contextRanges;
-    const unread = sampleChunks(source, { kind, count, alreadyRead });
+    const unread = await withPauses(
+      samplingSteps(source, { kind, count, alreadyRead }),
+      run.pause,
+    );
     const isFirst = alreadyRead === readBefore || alreadyRead.length === 0;
     if (isFirst) {
       return unread.length > 0 ? unread : readLast(count);

@@ -16,7 +16,7 @@ export interface Passages {
 
 interface Fitting {
   /** Up to so many chunks, in document order. */
-  take(count: number): Chunk[];
+  take(count: number): Chunk[] | Promise<Chunk[]>;
   count: number;
   promptFor(sentences: Sentence[]): string;
   budget: number;
@@ -41,7 +41,7 @@ export async function fitPassages(
 ): Promise<Passages> {
   const { take, count, promptFor, budget } = fitting;
   await run.pause();
-  const chunks = take(Math.max(1, count));
+  const chunks = await take(Math.max(1, count));
   const sentences = sentencesOfChunks(run.source, chunks);
   const prompt = promptFor(sentences);
   const tokens = chunks.length === 0 ? 0 : await run.countTokens(prompt);
