@@ -5,7 +5,6 @@ const {
   INVENTED_CLAIM,
   longLog,
   reply,
-  SAMPLE_REPLY,
 } = require('../documents');
 const { failReply, openPacedApp, writeLines } = require('../model');
 const {
@@ -13,6 +12,9 @@ const {
   openFormat1Library,
   summarizeClassrooms,
 } = require('../summaries');
+
+/** What a real model made of the sample. The README's pictures show it. */
+const RECORDED = require('../../../fixtures/replies/sample-summary.json');
 
 /** Stops at a state whose sign may lie below the screen's edge. */
 async function stopAt(stop, name, sign) {
@@ -22,7 +24,10 @@ async function stopAt(stop, name, sign) {
 
 module.exports = {
   async summary(page, stop) {
-    await openApp(page, { replies: [SAMPLE_REPLY, reply(INVENTED_CLAIM)] });
+    await openApp(page, {
+      notes: RECORDED.notes,
+      replies: [...RECORDED.script, reply(INVENTED_CLAIM)],
+    });
     await press(page, 'Open sample', 'Summarize');
     await stop('summary', button(page, 'Share'));
     await byId(page, 'citation').first().click();
