@@ -171,7 +171,7 @@ test('AI off', async ({ page }) => {
 });
 
 test('Cited answer', async ({ page }) => {
-  const quote = 'They counted 333 signs of them';
+  const quote = 'counted 333 signs of them before the light failed';
   await openApp(page, {
     replies: [reply([quote, 'The team counted 333 signs.'])],
   });
