@@ -19,7 +19,9 @@ async function axeViolations(page) {
 
 const smallTargets = page =>
   page
-    .locator('[role=button], [role=radio], [role=checkbox], [role=tab], input, textarea')
+    .locator(
+      '[role=button], [role=radio], [role=checkbox], [role=tab], input, textarea',
+    )
     .filter({ visible: true })
     .evaluateAll(
       (controls, least) =>

@@ -211,7 +211,9 @@ test('a word that print split at the end of a line is whole on screen and in the
 }) => {
   const sentence = 'The yearly inspection found no rust on the cables.';
   await openApp(page, {
-    replies: [reply(['yearly inspection found no rust on the cables', sentence])],
+    replies: [
+      reply(['yearly inspection found no rust on the cables', sentence]),
+    ],
   });
   await importAndOpen(page, {
     name: 'Bridge.pdf',

@@ -194,7 +194,8 @@ describe('coverageCells', () => {
   });
 
   test('fills a merged cell by the share of its passages that were read', () => {
-    const shares = read => coverageCells(coverageOf(read, 150), []).map(cell => cell.read);
+    const shares = read =>
+      coverageCells(coverageOf(read, 150), []).map(cell => cell.read);
     expect(shares([0, 3, 4]).slice(0, 3)).toEqual([1 / 3, 1, 0]);
     expect(shares([...Array(150).keys()])).toEqual(Array(60).fill(1));
   });

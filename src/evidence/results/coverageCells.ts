@@ -27,7 +27,8 @@ export function coverageCells(
         contextRanges.findIndex(sent => sent.start <= start && start < sent.end)
       ],
   );
-  const firstPassageOf = (cell: number) => Math.ceil((cell * chunkCount) / count);
+  const firstPassageOf = (cell: number) =>
+    Math.ceil((cell * chunkCount) / count);
   return readIn.map((read, cell) => ({
     read: read && read / (firstPassageOf(cell + 1) - firstPassageOf(cell)),
     cited: cited.includes(cell),

@@ -56,12 +56,12 @@ const SAMPLE_REPLY = reply(
 );
 
 const CLASSROOM_PAGES = [
-    'Twelve schools tried three ways of keeping classrooms cool. In the trial, outside blinds gave the hottest classrooms the most relief for their cost.',
-    'Each room had a sensor on its inner wall. Rooms with blinds were 2.8 degrees cooler at noon than the bare rooms next door. The gap lasted into the evening.',
-    'Ceiling fans cooled the front desks, and their motors hummed through lessons. Painted roofs need a fresh coat every six years.',
-    'Eight in ten teachers said that afternoon lessons had become easier. Caretakers found the blinds simple to mend.',
-    'The board met in June. The school board will fit blinds to 300 classrooms by 2031, starting on the top floors of the oldest buildings.',
-  ];
+  'Twelve schools tried three ways of keeping classrooms cool. In the trial, outside blinds gave the hottest classrooms the most relief for their cost.',
+  'Each room had a sensor on its inner wall. Rooms with blinds were 2.8 degrees cooler at noon than the bare rooms next door. The gap lasted into the evening.',
+  'Ceiling fans cooled the front desks, and their motors hummed through lessons. Painted roofs need a fresh coat every six years.',
+  'Eight in ten teachers said that afternoon lessons had become easier. Caretakers found the blinds simple to mend.',
+  'The board met in June. The school board will fit blinds to 300 classrooms by 2031, starting on the top floors of the oldest buildings.',
+];
 
 /** As text unless a test needs its pages, since a PDF takes longer to import. */
 const classrooms = async paged =>
