@@ -16,25 +16,33 @@ interface ToolProps {
 }
 
 function Tool({ label, icon, fraction, onPress }: ToolProps) {
+  const isBusy = fraction !== undefined;
   return (
-    <Touchable
-      label={label}
-      onPress={onPress}
-      className="grow items-center justify-end gap-1 px-1 py-2"
-    >
-      <View className="min-h-6 justify-center">
-        {fraction === undefined ? (
+    <View className="max-w-full grow">
+      <Touchable
+        label={label}
+        onPress={onPress}
+        className="items-center gap-1 px-1 py-2"
+      >
+        <View className={isBusy ? 'opacity-0' : 'opacity-100'}>
           <Icon name={icon} tone="accent" size={24} />
-        ) : (
+        </View>
+        <Label variant="detail" className="min-w-16 text-center">
+          {label}
+        </Label>
+      </Touchable>
+      {/* Outside the button, whose name must not change as the work goes on. */}
+      {isBusy && (
+        <View
+          aria-hidden
+          className="pointer-events-none absolute inset-x-0 top-0 min-h-10 items-center justify-center"
+        >
           <Label variant="control" tone="accent">
             {Math.ceil(fraction * 100)}%
           </Label>
-        )}
-      </View>
-      <Label variant="detail" className="min-w-16 text-center">
-        {label}
-      </Label>
-    </Touchable>
+        </View>
+      )}
+    </View>
   );
 }
 
