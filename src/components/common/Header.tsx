@@ -42,7 +42,7 @@ export function Header({ title, subtitle, action, children }: Props) {
             role="heading"
             variant={subtitle ? 'strong' : 'lead'}
             numberOfLines={subtitle ? 1 : 2}
-            className={`text-center ${subtitle ? 'web:line-clamp-1 web:whitespace-normal web:break-all' : ''}`}
+            className={subtitle ? 'self-center web:line-clamp-1 web:whitespace-normal web:break-all' : 'text-center'}
           >
             {title}
           </Label>

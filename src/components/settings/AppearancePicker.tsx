@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { shadows } from '../../constants/shadows';
 import { useScheme } from '../../context/AppearanceContext';
@@ -9,10 +10,10 @@ import { RadioMark } from '../common/RadioMark';
 import { Touchable } from '../common/Touchable';
 import { SchemeMiniature } from './SchemeMiniature';
 
-const OPTIONS: [Appearance, string, IconName][] = [
-  ['light', 'Light', 'sunny-outline'],
-  ['dark', 'Dark', 'moon-outline'],
-  ['system', 'System', 'contrast-outline'],
+const OPTIONS: { appearance: Appearance; label: string; icon: IconName }[] = [
+  { appearance: 'light', label: 'Light', icon: 'sunny-outline' },
+  { appearance: 'dark', label: 'Dark', icon: 'moon-outline' },
+  { appearance: 'system', label: 'System', icon: 'contrast-outline' },
 ];
 
 interface Props {
@@ -20,13 +21,57 @@ interface Props {
   compact?: boolean;
 }
 
+interface CardProps extends Props {
+  option: (typeof OPTIONS)[number];
+  checked: boolean;
+  onChoose(change: { appearance: Appearance }): void;
+}
+
+const OptionCard = memo(({ option, checked, compact, onChoose }: CardProps) => {
+  const { appearance, label, icon } = option;
+  const tone = checked ? 'accent' : 'ink';
+  const unchosen = compact
+    ? 'border border-field-border p-px'
+    : 'border-2 border-card bg-card dark:border-line';
+  const look = checked ? 'border-2 border-accent bg-accent-tint' : unchosen;
+  const name = (
+    <Label variant="control" tone={tone}>
+      {label}
+    </Label>
+  );
+  return (
+    <View className="min-w-[33%] grow p-1">
+      <Touchable
+        role="radio"
+        label={label}
+        aria-checked={checked}
+        onPress={() => onChoose({ appearance })}
+        className={`${compact ? 'rounded-control' : 'rounded-card'} ${look}`}
+        style={compact ? undefined : shadows.card}
+      >
+        {compact ? (
+          <View className="items-center gap-1.5 px-2 py-4">
+            <Icon name={icon} tone={tone} size={24} />
+            {name}
+          </View>
+        ) : (
+          <View className="gap-2 p-1.5 pb-2">
+            <SchemeMiniature appearance={appearance} />
+            <View className="flex-row items-center justify-center gap-1">
+              <RadioMark checked={checked} />
+              {name}
+            </View>
+          </View>
+        )}
+      </Touchable>
+    </View>
+  );
+});
+
 export function AppearancePicker({ compact }: Props) {
   const chosen = useSettings()?.appearance;
   const changeSettings = useChangeSettings();
   const scheme = useScheme();
-  const unchosen = compact
-    ? 'border border-field-border p-px'
-    : 'border-2 border-card bg-card dark:border-line';
   return (
     <View className="gap-2">
       <View
@@ -34,45 +79,15 @@ export function AppearancePicker({ compact }: Props) {
         aria-label="Appearance"
         className="-m-1 flex-row flex-wrap"
       >
-        {OPTIONS.map(([appearance, label, icon]) => {
-          const checked = appearance === chosen;
-          const look = checked
-            ? 'border-2 border-accent bg-accent-tint'
-            : unchosen;
-          const tone = checked ? 'accent' : 'ink';
-          const name = (
-            <Label variant="control" tone={tone}>
-              {label}
-            </Label>
-          );
-          return (
-            <View key={appearance} className="min-w-[33%] grow p-1">
-              <Touchable
-                role="radio"
-                label={label}
-                aria-checked={checked}
-                onPress={() => changeSettings({ appearance })}
-                className={`${compact ? 'rounded-control' : 'rounded-card'} ${look}`}
-                style={compact ? undefined : shadows.card}
-              >
-                {compact ? (
-                  <View className="items-center gap-1.5 px-2 py-4">
-                    <Icon name={icon} tone={tone} size={24} />
-                    {name}
-                  </View>
-                ) : (
-                  <View className="gap-2 p-1.5 pb-2">
-                    <SchemeMiniature appearance={appearance} />
-                    <View className="flex-row items-center justify-center gap-1">
-                      <RadioMark checked={checked} />
-                      {name}
-                    </View>
-                  </View>
-                )}
-              </Touchable>
-            </View>
-          );
-        })}
+        {OPTIONS.map(option => (
+          <OptionCard
+            key={option.appearance}
+            option={option}
+            checked={option.appearance === chosen}
+            compact={compact}
+            onChoose={changeSettings}
+          />
+        ))}
       </View>
       <Label variant="secondary" tone="inkSecondary" className="px-1">
         {chosen === 'system'
