@@ -42,7 +42,11 @@ export function Header({ title, subtitle, action, children }: Props) {
             role="heading"
             variant={subtitle ? 'strong' : 'lead'}
             numberOfLines={subtitle ? 1 : 2}
-            className={subtitle ? 'self-center web:line-clamp-1 web:whitespace-normal web:break-all' : 'text-center'}
+            className={
+              subtitle
+                ? 'self-center web:line-clamp-1 web:whitespace-normal web:break-all'
+                : 'text-center'
+            }
           >
             {title}
           </Label>

@@ -150,7 +150,11 @@ export function BlockView({ source, ...words }: Props) {
       return (
         <View className={`gap-3 ${rowOf(block)}`} style={indentOf(block)}>
           <View className="w-0.5 bg-field-border" />
-          <Words {...words} variant="reading" className="min-w-0 flex-1 py-1.5" />
+          <Words
+            {...words}
+            variant="reading"
+            className="min-w-0 flex-1 py-1.5"
+          />
         </View>
       );
     case 'code':

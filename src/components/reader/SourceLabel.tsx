@@ -35,11 +35,7 @@ function faceOf({ text, styles }: Span, variant: Variant) {
   return isItalic && 'font-serif-italic';
 }
 
-function lookOf(
-  span: Span,
-  variant: Variant,
-  isMarked: boolean,
-): string {
+function lookOf(span: Span, variant: Variant, isMarked: boolean): string {
   const { styles } = span;
   const isStruck = styles.includes('struck');
   return [
