@@ -1,4 +1,5 @@
 import './global.css';
+import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,15 +11,14 @@ import { useSettings, useStoredSettings } from './src/hooks/useSettings';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import type { Device } from './src/types/device';
 
-function ThemedApp() {
+/** Takes its children from outside, so that a change of setting does not redraw them. */
+function SavedAppearance({ children }: PropsWithChildren) {
   const settings = useSettings();
   const isSaved = useStoredSettings().data !== undefined;
   return (
     settings && (
       <AppearanceProvider appearance={settings.appearance} isSaved={isSaved}>
-        <AppNavigator />
-        <Toasts />
-        <TapShield />
+        {children}
       </AppearanceProvider>
     )
   );
@@ -30,7 +30,11 @@ export default function App({ device }: { device: Device }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesProvider device={device}>
-            <ThemedApp />
+            <SavedAppearance>
+              <AppNavigator />
+              <Toasts />
+              <TapShield />
+            </SavedAppearance>
           </ServicesProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

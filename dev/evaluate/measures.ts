@@ -24,11 +24,12 @@ const mean = (values: number[]) =>
 
 function share<T>(values: T[], test: (value: T) => boolean): string {
   const count = values.filter(test).length;
-  return `${Math.round((100 * count) / values.length)}% (${count} of ${values.length})`;
+  return `${Math.round((100 * count) / (values.length || 1))}% (${count} of ${values.length})`;
 }
 
 const spread = (values: number[]) =>
   [Math.min(...values), mean(values), Math.max(...values)]
+    .filter(Number.isFinite)
     .map(value => Math.round(value))
     .join(', ');
 

@@ -6,9 +6,12 @@ import { toastError } from './toasts';
 
 const settingsKey = ['settings'];
 
-export function useStoredSettings() {
+/** With `select`, only a change of that part redraws the caller. */
+export function useStoredSettings<Part = Settings>(
+  select?: (all: Settings) => Part,
+) {
   const { settings } = useServices();
-  return useQuery({ queryKey: settingsKey, queryFn: settings.read });
+  return useQuery({ queryKey: settingsKey, queryFn: settings.read, select });
 }
 
 /** Undefined only until the first read ends, which is before any screen shows. If it fails, the defaults stand in. */

@@ -5,7 +5,7 @@ import { counted } from '../../constants/messages/numbers';
 import { useAddSample } from '../../hooks/useDocuments';
 import { useImports } from '../../hooks/useImport';
 import { useLibrarySearch } from '../../hooks/useLibrarySearch';
-import { useChangeSettings, useSettings } from '../../hooks/useSettings';
+import { useChangeSettings, useStoredSettings } from '../../hooks/useSettings';
 import type { LibraryEntry, TextRange } from '../../types/document';
 import { Button } from '../common/Button';
 import { CardList } from '../common/CardList';
@@ -41,7 +41,7 @@ export function DocumentList({
   const { pick, picking } = useImports();
   const addSample = useAddSample();
   const changeSettings = useChangeSettings();
-  const sampleHidden = useSettings()?.sampleHidden;
+  const sampleHidden = useStoredSettings(all => all.sampleHidden).data;
   const { bottom, right } = useSafeAreaInsets();
   const [action, setAction] = useState<RowAction | null>(null);
 

@@ -1,3 +1,4 @@
+import { isUnspaced } from '../../../document/fold/terms';
 import { lexiconOf } from '../../wording/language';
 import { is, wordsOf } from '../../wording/words';
 
@@ -31,6 +32,7 @@ function tidied(claim: string): string {
 export function wordingsOf(claim: string, quotes: string[]): string[] {
   // A claim that starts in lower case often runs on from its quote.
   const runsOn = quotes.length === 1 && !/^\P{L}?\p{Lu}/u.test(claim);
-  const meant = runsOn ? [`${quotes[0]} ${claim}`, claim] : [claim];
+  const space = isUnspaced(claim) ? '' : ' ';
+  const meant = runsOn ? [quotes[0] + space + claim, claim] : [claim];
   return [...new Set(meant.flatMap(text => [tidied(text), text]))];
 }

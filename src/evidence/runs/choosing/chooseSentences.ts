@@ -97,8 +97,12 @@ export async function chooseSentences(
   const [mainPoint] = sentencesIn(note, { start: 0, end: note.text.length });
   const toMainPoint = closeness(mainPoint?.text ?? '');
   const toNotes = closeness(notes.join('\n'));
+  // A document's own summary opens with its main point, so that place counts twice.
   const asLead = (it: Candidate, worth: number) =>
-    worth + NOTED_IN_LEAD * toMainPoint(it) + toNotes(it);
+    worth +
+    NOTED_IN_LEAD * toMainPoint(it) +
+    toNotes(it) +
+    (it.place.section === 'summary' ? it.place.worth : 0);
   const bestLead = createContest(run, candidates, it =>
     asLead(it, it.highestWorth),
   );
