@@ -4,10 +4,12 @@ import type { Reading } from '../../types/reading';
 import { firstWhere } from '../offsets';
 import { overlaps } from '../ranges';
 import { readingOf, rewrite, spanAt, swapped } from '../reading';
+import { CJK } from '../typography';
 import {
   CELL_BREAK,
   type Draft,
   draftOf,
+  KEPT_BREAK,
   readingFrom,
   splitRange,
   trimmed,
@@ -15,6 +17,7 @@ import {
 import { withListItems } from './listMarkers';
 
 const NOTE_LABEL = /^[⁰¹²³⁴-⁹*∗†‡]+/;
+const UNSPACED_LINES = new RegExp(`^[${CJK}\\n]+$`);
 
 function isInline(
   mark: PrintMark,
@@ -59,6 +62,19 @@ function footnoteOf(reading: Reading): Draft {
     : draftOf('footnote', reading.spans);
 }
 
+/** Chinese and Japanese prose wraps into lines of one length, and has full stops. Verse does neither. */
+function withVerseLines(reading: Reading): Reading {
+  if (!UNSPACED_LINES.test(reading.text) || /[。．！？]/.test(reading.text)) {
+    return reading;
+  }
+  const lengths = reading.text
+    .split('\n')
+    .slice(0, -1)
+    .map(line => line.length);
+  const isUneven = Math.max(...lengths) - Math.min(...lengths) > 3;
+  return isUneven ? swapped(reading, '\n', KEPT_BREAK) : reading;
+}
+
 function draftsOfBlock(
   text: string,
   block: TextRange,
@@ -84,7 +100,7 @@ function draftsOfBlock(
     case 'code':
       return draftOf(mark.role, reading.spans);
     default:
-      return draftOf('paragraph', reading.spans);
+      return draftOf('paragraph', withVerseLines(reading).spans);
   }
 }
 
