@@ -73,6 +73,12 @@ describe('Extract', () => {
     expect(run.items).toEqual([]);
   });
 
+  test("the prompt's own example is no entry", async () => {
+    const [prompt] = (await finishRun(asked)).prompts;
+    const run = await finishRun({ ...asked, script: prompt.match(/^\{.*\}$/m) });
+    expect(run).toMatchObject({ items: [], error: undefined });
+  });
+
   test('Read more adds key points also when all has been read', async () => {
     const earlier = await finishRun({ kind: 'keyPoints' });
     const run = await finishRun({ kind: 'keyPoints', earlier });

@@ -12,7 +12,7 @@ import { statementsAmong } from '../reading/sentenceList';
 import { READING_SHARE, type RunState } from '../runState';
 import { meaningOfProse } from './proseReply';
 import { breaksOff, readReply, type Draft } from './readReply';
-import { entriesAskedFor } from './writingPrompt';
+import { echoesExample, entriesAskedFor } from './writingPrompt';
 
 /** The next claim may take this many times as long as those so far. */
 const LONG_CLAIM = 1.3;
@@ -82,7 +82,7 @@ export async function writeClaims(
           if (written++ === 0) {
             onAnswer?.();
           }
-          if (!claims.isFull()) {
+          if (!claims.isFull() && !echoesExample(draft)) {
             claims.add(claimFrom(run, given, draft));
           }
         }

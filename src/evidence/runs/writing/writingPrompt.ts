@@ -2,6 +2,7 @@ import type { Sentence } from '../../../types/reading';
 import { languageReminder } from '../reading/language';
 import { asData, sentenceList, statementsAmong } from '../reading/sentenceList';
 import type { RunState } from '../runState';
+import type { Draft } from './readReply';
 
 type Asked = Pick<RunState, 'kind' | 'task' | 'question'>;
 
@@ -16,6 +17,11 @@ and for "The new pump will cost the town about $900 a year (see Table 2), which 
 {"quote": "The new pump will cost", "claim": "The new pump will cost the town about $900 a year."}`;
 const GLOSSARY_EXAMPLE = `Example: for "In short, a weir is a low dam across a river (see Figure 2)." write
 {"term": "weir", "quote": "In short, a weir is", "claim": "A weir is a low dam across a river."}`;
+
+/** A model with little to list can pad its reply with an example, which says nothing of the document. */
+export function echoesExample({ claim }: Draft): boolean {
+  return (EXAMPLE + GLOSSARY_EXAMPLE).includes(JSON.stringify(claim));
+}
 
 export function entriesAskedFor({ task }: Asked, sentences: Sentence[]) {
   return Math.min(task.mostClaims, statementsAmong(sentences).length);
