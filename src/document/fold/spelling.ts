@@ -6,15 +6,9 @@ import {
 } from '../typography';
 
 /** ASCII, dashes and curly quotes, which neither spelling changes. */
-const PLAIN = /[\0-~\u2010-\u2022]*/y;
-
-function endOfPlain(text: string, start: number): number {
-  PLAIN.lastIndex = start;
-  PLAIN.test(text);
-  return PLAIN.lastIndex;
-}
-
-export const isPlain = (text: string) => endOfPlain(text, 0) === text.length;
+const PLAIN = /^[\0-~\u2010-\u2022]*/;
+export const isPlain = (text: string) =>
+  PLAIN.exec(text)?.[0].length === text.length;
 
 /** Accents (not the stroke of ≠), Hebrew and Arabic vowel marks, the line that stretches Arabic, and an emoji's colour switch. */
 export const SELDOM_TYPED =
@@ -70,28 +64,12 @@ function retypeOnce(character: string): string {
   return typed;
 }
 
-const SHORTEST_STRETCH = 16;
-
 /** Letters as people type them: no case, ligatures, accents or vowel marks. */
 export function lenientSpelling(text: string): string {
   const lower = text.toLowerCase();
-  let spelled = '';
-  let done = 0;
-  let reach = SHORTEST_STRETCH;
-  // Retyping is slow, so it skips what is plain. Where little is, its stretches grow.
-  for (let at; (at = endOfPlain(lower, done)) < lower.length;) {
-    reach = at - done < SHORTEST_STRETCH ? 4 * reach : SHORTEST_STRETCH;
-    const start = Math.max(0, at - 1);
-    const space = lower.indexOf(' ', at + reach);
-    spelled += lower.slice(done, start);
-    done = space < 0 ? lower.length : space;
-    spelled += lower
-      .slice(start, done)
-      .normalize('NFD')
-      .replace(RETYPED, retypeOnce)
-      .normalize('NFC');
-  }
-  return done === 0 ? lower : spelled + lower.slice(done);
+  return isPlain(lower)
+    ? lower
+    : lower.normalize('NFD').replace(RETYPED, retypeOnce).normalize('NFC');
 }
 
 /**

@@ -38,20 +38,8 @@ const TITLE = new RegExp(
 const LONGEST_TITLE = 70;
 const RUN_IN = /^.{2,28}?[:：.—–】]/;
 const BEFORE_WORDS = /(?:\n[=-]{3,})?\s*/y;
-
-const OPENINGS = new Set(TITLE.source.match(/\b[a-z]{3}/g));
-const NAME_START = /[a-z]{2}[a-z;]|[^\0-~]/i;
-/** Not a Roman number. */
-const OPENING = /^ *[a-hj-uwyz][a-z]{2}/i;
-
-/** Most lines are ruled out by their first three letters or by having none, which is several times quicker. */
-function mayBeTitle(line: string): boolean {
-  const opening = OPENING.exec(line)?.[0].slice(-3).toLowerCase();
-  return (
-    (opening ? OPENINGS.has(opening) : NAME_START.test(line)) &&
-    (line.length <= LONGEST_TITLE || RUN_IN.test(line))
-  );
-}
+/** `TITLE` is slow to give up on a line of figures, such as a subtitle's times. */
+const HAS_WORD = /[a-z]|[^\0-~]/i;
 
 /** Reading a long text's headings takes too long, so its lines are only matched by their words. */
 export function titlesIn(text: string, range: TextRange): Title[] {
@@ -61,7 +49,8 @@ export function titlesIn(text: string, range: TextRange): Title[] {
   for (const line of text.slice(start, range.end).split('\n')) {
     const match =
       line !== '' &&
-      mayBeTitle(line) &&
+      (line.length <= LONGEST_TITLE || RUN_IN.test(line)) &&
+      HAS_WORD.test(line) &&
       TITLE.exec(line.slice(0, LONGEST_TITLE));
     if (match) {
       BEFORE_WORDS.lastIndex = start + match[0].length;

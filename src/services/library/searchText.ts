@@ -61,11 +61,19 @@ export function createTextSearch(parts: StorageParts): Library['searchText'] {
 
     const entries = await store.turn(catalog.entries);
     const lacksFilter = (entry: DocumentInfo) => !cache.filter(entry);
-    for (let at = 0; at < entries.length; at += FILTERS_READ_AT_ONCE) {
+    async function loadBatch(at: number) {
       const batch = entries.slice(at, at + FILTERS_READ_AT_ONCE);
       await Promise.all(
         batch.filter(lacksFilter).map(entry => loadSearchFilter(parts, entry)),
       );
+      return batch;
+    }
+
+    let loading = loadBatch(0);
+    for (let at = 0; at < entries.length; at += FILTERS_READ_AT_ONCE) {
+      const batch = await loading;
+      // The disk reads on while these are searched.
+      loading = loadBatch(at + FILTERS_READ_AT_ONCE);
       await pause();
       for (const entry of batch) {
         const filter = cache.filter(entry);

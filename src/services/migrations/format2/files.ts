@@ -16,7 +16,7 @@ import {
 import { migratedRuns } from './runs';
 
 /** Format 1 let documents share a title. The oldest keeps it. */
-function numberSharedTitles(infos: Info[]): void {
+async function numberSharedTitles(infos: Info[], pause: () => Promise<void>) {
   const taken = titleKeysOf(infos);
   const seen = new Set<string>();
   for (const info of newestFirst(infos, each => each.importedAt).reverse()) {
@@ -25,6 +25,7 @@ function numberSharedTitles(infos: Info[]): void {
     }
     seen.add(titleKey(info.title));
     taken.add(titleKey(info.title));
+    await pause();
   }
 }
 
@@ -50,7 +51,8 @@ export async function filesToFormat2(store: Store): Promise<void> {
     }
     await pause();
   }
-  numberSharedTitles([...documents.values()].map(({ info }) => info));
+  const infos = [...documents.values()].map(({ info }) => info);
+  await numberSharedTitles(infos, pause);
 
   for (const id of ids) {
     const details = documents.get(id);
