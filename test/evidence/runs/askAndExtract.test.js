@@ -75,7 +75,10 @@ describe('Extract', () => {
 
   test("the prompt's own example is no entry", async () => {
     const [prompt] = (await finishRun(asked)).prompts;
-    const run = await finishRun({ ...asked, script: prompt.match(/^\{.*\}$/m) });
+    const run = await finishRun({
+      ...asked,
+      script: prompt.match(/^\{.*\}$/m),
+    });
     expect(run).toMatchObject({ items: [], error: undefined });
   });
 

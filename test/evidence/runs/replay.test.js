@@ -1,0 +1,39 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { finishRun, textsOf } from '../../support/scriptedRun';
+import { textFile } from '../../support/sourceTexts';
+
+const fixture = name =>
+  readFileSync(join(__dirname, '../../fixtures/replies', name), 'utf8');
+const GERMAN = textFile(fixture('german-minutes.txt'));
+
+/** Each JSON file holds SmolLM3-3B's unedited replies in one run. */
+const replay = (name, request) =>
+  finishRun({ ...JSON.parse(fixture(`${name}.json`)), ...request });
+
+test("the sample's summary leads with the trial's result", async () => {
+  const { items } = await replay('sample-summary');
+  expect(items[0].text).toMatch(/cut seabird groundings by 68%/);
+  expect(items[0].citations[0].excerpt).toMatch(/^The trial found .* crime$/);
+  expect(items.map(item => item.supported)).toEqual(Array(6).fill(true));
+});
+
+test('action items come from their list, without the echoed example', async () => {
+  const run = await replay('sample-action-items', { kind: 'actionItems' });
+  expect(run.items.map(item => item.supported)).toEqual(Array(5).fill(true));
+  expect(textsOf(run)[1]).toMatch(/handrail lights/);
+});
+
+test('German claims are cited across wrapped lines', async () => {
+  const { items } = await replay('german-summary', { source: GERMAN });
+  expect(items.map(item => item.wording)).toEqual(Array(6).fill('model'));
+  expect(items[1].citations[0].excerpt).toContain('drei Jahren\num 45 Prozent');
+});
+
+test('Chinese claims that run on from their quotes get no space', async () => {
+  const source = textFile(fixture('chinese-notice.txt'));
+  const run = await replay('chinese-summary', { source });
+  expect(textsOf(run)).toContain(
+    '有几位邻居反映，闭馆时门口的说话声影响了孩子休息。',
+  );
+});
