@@ -11,9 +11,9 @@ export interface Room {
 /** A lead and three claims. */
 export const FEWEST_CLAIMS = 4;
 /** Kept free for each of those still to come, once there is a lead. */
-const SHORT_CLAIM_WORDS = 18;
+export const SHORT_CLAIM_WORDS = 18;
 
-export const wordsIn = (claims: Claim[]) =>
+export const wordsIn = (claims: { text: string }[]) =>
   claims.reduce((sum, { text }) => sum + countWords(text), 0);
 
 const sentenceOf = ({ before, words, after }: Citation) =>

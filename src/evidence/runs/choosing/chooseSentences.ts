@@ -1,7 +1,12 @@
 import { unpaged } from '../../../document/pages';
 import { sentencesIn } from '../../../document/sentences';
 import type { Sentence } from '../../../types/reading';
-import { FEWEST_CLAIMS } from '../checking/claimList';
+import { countWords } from '../../wording/countWords';
+import {
+  FEWEST_CLAIMS,
+  SHORT_CLAIM_WORDS,
+  wordsIn,
+} from '../checking/claimList';
 import { inOrder } from '../reading/passages';
 import type { RunState } from '../runState';
 import {
@@ -21,8 +26,8 @@ const COMMON = 8;
 const SAID_AGAIN = 2.5;
 /** So that a summary has the document's start and its outcome. */
 const SECTION_NOT_YET_CITED = 0.3;
-/** The model trims about a tenth. */
-const SOURCE_WORDS_PER_WORD = 1.2;
+/** All must fit untrimmed, or the last would be lost, which is often the outcome. */
+const TOO_LONG = 10;
 
 /** From 0 to 1, how closely a sentence says what was noted and is not yet `said`. */
 function closenessTo(noted: Subjects, candidates: Candidate[]) {
@@ -118,11 +123,17 @@ export async function chooseSentences(
 
   const { mostClaims, words } = run.task;
   const most = Math.min(mostClaims, candidates.length);
-  const isEnough = () =>
-    chosen.length > FEWEST_CLAIMS &&
-    chosen.reduce((sum, it) => sum + it.words, 0) >=
-      SOURCE_WORDS_PER_WORD * (words?.enough ?? Infinity);
-  while (chosen.length < most && !isEnough()) {
+  // One more than a summary needs, in case the model passes one over.
+  const missing = () => Math.max(0, FEWEST_CLAIMS + 1 - chosen.length);
+  const length = () => wordsIn(chosen.map(it => it.sentence));
+  while (
+    chosen.length < most &&
+    (missing() > 0 || length() < (words?.enough ?? Infinity))
+  ) {
+    const room =
+      (words?.most ?? Infinity) -
+      length() -
+      SHORT_CLAIM_WORDS * Math.max(0, missing() - 1);
     const said = new Set(chosen.flatMap(it => [...it.terms, ...it.pairs]));
     const cited = [null, ...chosen.map(it => it.place.section)];
     chosen.push(
@@ -138,7 +149,8 @@ export async function chooseSentences(
           it.worth() +
           NOTED * toNotes(it, said) +
           (cited.includes(it.place.section) ? 0 : SECTION_NOT_YET_CITED) -
-          SAID_AGAIN * alike ** 2
+          SAID_AGAIN * alike ** 2 -
+          (countWords(it.sentence.text) > room ? TOO_LONG : 0)
         );
       }),
     );

@@ -6,7 +6,7 @@ export interface Task {
   /** Invites an empty reply. It ends the prompt, or the model lists something regardless. */
   ifNone?: string;
   mostClaims: number;
-  /** The reply is stopped once it has the first, and never passes the second. */
+  /** Sentences are chosen until they have the first, and the claims never pass the second. */
   words?: { enough: number; most: number };
   /** The model first points at sentences, and then writes from those. */
   readsInPasses?: boolean;
@@ -24,7 +24,7 @@ export const TASKS: Record<RunKind, Task> = {
   summary: {
     request: shortenEach,
     mostClaims: 7,
-    words: { enough: 115, most: 150 },
+    words: { enough: 112, most: 150 },
     readsInPasses: true,
   },
   keyPoints: { ...LIST, request: shortenEach, readsInPasses: true },

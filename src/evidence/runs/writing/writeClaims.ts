@@ -36,15 +36,12 @@ function claimFrom({ kind, source }: RunState, given: Given, draft: Draft) {
 /** Adds up to `count` claims to the run's result, and shows each. */
 export function createClaimCollector(run: RunState, count: number) {
   const inherited = run.outcome().items;
-  const { enough = Infinity, most = Infinity } = run.task.words ?? {};
-  const room = { claims: inherited.length + count, words: most };
+  const words = run.task.words?.most ?? Infinity;
+  const room = { claims: inherited.length + count, words };
   const cited = () =>
     run.outcome().items.filter(it => it.supported && !inherited.includes(it));
   const fullness = () =>
-    Math.max(
-      cited().length / count,
-      Math.min(cited().length / FEWEST_CLAIMS, wordsIn(cited()) / enough, 1),
-    );
+    Math.max(cited().length / count, wordsIn(cited()) / words);
   const startedAt = run.model.elapsedMs();
   let offered = 0;
   let isOutOfTime = false;
