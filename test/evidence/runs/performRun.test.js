@@ -35,14 +35,14 @@ test('a reply that breaks off says so', async () => {
 test('a busy model is asked again after the wait that it names', async () => {
   const busy = new ModelError('busy', { retryAfterMs: 7000 });
   const [prompt, waited] = await Promise.all([
-    finishRun({ kind: 'outline' }),
-    finishRun({ kind: 'outline', script: [busy] }),
+    finishRun({ kind: 'actionItems' }),
+    finishRun({ kind: 'actionItems', script: [busy] }),
   ]);
   expect(waited.items).toEqual(prompt.items);
   expect(waited.ms - prompt.ms).toBeCloseTo(7000);
 });
 
-test.each(['summary', 'outline'])(
+test.each(['summary', 'actionItems'])(
   '%s reads less after an overflow',
   async kind => {
     const overflow = [new ModelError('overflow')];
@@ -60,8 +60,8 @@ test.each(['summary', 'outline'])(
 test.each([
   [{ notes: [new ModelError('declined')] }, 'declined'],
   [{ notes: ['I’m sorry, but I can’t help with that.'] }, 'declined'],
-  [{ kind: 'outline', script: ['I cannot assist with this.'] }, 'declined'],
-  [{ kind: 'outline', script: ['The report is about lamps.'] }, 'failed'],
+  [{ kind: 'actionItems', script: ['I cannot assist with this.'] }, 'declined'],
+  [{ kind: 'actionItems', script: ['The report is about lamps.'] }, 'failed'],
 ])('%j fails as %s, with nothing read', async (options, code) => {
   expect(await finishRun(options)).toMatchObject({
     error: { code },

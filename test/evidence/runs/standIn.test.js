@@ -6,7 +6,7 @@ test.each([
   [{ kind: 'summary' }, /^The trial found that shielded amber lamps cut/],
   [{ kind: 'keyPoints' }, /41% less electricity/],
   [{ kind: 'actionItems' }, /must install low handrail lights/],
-  [{ kind: 'outline' }, /^About 9,000 pairs/m],
+  [{ kind: 'outline' }, /^The committee voted/m],
   [{ kind: 'glossary' }, /^Skyglow: the brightening/m],
   [{ question: 'What does each lamp cost?' }, /^Each new lamp cost \$420/],
 ])(

@@ -1,3 +1,4 @@
+import { blocksIn } from '../../../document/blocks';
 import { overlaps } from '../../../document/ranges';
 import { inSentence } from '../../../document/snippets';
 import type { SourceText } from '../../../types/document';
@@ -27,16 +28,16 @@ export function definedTerm(
 
 /** The heading that the cited words stand under, if no unread text lies between them. */
 export function headingAbove(
-  { ranges, sentences }: Given,
+  source: SourceText,
+  { ranges }: Given,
   { citations: [cited] }: Claim,
 ): string | null {
   const stretch = cited && ranges.find(range => overlaps(range, cited));
-  const headings = sentences.filter(
-    ({ kind, start, end }) =>
-      kind === 'heading' &&
-      stretch &&
-      stretch.start <= start &&
-      end <= cited.start,
+  const above = stretch
+    ? blocksIn(source, { ...stretch, end: cited.start })
+    : [];
+  return (
+    above.filter(it => it.kind === 'heading' && it.end <= cited.start).at(-1)
+      ?.text ?? null
   );
-  return headings.at(-1)?.text ?? null;
 }

@@ -83,6 +83,22 @@ function createContest(run: RunState, candidates: Candidate[], highest: Score) {
   };
 }
 
+/** The best sentence of each of the document's parts, in order. */
+function onePerPart(
+  candidates: Candidate[],
+  parts: number,
+  score: Score,
+): Sentence[] {
+  const edge = (part: number) => Math.round((part * candidates.length) / parts);
+  return Array.from({ length: parts }).flatMap((_, part) =>
+    candidates
+      .slice(edge(part), edge(part + 1))
+      .sort((a, b) => score(b) - score(a))
+      .slice(0, 1)
+      .map(({ sentence }) => sentence),
+  );
+}
+
 /**
  * The sentences that best say what the model noted: the one for its first
  * point, which leads, and then the others in document order.
@@ -102,6 +118,13 @@ export async function chooseSentences(
   const [mainPoint] = sentencesIn(note, { start: 0, end: note.text.length });
   const toMainPoint = closeness(mainPoint?.text ?? '');
   const toNotes = closeness(notes.join('\n'));
+  if (run.kind === 'outline') {
+    return onePerPart(
+      candidates,
+      run.task.mostClaims,
+      it => it.worth() + NOTED * toNotes(it),
+    );
+  }
   // A document's own summary opens with its main point, so that place counts twice.
   const asLead = (it: Candidate, worth: number) =>
     worth +

@@ -43,15 +43,11 @@ export const TASKS: Record<RunKind, Task> = {
       'A past event is not a task. If no sentence assigns a task, reply with only: None',
     wantsAll: true,
   },
-  outline: {
-    ...LIST,
-    request: count =>
-      `Find ${count} different sentences that outline the document: one for each of its parts, from its start to its end.`,
-  },
+  outline: { ...LIST, request: shortenEach, readsInPasses: true },
   glossary: {
     ...LIST,
     request: count =>
-      `Make a glossary of up to ${count} different technical terms that the sentences define. For each term, find the sentence that defines it.`,
+      `Make a glossary of up to ${count} different technical terms that the sentences define. For each term, extract the verbatim quote that defines it.`,
     ifNone: 'If no term is defined, reply with only: None',
     wantsAll: true,
   },

@@ -29,7 +29,7 @@ function claimFrom({ kind, source }: RunState, given: Given, draft: Draft) {
     return { ...claim, term: definedTerm(source, given, claim, draft.term) };
   }
   return kind === 'outline'
-    ? { ...claim, term: headingAbove(given, claim) }
+    ? { ...claim, term: headingAbove(source, given, claim) }
     : claim;
 }
 

@@ -15,12 +15,14 @@ const EXAMPLE = `Example: for "After a long debate, the board agreed to close th
 {"quote": "After a long debate, the", "claim": "The board agreed to close the old mill in May."}
 and for "The new pump will cost the town about $900 a year (see Table 2), which is less than the old one." write
 {"quote": "The new pump will cost", "claim": "The new pump will cost the town about $900 a year."}`;
-const GLOSSARY_EXAMPLE = `Example: for "In short, a weir is a low dam across a river (see Figure 2)." write
-{"term": "weir", "quote": "In short, a weir is", "claim": "A weir is a low dam across a river."}`;
+/** Asked only for a sentence's first words, the model quotes any that mentions the term. */
+const GLOSSARY_FORMAT = `For each term, write one JSON object: {"term": "...", "quote": "...", "claim": "..."}
+- "quote": the exact words that define it. They are checked by a text search, so do not change, skip or add any word.
+- "claim": the term with its definition, in the sentence's own words.`;
 
 /** A model with little to list can pad its reply with an example, which says nothing of the document. */
 export function echoesExample({ claim }: Draft): boolean {
-  return (EXAMPLE + GLOSSARY_EXAMPLE).includes(JSON.stringify(claim));
+  return EXAMPLE.includes(JSON.stringify(claim));
 }
 
 export function entriesAskedFor({ task }: Asked, sentences: Sentence[]) {
@@ -33,8 +35,7 @@ export function writingPrompt(asked: Asked, sentences: Sentence[]): string {
     sentenceList(sentences),
     question !== null && `Question: ${asData(question)}`,
     task.request(entriesAskedFor(asked, sentences)),
-    FORMAT,
-    kind === 'glossary' ? GLOSSARY_EXAMPLE : EXAMPLE,
+    ...(kind === 'glossary' ? [GLOSSARY_FORMAT] : [FORMAT, EXAMPLE]),
     `Reply with only the objects, one on each line.${languageReminder(sentences)}`,
     task.ifNone,
   ]
