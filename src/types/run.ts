@@ -15,7 +15,7 @@ export interface Claim {
   citations: Citation[];
   supported: boolean;
   wording: Wording;
-  /** What a glossary entry defines, or the heading of an outline's entry. */
+  /** Shown above it: a glossary's term, an outline's heading, or a transcript's speaker. */
   term: string | null;
   /** The user has taken it out of the result, and can put it back. */
   leftOut: boolean;

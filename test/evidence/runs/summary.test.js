@@ -136,3 +136,14 @@ describe('Read more', () => {
     }
   });
 });
+
+test('a claim from a transcript names its speaker', async () => {
+  const view = 'The pump is far too small for the field.';
+  const { items } = await finishRun({
+    source: textFile(
+      `Ana: Hello.\n\nBen: Hello. ${view}\n\nAna: It is not.\n\nBen: It is.\n`,
+    ),
+    script: [copies(view)],
+  });
+  expect(items).toMatchObject([{ term: 'Ben', text: view }]);
+});

@@ -1,5 +1,6 @@
 import { blocksIn } from '../../../document/blocks';
 import { overlaps } from '../../../document/ranges';
+import { sentencesIn } from '../../../document/sentences';
 import { inSentence } from '../../../document/snippets';
 import type { SourceText } from '../../../types/document';
 import type { Claim } from '../../../types/run';
@@ -40,4 +41,17 @@ export function headingAbove(
     above.filter(it => it.kind === 'heading' && it.end <= cited.start).at(-1)
       ?.text ?? null
   );
+}
+
+/** In a transcript, who says it, unless the claim tells. One person's view must not pass for the meeting's. */
+export function unnamedSpeaker(
+  source: SourceText,
+  { text, citations }: Claim,
+): string | null {
+  const speakers = citations
+    .flatMap(cited => sentencesIn(source, cited))
+    .flatMap(({ speaker }) =>
+      speaker === null || text.includes(speaker) ? [] : speaker,
+    );
+  return [...new Set(speakers)].join(', ') || null;
 }

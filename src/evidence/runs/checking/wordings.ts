@@ -5,7 +5,7 @@ import { is, wordsOf } from '../../wording/words';
 const POINTERS =
   / ?\[\d[\d\s,–-]*\](?:[,–-] ?\[\d+\])*| \((?:see )?(?:Fig|Table)[^()]{1,24}\)/g;
 const STUTTER = /(^| )(\p{Ll}{1,3})(?: \2)+(?= )/gu;
-const SPACE_BEFORE_MARK = / (?=[,.](?: |$))/g;
+const STRAY_BEFORE_MARK = /[ ;:](?=[,.](?: |$))/g;
 const SPEAKER_AND_OPENER = /^((?:[^:,]{1,40}: )?)([^,:]{1,24}), /;
 const HESITATION = /\b(?:[Uu][mh]|[Ee]rm)\b(?: ?,)? /g;
 
@@ -24,14 +24,17 @@ function tidied(claim: string): string {
     ? claim.replace(HESITATION, '').replace(STUTTER, '$1$2')
     : claim;
   return withoutOpener(
-    fluent.replace(POINTERS, '').replace(SPACE_BEFORE_MARK, ''),
+    fluent.replace(POINTERS, '').replace(STRAY_BEFORE_MARK, ''),
   ).replace(/^[a-zà-ÿ](?=[a-zà-ÿ'’]*[ ,])/, letter => letter.toUpperCase());
 }
 
 /** What the model may have meant to say, the best to show first. Each has yet to be checked. */
 export function wordingsOf(claim: string, quotes: string[]): string[] {
   // A claim that starts in lower case often runs on from its quote.
-  const runsOn = quotes.length === 1 && !/^\P{L}?\p{Lu}/u.test(claim);
+  const runsOn =
+    quotes.length === 1 &&
+    !claim.includes(quotes[0]) &&
+    !/^\P{L}?\p{Lu}/u.test(claim);
   const space = isUnspaced(claim) ? '' : ' ';
   const meant = runsOn ? [quotes[0] + space + claim, claim] : [claim];
   return [...new Set(meant.flatMap(text => [tidied(text), text]))];

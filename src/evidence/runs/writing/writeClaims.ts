@@ -6,7 +6,11 @@ import {
   type Given,
 } from '../checking/checkClaim';
 import { FEWEST_CLAIMS, withClaim, wordsIn } from '../checking/claimList';
-import { definedTerm, headingAbove } from '../checking/entryTerm';
+import {
+  definedTerm,
+  headingAbove,
+  unnamedSpeaker,
+} from '../checking/entryTerm';
 import { PLANNED_MS } from '../model/pace';
 import { statementsAmong } from '../reading/sentenceList';
 import { READING_SHARE, type RunState } from '../runState';
@@ -30,7 +34,7 @@ function claimFrom({ kind, source }: RunState, given: Given, draft: Draft) {
   }
   return kind === 'outline'
     ? { ...claim, term: headingAbove(source, given, claim) }
-    : claim;
+    : { ...claim, term: unnamedSpeaker(source, claim) };
 }
 
 /** Adds up to `count` claims to the run's result, and shows each. */
