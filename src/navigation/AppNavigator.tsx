@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ScreenBoundary } from '../components/common/ScreenBoundary';
-import { ImportHost } from '../components/library/ImportHost';
+import { ImportHost, ImportsProvider } from '../components/library/ImportHost';
 import { palette } from '../constants/palette';
 import { useScheme } from '../context/AppearanceContext';
 import { rootNavigation } from '../hooks/rootNavigation';
@@ -53,37 +53,48 @@ const withImports = ({
   children: ReactNode;
 }) => <ImportHost inLibrary={state.index === 0}>{children}</ImportHost>;
 
-export function AppNavigator() {
-  const still = useReducedMotion();
+/** Takes its children from outside, so that a change of scheme does not redraw them. */
+function ThemedNavigation({ children }: { children: ReactNode }) {
   return (
     <NavigationContainer
       ref={rootNavigation}
       theme={THEMES[useScheme()]}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator
-        // In a browser a detached list loses its place.
-        detachInactiveScreens={Platform.OS !== 'web'}
-        layout={withImports}
-        screenLayout={ScreenBoundary}
-        screenOptions={{
-          headerShown: false,
-          cardStyle: { flex: 1 },
-          animation: still ? 'none' : undefined,
-        }}
-      >
-        <Stack.Screen name="Library" component={LibraryScreen} />
-        <Stack.Screen name="Reader" component={ReaderScreen} />
-        <Stack.Screen
-          name="AiPanel"
-          component={AiPanelScreen}
-          getId={({ params }) => params.documentId}
-        />
-        <Stack.Screen name="History" component={HistoryScreen} />
-        <Stack.Screen name="Board" component={BoardScreen} />
-        <Stack.Screen name="ClipDetail" component={ClipDetailScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-      </Stack.Navigator>
+      {children}
     </NavigationContainer>
+  );
+}
+
+export function AppNavigator() {
+  const still = useReducedMotion();
+  return (
+    <ImportsProvider>
+      <ThemedNavigation>
+        <Stack.Navigator
+          // In a browser a detached list loses its place.
+          detachInactiveScreens={Platform.OS !== 'web'}
+          layout={withImports}
+          screenLayout={ScreenBoundary}
+          screenOptions={{
+            headerShown: false,
+            cardStyle: { flex: 1 },
+            animation: still ? 'none' : undefined,
+          }}
+        >
+          <Stack.Screen name="Library" component={LibraryScreen} />
+          <Stack.Screen name="Reader" component={ReaderScreen} />
+          <Stack.Screen
+            name="AiPanel"
+            component={AiPanelScreen}
+            getId={({ params }) => params.documentId}
+          />
+          <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="Board" component={BoardScreen} />
+          <Stack.Screen name="ClipDetail" component={ClipDetailScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+        </Stack.Navigator>
+      </ThemedNavigation>
+    </ImportsProvider>
   );
 }

@@ -7,10 +7,14 @@ const KEYBOARD_PROPS =
     ? ({ tabIndex: 0 } as const)
     : ({ keyboardDismissMode: 'on-drag' } as const);
 
+// Only iOS has to be told. Elsewhere a change of scheme then redraws no list.
+const useIndicatorScheme = Platform.OS === 'ios' ? useScheme : () => null;
+
 /** What every scrolling view in the app shares. */
 export function useScrollProps() {
+  const isDark = useIndicatorScheme() === 'dark';
   return {
-    indicatorStyle: useScheme() === 'dark' ? 'white' : 'black', // eslint-disable-line no-restricted-syntax -- iOS's names for its two styles
+    indicatorStyle: isDark ? 'white' : 'black', // eslint-disable-line no-restricted-syntax -- iOS's names for its two styles
     keyboardShouldPersistTaps: 'handled',
     ...KEYBOARD_PROPS,
   } as const;

@@ -68,18 +68,22 @@ function HandOverProgress() {
   );
 }
 
+/** It stands above the navigator, whose every redraw would otherwise redraw the Library. */
+export function ImportsProvider({ children }: { children: ReactNode }) {
+  return <ImportsContext value={useImportsState()}>{children}</ImportsContext>;
+}
+
 interface Props {
   /** The Library shows progress and errors in its list. */
   inLibrary: boolean;
   children: ReactNode;
 }
 
-/** Runs imports for every screen. It never opens anything over a sheet or dialog. */
+/** Shows imports on every screen. It never opens anything over a sheet or dialog. */
 export function ImportHost({ inLibrary, children }: Props) {
-  const imports = useImportsState();
-  const { conflict } = imports;
+  const { conflict } = useImports();
   return (
-    <ImportsContext value={imports}>
+    <>
       {children}
       <Outcome />
       {!inLibrary && !conflict && <HandOverProgress />}
@@ -88,6 +92,6 @@ export function ImportHost({ inLibrary, children }: Props) {
           <ConflictDialog {...conflict} />
         </AfterOverlays>
       )}
-    </ImportsContext>
+    </>
   );
 }

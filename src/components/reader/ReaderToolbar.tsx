@@ -52,22 +52,35 @@ interface Props {
   onClip(): void;
 }
 
-export function ReaderToolbar({ documentId, onOpenPanel, onClip }: Props) {
+function SummaryMeter({ documentId }: Pick<Props, 'documentId'>) {
   const summary = useActiveRun({ documentId, kind: 'summary' });
   return (
+    summary && (
+      <View className="absolute inset-x-0 -top-px">
+        <Meter thin label="Summary progress" fraction={summary.fraction} />
+      </View>
+    )
+  );
+}
+
+function SummarizeTool({ documentId, onOpenPanel }: Omit<Props, 'onClip'>) {
+  return (
+    <Tool
+      label="Summarize"
+      icon="sparkles-outline"
+      fraction={useActiveRun({ documentId, kind: 'summary' })?.fraction}
+      onPress={() => onOpenPanel('summary')}
+    />
+  );
+}
+
+/** Only the parts that show a summary's progress follow it, as the rest would slow each claim. */
+export function ReaderToolbar({ documentId, onOpenPanel, onClip }: Props) {
+  return (
     <BottomBar>
-      {summary && (
-        <View className="absolute inset-x-0 -top-px">
-          <Meter thin label="Summary progress" fraction={summary.fraction} />
-        </View>
-      )}
+      <SummaryMeter documentId={documentId} />
       <View className="flex-row flex-wrap">
-        <Tool
-          label="Summarize"
-          icon="sparkles-outline"
-          fraction={summary?.fraction}
-          onPress={() => onOpenPanel('summary')}
-        />
+        <SummarizeTool documentId={documentId} onOpenPanel={onOpenPanel} />
         <Tool
           label="Ask"
           icon="chatbubble-ellipses-outline"
