@@ -28,7 +28,7 @@ export const REACH = 8000;
 export const WINDOW = 400;
 
 /** In a text that repeats itself, reading is quicker than sieving. */
-const MAX_TRIES = 3000;
+const MAX_TRIES = 10_000;
 const ENTITY = /&(?!amp;|[lg]t;|nbsp;|quot;)#?\w{2,32};/y;
 const HAS_LETTER = new RegExp(`[${LETTERS}\\d]`);
 /** These are seams or signs as they stand. */
