@@ -2,7 +2,7 @@ import { ModelError } from '../../types/errors';
 import type { ModelErrorCode } from '../../types/model';
 import { MAX_QUESTION_LENGTH, RUN_TIME_LIMIT_MS } from '../limits';
 
-export const MODEL_ERROR_MESSAGES: Record<ModelErrorCode, string> = {
+const MODEL_ERROR_MESSAGES: Record<ModelErrorCode, string> = {
   declined: 'The model declined this request.',
   overflow: 'Even one passage of this document is too long for the model.',
   language: 'The model on this device does not support this language.',
