@@ -19,7 +19,7 @@ function earlierSummary({ source, task, earlier }: RunState) {
     claim => claim.supported && !claim.leftOut,
   );
   return {
-    notes: claims.map(({ text }) => text),
+    lead: claims.at(0)?.text,
     sentences: claims
       .flatMap(claim => claim.citations)
       .flatMap(cited => sentencesIn(source, cited))
@@ -58,10 +58,7 @@ export async function summarize(run: RunState): Promise<void> {
   const open = statementsAmong(
     notCitedBefore(run, inOrder([...earlier.sentences, ...sentences])),
   );
-  const chosen = await chooseSentences(run, open, [
-    ...earlier.notes,
-    ...answers,
-  ]);
+  const chosen = await chooseSentences(run, open, answers, earlier);
   await writeFromSentences(run, chosen);
   const isFull = run.task.isList && chosen.length < open.length;
   if (isFull && run.outcome().ending === 'complete') {

@@ -147,3 +147,21 @@ test('a claim from a transcript names its speaker', async () => {
   });
   expect(items).toMatchObject([{ term: 'Ben', text: view }]);
 });
+
+test('Read more keeps the lead, and takes in what the model newly notes', async () => {
+  const news =
+    'The storm of January tore the copper roof from the signal tower.';
+  const source = textFile(`${LONG.text.slice(0, 9000)}. ${news}`);
+  const first = await finishRun({
+    source,
+    notes: ['The keeper counted seabirds.'],
+  });
+  const earlier = {
+    ...first,
+    items: first.items.filter(({ text }) => text !== news),
+    contextRanges: first.contextRanges.slice(0, -1),
+  };
+  const run = await finishRun({ source, earlier, notes: [news] });
+  expect(textsOf(run)[0]).toBe(textsOf(earlier)[0]);
+  expect(textsOf(run)).toContain(news);
+});

@@ -19,6 +19,8 @@ import {
 
 const NOTED_IN_LEAD = 2.5;
 const NOTED = 1.6;
+/** Earlier notes are not kept, so for "Read more" their sentences count as this close. */
+const NOTED_BEFORE = 0.5;
 /** What is left of a noted subject once a chosen sentence has it. */
 const FADING = 0.5;
 /** A subject that one sentence in so many has, such as the hero's name, tells little. */
@@ -107,6 +109,7 @@ export async function chooseSentences(
   run: RunState,
   sentences: Sentence[],
   notes: string[],
+  earlier: { lead?: string; sentences: Sentence[] },
 ): Promise<Sentence[]> {
   if (sentences.length === 0) {
     return [];
@@ -116,8 +119,14 @@ export async function chooseSentences(
     closenessTo(subjectsOf(text, stopWords), candidates);
   const note = unpaged('text', notes[0] ?? '');
   const [mainPoint] = sentencesIn(note, { start: 0, end: note.text.length });
-  const toMainPoint = closeness(mainPoint?.text ?? '');
-  const toNotes = closeness(notes.join('\n'));
+  const toMainPoint = closeness(earlier.lead ?? mainPoint?.text ?? '');
+  const toNewNotes = closeness(notes.join('\n'));
+  const chosenBefore = new Set(earlier.sentences.map(({ start }) => start));
+  const toNotes = (it: Candidate, said?: Set<string>) =>
+    Math.max(
+      toNewNotes(it, said),
+      chosenBefore.has(it.sentence.start) ? NOTED_BEFORE : 0,
+    );
   if (run.kind === 'outline') {
     return onePerPart(
       candidates,
