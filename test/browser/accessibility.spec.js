@@ -26,6 +26,8 @@ const smallTargets = page =>
     .evaluateAll(
       (controls, least) =>
         controls
+          // A row that swings shut can take its button away between the two steps.
+          .filter(control => control.isConnected)
           .filter(
             control =>
               Math.min(control.offsetWidth, control.offsetHeight) < least,
