@@ -64,7 +64,7 @@ export async function readInPasses<Answer>(run: RunState, pass: Pass<Answer>) {
         room = tokens * SHRINK_AFTER_OVERFLOW;
         continue;
       }
-      // What has been read is enough to write from. A run that is over ends at its next step.
+      // What has been read is enough to write from. A run that is over ends at the pause below.
       if (answers.length > 0 && error instanceof ModelError) {
         break;
       }
@@ -75,5 +75,6 @@ export async function readInPasses<Answer>(run: RunState, pass: Pass<Answer>) {
     recordAsRead(run, chunks);
     run.show('reading', READING_SHARE * (1 - 0.5 ** answers.length));
   }
+  await run.pause();
   return { answers, sentences: inOrder(read) };
 }
