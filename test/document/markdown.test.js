@@ -254,3 +254,15 @@ describe('far into a long file', () => {
     },
   );
 });
+
+test.each(['|---|---|', '| :-- | --: |'])(
+  'trailing spaces after %j do not undo a long table',
+  rule => {
+    const rows = Array.from({ length: 200 }, (_, n) => `North | ${n}`);
+    const lines = ['| Pool | Count |', rule, ...rows.map(row => `| ${row} |`)];
+    expect(said(note(...lines.map(line => `${line}  `)))).toEqual([
+      'Pool | Count',
+      ...rows,
+    ]);
+  },
+);

@@ -9,6 +9,9 @@ import { isLink } from './links';
 import { writeMark } from './marks';
 import { markdownParser, parserInHtml } from './syntax';
 
+/** Lezer sees no table if its rule has trailing spaces. Moved inside the last bar, they keep every offset. */
+const SPACES_AFTER_TABLE_RULE = /(-:? ?)\|([ \t]+)$/gm;
+
 const CONTAINERS: Partial<Record<string, BlockKind>> = {
   ListItem: 'listItem',
   Blockquote: 'quote',
@@ -73,7 +76,8 @@ class TreeReader {
   ): void {
     const outerShift = this.shift;
     this.shift = start - leadIn.length;
-    parser.parse(leadIn + this.source.text.slice(start, end)).iterate({
+    const text = leadIn + this.source.text.slice(start, end);
+    parser.parse(text.replace(SPACES_AFTER_TABLE_RULE, '$1$2|')).iterate({
       enter: node => this.enter(node),
       leave: node => this.leave(node),
     });
