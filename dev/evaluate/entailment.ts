@@ -1,12 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { z } from 'zod';
+import { shownText } from '../../src/document/snippets';
 import type { Claim } from '../../src/types/run';
 
 export function citedSentences({ citations }: Claim): string {
-  return citations
-    .map(({ before, words, after }) => before + words + after)
-    .join(' ');
+  return citations.map(shownText).join(' ');
 }
 
 /** The claims that follow from their cited sentence, in the view of an entailment model. */

@@ -189,3 +189,7 @@ export function readFragment(
     end: reading.text.length,
   });
 }
+
+export function shownText({ before, words, after }: WordsInContext): string {
+  return before + words + after;
+}

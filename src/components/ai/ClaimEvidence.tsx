@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { shownText } from '../../document/snippets';
 import { QUOTE_FOUND } from '../../constants/messages/results';
 import { placeLabel } from '../../evidence/display/labels';
 import type { NumberedClaim } from '../../evidence/results/claimsInView';
@@ -10,7 +11,7 @@ import { FadeIn } from '../common/FadeIn';
 import { spoken } from '../common/format';
 import { Icon } from '../common/Icon';
 import { Label } from '../common/Label';
-import { MarkedText, shownText } from '../common/MarkedText';
+import { MarkedText } from '../common/MarkedText';
 import { WrapRow } from '../common/WrapRow';
 import { LeaveOutButton } from './LeftOutClaims';
 import { SourceLink } from './SourceLink';

@@ -1,11 +1,12 @@
 import { memo } from 'react';
+import { shownText } from '../../document/snippets';
 import { widen } from '../../document/ranges';
 import { snippetAt } from '../../document/snippets';
 import type { Place } from '../../evidence/clips/passageChoice';
 import { placeLabel } from '../../evidence/display/labels';
 import type { SourceText, TextRange } from '../../types/document';
 import { Label } from '../common/Label';
-import { MarkedText, shownText } from '../common/MarkedText';
+import { MarkedText } from '../common/MarkedText';
 import { ChoiceList, ChoiceRow } from './ChoiceList';
 
 /** The field holds all of a long passage, so a row needs only its start. */

@@ -32,8 +32,3 @@ export function MarkedText({ snippet, markTestID }: Props) {
     </Label>
   );
 }
-
-/** What `MarkedText` shows, for the name of a control that holds it. */
-export function shownText(snippet: WordsInContext): string {
-  return snippet.before + snippet.words + snippet.after;
-}

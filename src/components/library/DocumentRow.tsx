@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
+import { shownText } from '../../document/snippets';
 import { counted } from '../../constants/messages/numbers';
 import type { LibraryMatch } from '../../hooks/useLibrarySearch';
 import type { TextRange } from '../../types/document';
@@ -10,7 +11,7 @@ import { formatDay, formatFileSize, spoken } from '../common/format';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
 import { Label } from '../common/Label';
-import { MarkedText, shownText } from '../common/MarkedText';
+import { MarkedText } from '../common/MarkedText';
 import { Tag } from '../common/Tag';
 import { WrapRow } from '../common/WrapRow';
 import type { RowAction } from './DocumentActions';

@@ -10,6 +10,8 @@ export type Chunk = PagedRange & { index: number; text: string };
 
 const cellsOf = remembered(cellsWithSentences);
 
+export const byIndex = (a: Chunk, b: Chunk) => a.index - b.index;
+
 export function passageCount(source: SourceText): number {
   return cellsOf(source)?.length ?? cellCount(source.text);
 }

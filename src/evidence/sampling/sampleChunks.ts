@@ -1,5 +1,10 @@
 import type { SourceText, TextRange } from '../../types/document';
-import { chunkAt, chunksWithin, passageCount } from '../chunking/chunks';
+import {
+  byIndex,
+  chunkAt,
+  chunksWithin,
+  passageCount,
+} from '../chunking/chunks';
 import { sentencesOfChunk } from '../chunking/sentencesOfChunk';
 import { mergeRanges } from '../../document/ranges';
 import type { SampledKind } from './cues';
@@ -30,7 +35,7 @@ const KEY_SHARE = 0.65;
 const FIRST_GAP = 2;
 const LATER_GAP = 1.5;
 
-const byIndex = (a: Candidate, b: Candidate) => a.chunk.index - b.chunk.index;
+const byChunk = (a: Candidate, b: Candidate) => byIndex(a.chunk, b.chunk);
 
 /** The unread chunks to choose from, in order. Apparatus waits until nothing else is left, unless the whole document fits. */
 function offer(
@@ -54,7 +59,7 @@ function offer(
   const all = evenlySpaced(total - taken.length, OFFERED_PER_TURN * count)
     .map(nth => unweighed(chunkAt(source, nthOther(nth)), survey))
     .concat(surveyed)
-    .sort(byIndex);
+    .sort(byChunk);
   const prose = all.filter(({ chunk }) => chunk.section !== 'apparatus');
   return prose.length === 0 || total <= count ? all : prose;
 }
@@ -138,7 +143,7 @@ export function* samplingSteps(
         kind,
         alreadyRead: [...alreadyRead, ...offered],
       })
-    : chosen.sort((a, b) => a.index - b.index);
+    : chosen.sort(byIndex);
 }
 
 export function sampleChunks(source: SourceText, options: SampleOptions) {

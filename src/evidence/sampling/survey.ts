@@ -4,6 +4,7 @@ import { extentOf } from '../../document/reading';
 import { remembered } from '../../document/remembered';
 import type { SourceText, TextRange } from '../../types/document';
 import {
+  byIndex,
   chunkAt,
   chunksOverlapping,
   passageCount,
@@ -149,7 +150,7 @@ function* makeSurvey(source: SourceText, kind: SampledKind): Steps<Survey> {
     .filter((_, at) => isProse[at])
     .map(chunk => ({ ...chunk, section: null }));
   const weighed = [...heads, ...rest, ...others]
-    .sort((a, b) => a.index - b.index)
+    .sort(byIndex)
     .filter(({ index }, at, all) => index !== all[at - 1]?.index);
   const topics = yield* recurringTopics(weighed.map(chunk => chunk.text));
   const candidates = weighed.map((chunk, at) => ({

@@ -74,6 +74,7 @@ function ownWords(source: SourceText, sentences: Sentence[]): string {
 
 /** What the model was given. */
 export interface Given {
+  /** Merged, so that chunks which touch are one stretch. */
   ranges: TextRange[];
   sentences: Sentence[];
 }
@@ -105,7 +106,7 @@ export function inDocumentsWords(source: SourceText, cited: TextRange[]) {
 function placesOf(source: SourceText, given: Given, quote: string) {
   const isSent = (range: TextRange) =>
     given.sentences.some(sentence => overlaps(sentence, range));
-  const holders = mergeRanges(given.ranges).filter(isSent);
+  const holders = given.ranges.filter(isSent);
   const sent = locateQuote(source, holders, quote).filter(isSent);
   return sent.length > 0 ? sent : locateQuote(source, given.ranges, quote);
 }

@@ -1,5 +1,6 @@
+import { shownText } from '../../../document/snippets';
 import { overlaps } from '../../../document/ranges';
-import type { Citation, Claim } from '../../../types/run';
+import type { Claim } from '../../../types/run';
 import { countWords } from '../../wording/countWords';
 import { repeats } from '../../wording/repeats';
 
@@ -16,14 +17,10 @@ export const SHORT_CLAIM_WORDS = 18;
 export const wordsIn = (claims: { text: string }[]) =>
   claims.reduce((sum, { text }) => sum + countWords(text), 0);
 
-const sentenceOf = ({ before, words, after }: Citation) =>
-  before + words + after;
-
 function isSaidAlready(claim: Claim, earlier: Claim): boolean {
   const sharesSentence = claim.citations.some(ours =>
     earlier.citations.some(
-      theirs =>
-        overlaps(ours, theirs) || sentenceOf(ours) === sentenceOf(theirs),
+      theirs => overlaps(ours, theirs) || shownText(ours) === shownText(theirs),
     ),
   );
   const isWhole = [claim, earlier].some(each => each.wording === 'document');

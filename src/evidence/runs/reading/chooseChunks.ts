@@ -1,10 +1,8 @@
-import { chunksWithin, type Chunk } from '../../chunking/chunks';
+import { byIndex, chunksWithin, type Chunk } from '../../chunking/chunks';
 import { rankChunks } from '../../ranking/rankChunks';
 import { samplingSteps } from '../../sampling/sampleChunks';
 import { withPauses } from '../../sampling/steps';
 import type { RunState } from '../runState';
-
-const byIndex = (a: Chunk, b: Chunk) => a.index - b.index;
 
 /** Gives up to so many of the chunks to read next, in document order. */
 export async function createChunkChooser(
