@@ -5,7 +5,7 @@ import {
 } from '../../src/evidence/runs/reading/readInPasses';
 import { sentenceList } from '../../src/evidence/runs/reading/sentenceList';
 import type { RunState } from '../../src/evidence/runs/runState';
-import { writeFromSentences } from '../../src/evidence/runs/summarize';
+import { writeFromSentences } from '../../src/evidence/runs/writeFromSentences';
 import { writeFromPassages } from '../../src/evidence/runs/writeFromPassages';
 import type { Sentence } from '../../src/types/reading';
 

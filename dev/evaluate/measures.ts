@@ -1,8 +1,6 @@
 import { n as rougeN } from 'js-rouge';
-import {
-  FEWEST_CLAIMS,
-  wordsIn,
-} from '../../src/evidence/runs/checking/claimList';
+import { wordsIn } from '../../src/evidence/runs/checking/claimList';
+import { FEWEST_CLAIMS } from '../../src/evidence/runs/choosing/chooseSentences';
 import type { RunResult } from '../../src/evidence/runs/performRun';
 import type { Claim } from '../../src/types/run';
 import { BASELINES } from './baselines';

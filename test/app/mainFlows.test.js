@@ -53,11 +53,13 @@ test('a screen reader hears each claim arrive, and whether it is unfolded', asyn
   speak.mockClear();
   await press('Summarize');
   await waitFor(() =>
-    expect(speak.mock.calls.slice(-3)).toEqual(
-      [CLAIM, SOUND.claim, 'Summary ready, 2 citations'].map(words => [
-        expect.stringContaining(words),
-        { queue: true },
-      ]),
+    expect(speak.mock.calls.slice(-4)).toEqual(
+      [
+        CLAIM,
+        SOUND.claim,
+        `In the document's words, ${REPORT.pages[0]}`,
+        'Summary ready, 3 citations',
+      ].map(words => [expect.stringContaining(words), { queue: true }]),
     ),
   );
   const second = { name: /other cables are sound\.$/ };

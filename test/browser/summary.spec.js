@@ -194,14 +194,15 @@ test('an unverified claim never leads, and keeps its label in Copy and Share', a
   ];
   await openApp(page, { replies: [reply(INVENTED_CLAIM, backed)] });
   await press(page, 'Open sample', 'Summarize');
-  await expect(byId(page, 'claim')).toHaveText([
-    /^Volunteers found/,
+  await expect(byId(page, 'claim').last()).toHaveText(
     /unverified claim.*Tourism doubled/,
-  ]);
-  await expect(byId(page, 'citation')).toHaveCount(1);
+  );
+  await expect(claimAt(page, 0)).toHaveAccessibleName(
+    /^In the document's words, The trial found/,
+  );
   const brief = await copied(page);
   expect(brief).toMatch(
-    /^# Summary: Dimming.*\[1\]\n\n- unverified claim: Tourism.*\[1\] “Volunteers \*\*found 94 grounded birds.*chars [\d,]+–[\d,]+.*Read \d+ of \d+ passages/s,
+    /^# Summary: Dimming.*\]\n- unverified claim: Tourism.*\[2\] “Volunteers \*\*found 94 grounded birds.*chars [\d,]+–[\d,]+.*Read \d+ of \d+ passages/s,
   );
   expect((await shared(page)).content).toBe(brief);
 });
@@ -232,7 +233,7 @@ test('a run with no located quote says so and offers Retry', async ({
   page,
 }) => {
   await openApp(page, { replies: [reply(INVENTED_CLAIM), SAMPLE_REPLY] });
-  await press(page, 'Open sample', 'Summarize');
+  await press(page, 'Open sample', 'Extract', 'Extract');
   await expect(
     text(page, 'None of these claims is backed by a quote'),
   ).toBeVisible();

@@ -31,9 +31,7 @@ const FORMULAS_IN_A_NOTICE = 3;
 /** A document has a subject of its own when this share of it in a row has no formula. */
 const BODY_SHARE = 0.2;
 
-export function countFormulas(text: string): number {
-  return countPhrases(text, FORMULAS);
-}
+export type FormulaCounter = (text: string) => number;
 
 function longestRunOfZeros(counts: number[]): number {
   let longest = 0;
@@ -46,14 +44,20 @@ function longestRunOfZeros(counts: number[]): number {
 }
 
 /**
- * Which of a document's chunks, given in order, are legal boilerplate.
- * None is when the document itself is a licence or a contract.
+ * Which of a document's chunks, given in order, are legal boilerplate, and how to
+ * tell it in its other text. Nothing is when the document itself is a licence or a contract.
  */
-export function findBoilerplate(texts: string[]): boolean[] {
+export function findBoilerplate(texts: string[]): {
+  boilerplate: boolean[];
+  countFormulas: FormulaCounter;
+} {
+  const countFormulas = (text: string) => countPhrases(text, FORMULAS);
   const counts = texts.map(countFormulas);
   const boilerplate = counts.map(() => false);
   if (longestRunOfZeros(counts) < BODY_SHARE * counts.length) {
-    return boilerplate;
+    // In a short text, a single notice would pass for that.
+    const isShort = BODY_SHARE * counts.length < 1;
+    return { boilerplate, countFormulas: isShort ? countFormulas : () => 0 };
   }
   // A long notice has thinner parts, so it runs on until a chunk without a formula.
   let noticeStart: number | null = null;
@@ -65,5 +69,5 @@ export function findBoilerplate(texts: string[]): boolean[] {
       noticeStart = null;
     }
   });
-  return boilerplate;
+  return { boilerplate, countFormulas };
 }

@@ -1,13 +1,14 @@
 import { blocksIn } from '../../document/blocks';
 import type { SourceText, TextRange } from '../../types/document';
-import { countFormulas } from './boilerplate';
+import type { FormulaCounter } from './boilerplate';
 import { contentsShare } from './contents';
+import { createParagraphFinder } from './keyParagraphs';
 import type { Steps } from './steps';
 import { titlesIn, type Title } from './titles';
 
 export interface KeySection extends TextRange {
-  /** `opening` and `ending` stand in where a document has no summary or no conclusion. */
-  name: 'summary' | 'conclusion' | 'opening' | 'ending';
+  /** Those after the first two have no title. They stand in where a document lacks a summary or a conclusion. */
+  name: 'summary' | 'conclusion' | 'standfirst' | 'opening' | 'aim' | 'ending';
 }
 
 /** Of a long text only these ends are searched. */
@@ -17,23 +18,30 @@ const ENDING_SEARCHED = 220_000;
 const MOST_TRIED = 4;
 const LONGEST_SECTION = 2400;
 const SHORTEST_SECTION = 60;
-/** A title page has no paragraph this long. */
-const FULL_PARAGRAPH = 250;
+const LONGEST_INTRODUCTION = 10_000;
 /** A full line or a sentence, perhaps after one subheading. */
 const OPENS_AS_PROSE =
   /^(?:.{1,60}\n\s*)?(?:.{60}|.{25,}\n.{25}|.*(?:[a-zа-я][.!?]\s|[。，、]))/;
 
-/** An entry of the contents is followed by more entries. */
+/** An entry of the contents is followed by dots or by more entries. */
 function leadsToProse(text: string, title: Title): boolean {
   const words = text.slice(title.end, title.end + 500);
-  return OPENS_AS_PROSE.test(words) && contentsShare(words) === 0;
+  return (
+    OPENS_AS_PROSE.test(words) &&
+    !/^[.…]/.test(words) &&
+    contentsShare(words) === 0
+  );
 }
 
 /** Null where the title is only a wrapped line or a running header. */
-function sectionUnder(source: SourceText, title: Title): TextRange | null {
+function sectionUnder(
+  source: SourceText,
+  title: Title,
+  longest: number,
+): TextRange | null {
   const { text } = source;
   const start = title.end;
-  const limit = Math.min(text.length, start + LONGEST_SECTION);
+  const limit = Math.min(text.length, start + longest);
   const [own, ...later] = blocksIn(source, { start: title.start, end: limit });
   const isWrapped =
     own.spans[0]?.start < title.start &&
@@ -55,11 +63,13 @@ function firstSections(
   source: SourceText,
   titles: Title[],
   most: number,
+  longest = LONGEST_SECTION,
 ): TextRange[] {
   const sections: TextRange[] = [];
   const likely = titles.filter(title => leadsToProse(source.text, title));
   for (const title of likely.slice(0, MOST_TRIED)) {
-    const section = sections.length < most && sectionUnder(source, title);
+    const section =
+      sections.length < most && sectionUnder(source, title, longest);
     if (section) {
       sections.push(section);
     }
@@ -85,29 +95,14 @@ function mainTextEnd(source: SourceText, titles: Title[], end: number): number {
   return Math.min(end, backMatter?.start ?? end);
 }
 
-/** The first or last full paragraph near an edge of the text, else what is at that edge. */
-function paragraphAt(source: SourceText, edge: number, step: 1 | -1) {
-  const within = (length: number) => {
-    const [start, end] = [edge, edge + step * length].sort((a, b) => a - b);
-    return { start: Math.max(0, start), end };
-  };
-  const full = blocksIn(source, within(LONGEST_SECTION)).filter(
-    block =>
-      block.kind === 'paragraph' &&
-      block.text.length >= FULL_PARAGRAPH &&
-      countFormulas(block.text) === 0,
-  );
-  const { start, end } = full.at(step > 0 ? 0 : -1) ?? within(FULL_PARAGRAPH);
-  return { start, end };
-}
-
 /**
  * The sections of a body of text that say most about all of it. The first opens it
- * and the second closes it; a third is another summary.
+ * and the second closes it; any others add to those.
  */
 export function* keySectionsOf(
   source: SourceText,
   body: TextRange,
+  countFormulas: FormulaCounter,
 ): Steps<KeySection[]> {
   const { text } = source;
   const openingEnd = text.indexOf('\n', body.start + OPENING_SEARCHED) + 1;
@@ -121,29 +116,48 @@ export function* keySectionsOf(
   yield;
   const end = mainTextEnd(source, titles, body.end);
 
-  const early = titles.filter(
-    ({ name, start }) =>
-      name === 'summary' && start < Math.min(end / 3, openingEnd || end),
+  const early = (wanted: Title['name']) =>
+    titles.filter(
+      ({ name, start }) =>
+        name === wanted && start < Math.min(end / 3, openingEnd || end),
+    );
+  const late = (wanted: Title['name']) =>
+    titles
+      .filter(({ name, start }) => name === wanted && start >= end / 3)
+      .filter(it => wanted === 'conclusion' || (!it.isRunIn && it.start < end))
+      .reverse();
+  const named = (name: KeySection['name'], ...ranges: TextRange[]) =>
+    ranges.map((range): KeySection => ({ ...range, name }));
+  const closing = (some: Title[]) =>
+    named('conclusion', ...firstSections(source, some, 1));
+  const paragraphs = createParagraphFinder(source, countFormulas);
+  // An introduction tends to close on what the document sets out to do.
+  const aim = () =>
+    firstSections(source, early('introduction'), 1, LONGEST_INTRODUCTION)
+      .filter(it => it.end - it.start < LONGEST_INTRODUCTION)
+      .map(it => paragraphs.lastBefore(it.end));
+
+  const summaries = firstSections(source, early('summary'), 2);
+  const [opens, ...alsoOpen] =
+    summaries.length > 0
+      ? named('summary', ...summaries)
+      : [
+          ...named('opening', paragraphs.firstFrom(body.start)),
+          ...named('standfirst', ...paragraphs.standfirst()),
+          ...named('aim', ...aim()),
+        ];
+  const inAppendix = ({ start }: Title) => Number(start > end);
+  const conclusion = closing(
+    [...late('conclusion'), ...late('summary')].sort(
+      (a, b) => inAppendix(a) - inAppendix(b),
+    ),
   );
-  const rank = ({ name, start }: Title) =>
-    ['conclusion', 'summary', 'discussion'].indexOf(name) +
-    (start > end ? 3 : 0);
-  const late = titles
-    .filter(({ name, start }) => name !== 'backMatter' && start >= end / 3)
-    .filter(
-      ({ name, isRunIn, start }) =>
-        name === 'conclusion' || (!isRunIn && start < end),
-    )
-    .sort((a, b) => rank(a) - rank(b) || b.start - a.start);
-  const [summary, ...others] = firstSections(source, early, 2);
-  const [conclusion] = firstSections(source, late, 1);
-  return [
-    summary
-      ? { ...summary, name: 'summary' }
-      : { ...paragraphAt(source, body.start, 1), name: 'opening' },
-    conclusion
-      ? { ...conclusion, name: 'conclusion' }
-      : { ...paragraphAt(source, end, -1), name: 'ending' },
-    ...others.map((other): KeySection => ({ ...other, name: 'summary' })),
+  const [closes, ...alsoClose] = [
+    ...conclusion,
+    ...closing(late('discussion')),
+    ...(conclusion.length > 0
+      ? []
+      : named('ending', paragraphs.lastBefore(end))),
   ];
+  return [opens, closes, ...alsoOpen, ...alsoClose];
 }

@@ -10,7 +10,7 @@ import {
   passageCount,
   type Chunk,
 } from '../chunking/chunks';
-import { countFormulas, findBoilerplate } from './boilerplate';
+import { findBoilerplate, type FormulaCounter } from './boilerplate';
 import { contentsShare } from './contents';
 import { cueFactor, type SampledKind } from './cues';
 import { referenceShare } from './references';
@@ -49,35 +49,40 @@ const MOSTLY = 0.5;
 const KEY_SECTION_FACTOR = 2;
 /** The first few sentences of a section. */
 const SECTION_OPENING = 550;
+/** A text with no summary takes longer to say what it is about. */
+const TEXT_OPENING = 1600;
 
 function proseShare({ text }: Chunk): number {
   return 1 - Math.max(contentsShare(text), referenceShare(text));
 }
 
-/** The body's edge between a chunk of prose and one that is not. */
-function lastProse(source: SourceText, prose: Chunk, other?: Chunk): Chunk {
-  const distance = (other ?? prose).index - prose.index;
-  const indexes = Array.from(
-    { length: Math.abs(distance) - 1 },
-    (_, at) => prose.index + (at + 1) * Math.sign(distance),
-  );
-  const past = firstWhere(indexes, index => {
-    const chunk = chunkAt(source, index);
-    return proseShare(chunk) <= MOSTLY || countFormulas(chunk.text) > 0;
-  });
-  return past === 0 ? prose : chunkAt(source, indexes[past - 1]);
-}
-
 /** The first and last chunks of the body: after any front matter, and before references or a licence and what follows them. */
-function bodyEdges(source: SourceText, chunks: Chunk[], isProse: boolean[]) {
+function bodyEdges(
+  source: SourceText,
+  chunks: Chunk[],
+  isProse: boolean[],
+  countFormulas: FormulaCounter,
+) {
+  function lastProse(prose: Chunk, other = prose): Chunk {
+    const distance = other.index - prose.index;
+    const indexes = Array.from(
+      { length: Math.abs(distance) - 1 },
+      (_, at) => prose.index + (at + 1) * Math.sign(distance),
+    );
+    const past = firstWhere(indexes, index => {
+      const chunk = chunkAt(source, index);
+      return proseShare(chunk) <= MOSTLY || countFormulas(chunk.text) > 0;
+    });
+    return past === 0 ? prose : chunkAt(source, indexes[past - 1]);
+  }
   const first = isProse.indexOf(true);
   const backMatter = isProse.findIndex(
     (prose, at) => at > chunks.length / 2 && !prose && !isProse[at + 1],
   );
   const last = isProse.lastIndexOf(true, backMatter > first ? backMatter : -1);
   return {
-    opening: lastProse(source, chunks[first], chunks[first - 1]),
-    ending: lastProse(source, chunks[last], chunks[last + 1]),
+    opening: lastProse(chunks[first], chunks[first - 1]),
+    ending: lastProse(chunks[last], chunks[last + 1]),
   };
 }
 
@@ -98,7 +103,11 @@ function keyChunks(source: SourceText, sections: KeySection[]) {
   const headOf = ({ name, start, end }: KeySection) =>
     name === 'ending'
       ? { name, start: Math.max(start, end - SECTION_OPENING), end }
-      : { name, start, end: start + SECTION_OPENING };
+      : {
+          name,
+          start,
+          end: start + (name === 'opening' ? TEXT_OPENING : SECTION_OPENING),
+        };
   const [opens, closes, ...others] = sections.map(section =>
     chunksOf(headOf(section)),
   );
@@ -137,14 +146,21 @@ function* makeSurvey(source: SourceText, kind: SampledKind): Steps<Survey> {
     chunkAt(source, index),
   );
   const shares = chunks.map(proseShare);
-  const found = findBoilerplate(chunks.map(chunk => chunk.text)).map(
+  const { boilerplate, countFormulas } = findBoilerplate(
+    chunks.map(chunk => chunk.text),
+  );
+  const found = boilerplate.map(
     (isBoilerplate, at) => !isBoilerplate && shares[at] > MOSTLY,
   );
   // A document that is all contents or references has them for its body.
   const isProse = found.includes(true) ? found : found.map(() => true);
-  const { opening, ending } = bodyEdges(source, chunks, isProse);
+  const { opening, ending } = bodyEdges(source, chunks, isProse, countFormulas);
   yield;
-  const sections = yield* keySectionsOf(source, extentOf([opening, ending]));
+  const sections = yield* keySectionsOf(
+    source,
+    extentOf([opening, ending]),
+    countFormulas,
+  );
   const { heads, rest } = keyChunks(source, sections);
   const others = chunks
     .filter((_, at) => isProse[at])

@@ -16,6 +16,8 @@ const NAMES = {
     schlussbetrachtung, conclus[ãõ][oe]s?, considerações finais, conclusies?,
     заключение, выводы, 结 ?论, 結論, 总结, 總結, 结语, おわりに, まとめ, 결론`,
   discussion: 'discussion, recommendations, diskussion, discusión, 讨论, 考察',
+  introduction: `introduction, einleitung, einführung, introducción, introdução,
+    introduzione, inleiding, введение, 引 ?言, はじめに, 서론`,
   backMatter: `(?:appendi(?:x|ces)|annexe?|anhang|anexo|apéndice|附录|付録)[^\\n]*,
     references, bibliograph(?:y|ie), works cited, acknowledge?ments?, glossary,
     index, literatur(?:verzeichnis)?, références, referencias, bibliografía,

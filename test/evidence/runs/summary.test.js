@@ -1,4 +1,5 @@
 import { FAST_PHONE } from '../../../dev/evaluate/phoneModel';
+import { shownText } from '../../../src/document/snippets';
 import { countWords } from '../../../src/evidence/wording/countWords';
 import { ModelError } from '../../../src/types/errors';
 import {
@@ -18,6 +19,10 @@ const LONG = textFile(
   ),
 );
 const copies = (...sentences) => replyOf(...sentences.map(it => [it, it]));
+const BIRDS = 'Far fewer birds came down under the new lamps.';
+const LEAD = copies(
+  'The trial found that shielded amber lamps cut seabird groundings by 68%',
+);
 const passagesRead = run => run.contextRanges.length;
 
 test.each([
@@ -82,16 +87,36 @@ test.each([
     source: textFile(`${first} ${second} Nobody knows why.`),
     script: [copies(first, first, second)],
   });
-  expect(textsOf(run)).toEqual([first, second]);
+  expect(textsOf(run)).toEqual([first, second, 'Nobody knows why.']);
 });
 
 test('an unverified claim never leads, and is not shown until the end', async () => {
-  const cited = 'Far fewer birds came down under the new lamps.';
   const run = await finishRun({
-    script: [replyOf(['tourism doubled', 'Tourism doubled.'], [cited, cited])],
+    script: [replyOf(['tourism doubled', 'Tourism doubled.'], [BIRDS, BIRDS])],
   });
-  expect(textsOf(run)).toEqual([cited, 'Tourism doubled.']);
-  expect(textsOf(run.progress.at(-1).outcome)).toEqual([cited]);
+  expect(run.items.slice(0, 2)).toMatchObject([
+    { text: expect.stringMatching(/^The trial found/), wording: 'document' },
+    { text: BIRDS, wording: 'model' },
+  ]);
+  expect(textsOf(run).at(-1)).toBe('Tourism doubled.');
+  expect(run.progress.at(-1).outcome.items).toEqual(run.items.slice(0, -1));
+});
+
+describe.each([
+  ['ends too soon', { script: [LEAD] }],
+  ['breaks off', { script: [`${LEAD}\n{"quote": "For one`] }],
+  ['loops', { script: [`${LEAD}\n{"quote": "${'or lamps '.repeat(300)}`] }],
+  ['is too slow for one claim', { speed: { reads: 510, writes: 1.3 } }],
+])('a reply that %s', (_, options) => {
+  test("gives a whole summary in time, finished in the document's words", async () => {
+    const [usual, run] = await Promise.all([finishRun(), finishRun(options)]);
+    const sentencesOf = ({ items }) =>
+      items.map(item => shownText(item.citations[0]));
+    expect(run).toMatchObject({ error: undefined, ending: 'complete' });
+    expect(run.ms).toBeLessThan(56_000);
+    expect(sentencesOf(run)).toEqual(sentencesOf(usual));
+    expect(run.items.at(-1).wording).toBe('document');
+  });
 });
 
 describe('out of quota', () => {
@@ -145,7 +170,7 @@ test('a claim from a transcript names its speaker', async () => {
     ),
     script: [copies(view)],
   });
-  expect(items).toMatchObject([{ term: 'Ben', text: view }]);
+  expect(items[0]).toMatchObject({ term: 'Ben', text: view });
 });
 
 test('Read more keeps the lead, and takes in what the model newly notes', async () => {

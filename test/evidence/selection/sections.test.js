@@ -13,9 +13,9 @@ const LICENCE = fill(
 );
 
 /** Whether the first chunks marked as that section hold all the words. */
-function reads(source, section, words) {
+function reads(source, section, words, count = 8) {
   const start = source.text.indexOf(words);
-  const marked = sampleChunks(source, { count: 8 }).filter(
+  const marked = sampleChunks(source, { count }).filter(
     chunk => chunk.section === section,
   );
   return mergeRanges(marked).some(range =>
@@ -44,6 +44,7 @@ test.each([
 
 test.each([
   ['with page numbers', 'Summary ..... 2\nTides ..... 5\nConclusion ..... 9'],
+  ['with long leaders', `EXECUTIVE SUMMARY${'.'.repeat(140)}ES-1`],
   ['without them', 'Summary\n\nTides\n\nSand\n\nConclusion\n\n'.repeat(20)],
   ['of links', '- [Summary](#summary)\n- [Conclusion](#conclusion)'],
 ])('contents %s are not taken for the summary', (_, contents) => {
@@ -78,6 +79,28 @@ test.each([
   );
   expect(reads(source, 'opening', GIST)).toBe(true);
   expect(reads(source, 'ending', VERDICT)).toBe(true);
+});
+
+test('without a summary, the end of the introduction is read, and the discussion beside the conclusion', () => {
+  const finding = 'The channel lost a foot of depth each year. '
+    .repeat(9)
+    .trim();
+  const source = markdownFile(
+    `# Introduction\n\n${paragraphs(5000)}${GIST}\n\n# Methods\n\n${paragraphs(90_000)}# Discussion\n\n${finding}\n\n${paragraphs(9000)}# Conclusion\n\n${VERDICT}`,
+  );
+  expect(reads(source, 'aim', GIST, 12)).toBe(true);
+  expect(reads(source, 'conclusion', finding, 12)).toBe(true);
+  expect(reads(source, 'conclusion', VERDICT, 12)).toBe(true);
+});
+
+test('a document that is a licence opens where its words do', () => {
+  const grant = 'This License hereby lets you share the chart. '
+    .repeat(7)
+    .trim();
+  const source = textFile(
+    `${grant}\n\n${LICENCE.slice(0, 1500)}\n\n${GIST}\n\n${LICENCE.repeat(4)}`,
+  );
+  expect(reads(source, 'opening', grant)).toBe(true);
 });
 
 test('a licence is read last, and marked', () => {

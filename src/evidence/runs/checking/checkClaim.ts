@@ -9,8 +9,10 @@ import type { Sentence } from '../../../types/reading';
 import type { Citation, Claim, Wording } from '../../../types/run';
 import { locateQuote } from '../../locating/locateQuote';
 import { isBorneOut } from '../../wording/isBorneOut';
+import type { Statement } from '../choosing/statements';
 import { inOrder } from '../reading/passages';
 import type { Draft } from '../writing/readReply';
+import { drawsOnAll, statementAround } from './joinedSentences';
 import { limitingLeadIn } from './listLeadIn';
 import { carriedOn } from './quoteExtent';
 import { wordingsOf } from './wordings';
@@ -76,7 +78,7 @@ function ownWords(source: SourceText, sentences: Sentence[]): string {
 export interface Given {
   /** Merged, so that chunks which touch are one stretch. */
   ranges: TextRange[];
-  sentences: Sentence[];
+  sentences: Statement[];
 }
 
 function claimOf(
@@ -117,16 +119,21 @@ export function checkClaim(
   given: Given,
   { quotes, claim }: Pick<Draft, 'quotes' | 'claim'>,
 ): Claim {
-  const found = quotes
+  const places = quotes
     .slice(0, MOST_CITATIONS)
     .flatMap(quote => bestPlace(source, placesOf(source, given, quote), claim));
-  if (found.length === 0) {
+  if (places.length === 0) {
     return unverifiedClaim(claim);
   }
+  const joined = places.flatMap(
+    it => statementAround(it, given.sentences) ?? [],
+  );
+  const found = [...places, ...joined];
   const citedFor = (text: string) =>
     mergeRanges(found.map(quote => carriedOn(quote, given.sentences, text)));
-  const wording = wordingsOf(claim, quotes).find(text =>
-    bearsOut(source, found, text),
+  const wording = wordingsOf(claim, quotes).find(
+    text =>
+      joined.every(it => drawsOnAll(it, text)) && bearsOut(source, found, text),
   );
   if (wording === undefined) {
     const said = ownWords(source, sentencesOf(source, found));

@@ -9,11 +9,6 @@ export interface Room {
   words: number;
 }
 
-/** A lead and three claims. */
-export const FEWEST_CLAIMS = 4;
-/** Kept free for each of those still to come, once there is a lead. */
-export const SHORT_CLAIM_WORDS = 18;
-
 export const wordsIn = (claims: { text: string }[]) =>
   claims.reduce((sum, { text }) => sum + countWords(text), 0);
 
@@ -41,12 +36,7 @@ export function withClaim(list: Claim[], claim: Claim, room: Room): Claim[] {
   }
   const all = [...list, claim];
   const cited = all.filter(each => each.supported);
-  const toCome =
-    cited.length === 1
-      ? 0
-      : Math.min(FEWEST_CLAIMS, room.claims) - cited.length;
-  const words = room.words - Math.max(0, toCome) * SHORT_CLAIM_WORDS;
-  if (claim.supported && !fits(cited, { ...room, words })) {
+  if (claim.supported && !fits(cited, room)) {
     return list;
   }
   return all

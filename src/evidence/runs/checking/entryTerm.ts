@@ -11,8 +11,7 @@ import type { Given } from './checkClaim';
 export function definedTerm(
   source: SourceText,
   { sentences }: Given,
-  { citations: [cited] }: Claim,
-  term: string | null,
+  { citations: [cited], term }: Claim,
 ): string | null {
   if (!cited || term === null) {
     return term;

@@ -9,12 +9,17 @@ const STRAY_BEFORE_MARK = /[ ;:](?=[,.](?: |$))/g;
 const SPEAKER_AND_OPENER = /^((?:[^:,]{1,40}: )?)([^,:]{1,24}), /;
 const HESITATION = /\b(?:[Uu][mh]|[Ee]rm)\b(?: ?,)? /g;
 
+const capitalized = (text: string) =>
+  text.replace(/^[a-zà-ÿ](?=[a-zà-ÿ'’]*[ ,])/, letter => letter.toUpperCase());
+
 function withoutOpener(claim: string): string {
   const [whole, speaker, opener] = SPEAKER_AND_OPENER.exec(claim) ?? [];
   const isSpare =
     whole !== undefined &&
     wordsOf(opener, lexiconOf(claim)).every(word => is(word, 'spare'));
-  return isSpare ? speaker + claim.slice(whole.length) : claim;
+  return isSpare
+    ? speaker + capitalized(claim.slice(whole.length))
+    : capitalized(claim);
 }
 
 /** A model copies what makes sense only on the page: "However,", "[12]", "um". */
@@ -25,7 +30,7 @@ function tidied(claim: string): string {
     : claim;
   return withoutOpener(
     fluent.replace(POINTERS, '').replace(STRAY_BEFORE_MARK, ''),
-  ).replace(/^[a-zà-ÿ](?=[a-zà-ÿ'’]*[ ,])/, letter => letter.toUpperCase());
+  );
 }
 
 /** What the model may have meant to say, the best to show first. Each has yet to be checked. */

@@ -1,62 +1,38 @@
-import {
-  stopWordsFor,
-  termsOf,
-  type StopWords,
-} from '../../../document/fold/terms';
+import { stopWordsFor } from '../../../document/fold/terms';
 import type { Sentence } from '../../../types/reading';
 import { countWords } from '../../wording/countWords';
 import { lexiconOf } from '../../wording/language';
+import { is, wordsOf } from '../../wording/words';
 import type { RunState } from '../runState';
-import { fitness, highestFitness, placeOf, type Place } from './fitness';
+import { placeOf, type Place } from './place';
+import { signsIn } from './signs';
+import { subjectsOf, type Subjects } from './subjects';
+import { weighed, worthOf, type Worth } from './worth';
 
-/** The terms of some words, and each pair of neighbouring ones. */
-export interface Subjects {
-  terms: string[];
-  pairs: string[];
-}
-
-interface Statement extends Subjects {
+export interface Candidate extends Subjects {
   sentence: Sentence;
-  /** The sentence without its speaker's name. */
-  said: string;
   words: number;
   place: Place;
+  /** It opens with a word such as "he" or "but". */
+  leansBack: boolean;
+  /** By its form and place, whatever it is about. */
+  worth: Worth;
 }
 
-export interface Candidate extends Statement {
-  /** What it is worth whatever the model noted. The first call is slow. */
-  worth(): number;
-  highestWorth: number;
-}
+const SIGNPOST = worthOf(0.3, 0.3);
+const EARLY_SIGNPOST = worthOf(0, 2);
+const LEANING_BACK = worthOf(-0.2);
+const NOT_PROSE = worthOf(-2);
+const FULL_LENGTH = worthOf(0.6);
+const TOO_SHORT = worthOf(-1.5);
+const TOO_LONG = worthOf(-0.8);
+const WORDS = { fewest: 8, full: 25, most: 35 };
+const PROSE = ['paragraph', 'listItem', 'quote'];
+const SENTENCES_A_TURN = 60;
 
-const RECURRING_TERMS = 0.7;
-const RECURRING_PAIRS = 1.1;
-/** With fewer terms, a sentence may hold little but a recurring name. */
-const FULL_STATEMENT = 9;
-export const SENTENCES_A_TURN = 100;
-
-export function subjectsOf(text: string, stopWords: StopWords): Subjects {
-  const all = termsOf(text, stopWords).filter(
-    term => term.length > 2 || term > 'zz' || !/^\w+$/.test(term),
-  );
-  const pairs = all.slice(1).map((term, at) => all[at] + ' ' + term);
-  return { terms: [...new Set(all)], pairs: [...new Set(pairs)] };
-}
-
-/** From 0 to 1, how much of each sentence the others come back to. */
-function recurrence(statements: Statement[], key: keyof Subjects): number[] {
-  const uses = new Map<string, number>();
-  statements.forEach(statement =>
-    statement[key].forEach(it => uses.set(it, (uses.get(it) ?? 0) + 1)),
-  );
-  const scores = statements.map(
-    statement =>
-      statement[key].reduce((sum, it) => sum + Math.log(uses.get(it) ?? 1), 0) /
-      (statement.words + 8),
-  );
-  // The very highest are often one formula said again.
-  const high = [...scores].sort((a, b) => b - a)[2] || 1;
-  return scores.map(score => Math.min(1, score / high));
+function withoutSpeaker({ text, speaker }: Sentence): string {
+  const label = `${speaker}: `;
+  return text.startsWith(label) ? text.slice(label.length) : text;
 }
 
 export async function weighSentences(run: RunState, sentences: Sentence[]) {
@@ -67,37 +43,31 @@ export async function weighSentences(run: RunState, sentences: Sentence[]) {
     .join(' ');
   const stopWords = stopWordsFor(taste);
   const lexicon = lexiconOf(taste);
-  const statements: Statement[] = [];
+  const candidates: Candidate[] = [];
   for (const sentence of sentences) {
-    const label = `${sentence.speaker}: `;
-    const said = sentence.text.slice(
-      sentence.text.startsWith(label) ? label.length : 0,
-    );
+    const said = withoutSpeaker(sentence);
     const words = countWords(said);
-    const place = placeOf(run, sentence);
+    const place = placeOf(run.source, sentence);
     const { terms, pairs } = subjectsOf(said, stopWords);
-    statements.push({ terms, pairs, sentence, said, words, place });
-    if (statements.length % SENTENCES_A_TURN === 0) {
+    const { signposts, ...signs } = signsIn(said);
+    const [first] = wordsOf(said.slice(0, 16), lexicon);
+    const leansBack =
+      signposts === 0 && is(first, 'pronoun', 'and', 'contrast');
+    const worth = weighed([
+      [place.worth, 1],
+      [signs.worth, 1],
+      [SIGNPOST, signposts],
+      [EARLY_SIGNPOST, Math.min(1, signposts) * place.earliness],
+      [LEANING_BACK, +leansBack],
+      [NOT_PROSE, +!PROSE.includes(sentence.kind)],
+      [FULL_LENGTH, Math.min(1, words / WORDS.full)],
+      [TOO_SHORT, +(words < WORDS.fewest)],
+      [TOO_LONG, Math.max(0, words / WORDS.most - 1)],
+    ]);
+    candidates.push({ terms, pairs, sentence, words, place, leansBack, worth });
+    if (candidates.length % SENTENCES_A_TURN === 0) {
       await run.pause();
     }
   }
-  const terms = recurrence(statements, 'terms');
-  await run.pause();
-  const pairs = recurrence(statements, 'pairs');
-  await run.pause();
-  const candidates = statements.map((statement, at): Candidate => {
-    const { sentence, said, words, place } = statement;
-    const recurring =
-      (RECURRING_TERMS * terms[at] + RECURRING_PAIRS * pairs[at]) *
-      Math.min(1, statement.terms.length / FULL_STATEMENT);
-    let fit: number | undefined;
-    return Object.assign(statement, {
-      highestWorth: place.worth + highestFitness(sentence, words) + recurring,
-      worth() {
-        fit ??= fitness({ ...sentence, text: said }, words, lexicon);
-        return place.worth + fit + recurring;
-      },
-    });
-  });
   return { candidates, stopWords };
 }

@@ -1,192 +1,111 @@
-import { unpaged } from '../../../document/pages';
-import { sentencesIn } from '../../../document/sentences';
+import { overlaps } from '../../../document/ranges';
 import type { Sentence } from '../../../types/reading';
+import { withPauses } from '../../sampling/steps';
 import { countWords } from '../../wording/countWords';
-import {
-  FEWEST_CLAIMS,
-  SHORT_CLAIM_WORDS,
-  wordsIn,
-} from '../checking/claimList';
 import { inOrder } from '../reading/passages';
 import type { RunState } from '../runState';
-import {
-  SENTENCES_A_TURN,
-  subjectsOf,
-  weighSentences,
-  type Candidate,
-  type Subjects,
-} from './candidates';
+import { weighSentences, type Candidate } from './candidates';
+import { scoringSteps, type Guidance } from './scores';
+import { statementOf, type Statement } from './statements';
 
-const NOTED_IN_LEAD = 2.5;
-const NOTED = 1.6;
-/** Earlier notes are not kept, so for "Read more" their sentences count as this close. */
-const NOTED_BEFORE = 0.5;
-/** What is left of a noted subject once a chosen sentence has it. */
-const FADING = 0.5;
-/** A subject that one sentence in so many has, such as the hero's name, tells little. */
-const COMMON = 8;
-const SAID_AGAIN = 2.5;
-/** So that a summary has the document's start and its outcome. */
-const SECTION_NOT_YET_CITED = 0.3;
+/** A lead and three claims. */
+export const FEWEST_CLAIMS = 4;
+/** Kept free for each of those still to come. */
+const SHORT_CLAIM_WORDS = 18;
+const SAID_AGAIN = 3;
+/** For each word of the neighbours that a sentence needs. */
+const BORROWED_WORD = 0.02;
 /** All must fit untrimmed, or the last would be lost, which is often the outcome. */
-const TOO_LONG = 10;
+const TOO_LONG = 20;
+/** Only so many are weighed again after each choice. */
+const SHORTLIST = 60;
 
-/** From 0 to 1, how closely a sentence says what was noted and is not yet `said`. */
-function closenessTo(noted: Subjects, candidates: Candidate[]) {
-  const wanted = new Set([...noted.terms, ...noted.pairs]);
-  const uses = new Map<string, number>();
-  const shared = new Map(
-    candidates.map(candidate => {
-      const { terms, pairs } = candidate;
-      const own = terms.concat(pairs).filter(it => wanted.has(it));
-      own.forEach(it => uses.set(it, (uses.get(it) ?? 0) + 1));
-      return [candidate, own];
-    }),
-  );
-  const rarity = (subject: string) =>
-    (subject.includes(' ') ? 0.5 : 1) *
-    Math.log(1 + candidates.length / (COMMON * (uses.get(subject) ?? 1)));
-  const raw = (candidate: Candidate, said?: Set<string>) =>
-    (shared.get(candidate) ?? []).reduce(
-      (sum, it) => sum + rarity(it) * (said?.has(it) ? FADING : 1),
-      0,
-    ) / Math.sqrt(candidate.terms.length + 12);
-  const closest = Math.max(...candidates.map(it => raw(it))) || 1;
-  return (candidate: Candidate, said?: Set<string>) =>
-    raw(candidate, said) / closest;
+function bestFirst<T>(all: T[], scoreOf: (one: T) => number): T[] {
+  return all
+    .map(one => ({ one, score: scoreOf(one) }))
+    .sort((a, b) => b.score - a.score)
+    .map(({ one }) => one);
 }
 
-/** `terms` are those of the first that the second may have. */
-function likeness(a: Candidate, b: Candidate, terms: string[]): number {
-  const shared = terms.filter(term => b.terms.includes(term)).length;
+function likeness(a: Candidate, b: Candidate): number {
+  const shared = a.terms.filter(term => b.terms.includes(term)).length;
   return shared / (Math.min(a.terms.length, b.terms.length) + 2);
 }
 
-type Score = (candidate: Candidate) => number;
-
-/** Finds the first candidate with the best score, and scores only those whose `highest` could beat it. */
-function createContest(run: RunState, candidates: Candidate[], highest: Score) {
-  const ranked = candidates
-    .map((candidate, at) => ({ at, limit: highest(candidate) }))
-    .sort((a, b) => b.limit - a.limit);
-  return async (scoreOf: Score) => {
-    let best = { at: 0, score: -Infinity };
-    for (let rank = 0; ranked[rank]?.limit >= best.score; rank++) {
-      const { at } = ranked[rank];
-      const score = scoreOf(candidates[at]);
-      if (score > best.score || (score === best.score && at < best.at)) {
-        best = { at, score };
-      }
-      if (rank % SENTENCES_A_TURN === 0) {
-        await run.pause();
-      }
-    }
-    return candidates[best.at];
-  };
-}
-
-/** The best sentence of each of the document's parts, in order. */
-function onePerPart(
-  candidates: Candidate[],
-  parts: number,
-  score: Score,
-): Sentence[] {
-  const edge = (part: number) => Math.round((part * candidates.length) / parts);
+/** The best of each of so many equal parts, in order. */
+function onePerPart<T>(all: T[], parts: number, scoreOf: (one: T) => number) {
+  const edge = (part: number) => Math.round((part * all.length) / parts);
   return Array.from({ length: parts }).flatMap((_, part) =>
-    candidates
-      .slice(edge(part), edge(part + 1))
-      .sort((a, b) => score(b) - score(a))
-      .slice(0, 1)
-      .map(({ sentence }) => sentence),
+    bestFirst(all.slice(edge(part), edge(part + 1)), scoreOf).slice(0, 1),
   );
 }
 
 /**
- * The sentences that best say what the model noted: the one for its first
+ * The statements that best say what the model noted: the one for its main
  * point, which leads, and then the others in document order.
  */
 export async function chooseSentences(
   run: RunState,
   sentences: Sentence[],
-  notes: string[],
-  earlier: { lead?: string; sentences: Sentence[] },
-): Promise<Sentence[]> {
-  if (sentences.length === 0) {
-    return [];
-  }
+  guidance: Guidance,
+): Promise<Statement[]> {
+  const { mostClaims, words: { enough = Infinity, most = Infinity } = {} } =
+    run.task;
   const { candidates, stopWords } = await weighSentences(run, sentences);
-  const closeness = (text: string) =>
-    closenessTo(subjectsOf(text, stopWords), candidates);
-  const note = unpaged('text', notes[0] ?? '');
-  const [mainPoint] = sentencesIn(note, { start: 0, end: note.text.length });
-  const toMainPoint = closeness(earlier.lead ?? mainPoint?.text ?? '');
-  const toNewNotes = closeness(notes.join('\n'));
-  const chosenBefore = new Set(earlier.sentences.map(({ start }) => start));
-  const toNotes = (it: Candidate, said?: Set<string>) =>
-    Math.max(
-      toNewNotes(it, said),
-      chosenBefore.has(it.sentence.start) ? NOTED_BEFORE : 0,
-    );
+  const worth = await withPauses(
+    scoringSteps(candidates, stopWords, guidance),
+    run.pause,
+  );
+  const scored = candidates.map(own => ({ own, ...worth(own) }));
   if (run.kind === 'outline') {
-    return onePerPart(
-      candidates,
-      run.task.mostClaims,
-      it => it.worth() + NOTED * toNotes(it),
+    return onePerPart(scored, mostClaims, it => it.asClaim).map(
+      it => it.own.sentence,
     );
   }
-  // A document's own summary opens with its main point, so that place counts twice.
-  const asLead = (it: Candidate, worth: number) =>
-    worth +
-    NOTED_IN_LEAD * toMainPoint(it) +
-    toNotes(it) +
-    (it.place.section === 'summary' ? it.place.worth : 0);
-  const bestLead = createContest(run, candidates, it =>
-    asLead(it, it.highestWorth),
-  );
-  const chosen = [await bestLead(it => asLead(it, it.worth()))];
-  const bestOther = createContest(
-    run,
-    candidates,
-    it =>
-      it.highestWorth +
-      NOTED * toNotes(it) +
-      (it.place.section ? SECTION_NOT_YET_CITED : 0),
-  );
 
-  const { mostClaims, words } = run.task;
-  const most = Math.min(mostClaims, candidates.length);
-  // One more than a summary needs, in case the model passes one over.
-  const missing = () => Math.max(0, FEWEST_CLAIMS + 1 - chosen.length);
-  const length = () => wordsIn(chosen.map(it => it.sentence));
-  while (
-    chosen.length < most &&
-    (missing() > 0 || length() < (words?.enough ?? Infinity))
-  ) {
-    const room =
-      (words?.most ?? Infinity) -
-      length() -
-      SHORT_CLAIM_WORDS * Math.max(0, missing() - 1);
-    const said = new Set(chosen.flatMap(it => [...it.terms, ...it.pairs]));
-    const cited = [null, ...chosen.map(it => it.place.section)];
-    chosen.push(
-      await bestOther(it => {
-        if (chosen.includes(it)) {
-          return -Infinity;
-        }
-        const saidAgain = it.terms.filter(term => said.has(term));
-        const alike = Math.max(
-          ...chosen.map(other => likeness(it, other, saidAgain)),
-        );
-        return (
-          it.worth() +
-          NOTED * toNotes(it, said) +
-          (cited.includes(it.place.section) ? 0 : SECTION_NOT_YET_CITED) -
-          SAID_AGAIN * alike ** 2 -
-          (countWords(it.sentence.text) > room ? TOO_LONG : 0)
-        );
-      }),
+  const shortlist = (best: typeof scored) =>
+    best.slice(0, SHORTLIST).map(it => {
+      const statement = statementOf(run.source, candidates, it.own);
+      return { ...it, statement, words: countWords(statement.text) };
+    });
+  const leads = shortlist(bestFirst(scored, it => it.asClaim + it.asLead));
+  let open = shortlist(bestFirst(scored, it => it.asClaim));
+  const chosen: typeof open = [];
+  const said = new Set<string>();
+  let words = 0;
+
+  function scoreNow(it: (typeof open)[number]): number {
+    const toCome = Math.max(0, FEWEST_CLAIMS - chosen.length - 1);
+    const fits = words + it.words + SHORT_CLAIM_WORDS * toCome <= most;
+    const alike = Math.max(
+      0,
+      ...chosen.map(({ own }) => likeness(it.own, own)),
+    );
+    return (
+      worth(it.own, said).asClaim +
+      (chosen.length === 0 ? it.asLead : 0) -
+      SAID_AGAIN * alike ** 2 -
+      BORROWED_WORD * (it.words - it.own.words) -
+      (fits ? 0 : TOO_LONG)
     );
   }
-  const [lead, ...others] = chosen.map(({ sentence }) => sentence);
-  return [lead, ...inOrder(others)];
+
+  while (
+    open.length > 0 &&
+    chosen.length < mostClaims &&
+    (chosen.length < FEWEST_CLAIMS || words < enough)
+  ) {
+    await run.pause();
+    const [best] = bestFirst(chosen.length === 0 ? leads : open, scoreNow);
+    chosen.push(best);
+    words += best.words;
+    [...best.own.terms, ...best.own.pairs].forEach(it => said.add(it));
+    open = open.filter(
+      ({ statement }) =>
+        !overlaps(statement, best.statement) &&
+        statement.text !== best.statement.text,
+    );
+  }
+  const statements = chosen.map(it => it.statement);
+  return [...statements.slice(0, 1), ...inOrder(statements.slice(1))];
 }

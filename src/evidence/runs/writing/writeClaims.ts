@@ -1,76 +1,34 @@
 import { ModelError } from '../../../types/errors';
-import type { Claim, Ending } from '../../../types/run';
+import type { Ending } from '../../../types/run';
 import {
   checkClaim,
   unverifiedClaim,
   type Given,
 } from '../checking/checkClaim';
-import { FEWEST_CLAIMS, withClaim, wordsIn } from '../checking/claimList';
-import {
-  definedTerm,
-  headingAbove,
-  unnamedSpeaker,
-} from '../checking/entryTerm';
-import { PLANNED_MS } from '../model/pace';
 import { statementsAmong } from '../reading/sentenceList';
-import { READING_SHARE, type RunState } from '../runState';
+import type { RunState } from '../runState';
+import { createClaimCollector } from './claimCollector';
 import { meaningOfProse } from './proseReply';
-import { breaksOff, readReply, type Draft } from './readReply';
+import { breaksOff, readReply } from './readReply';
 import { echoesExample, entriesAskedFor } from './writingPrompt';
-
-/** The next claim may take this many times as long as those so far. */
-const LONG_CLAIM = 1.3;
 
 interface Writing extends Given {
   prompt: string;
   /** Called as soon as the model has answered. */
   onAnswer?(): void;
-}
-
-function claimFrom({ kind, source }: RunState, given: Given, draft: Draft) {
-  const claim = checkClaim(source, given, draft);
-  if (kind === 'glossary') {
-    return { ...claim, term: definedTerm(source, given, claim, draft.term) };
-  }
-  return kind === 'outline'
-    ? { ...claim, term: headingAbove(source, given, claim) }
-    : { ...claim, term: unnamedSpeaker(source, claim) };
-}
-
-/** Adds up to `count` claims to the run's result, and shows each. */
-export function createClaimCollector(run: RunState, count: number) {
-  const inherited = run.outcome().items;
-  const words = run.task.words?.most ?? Infinity;
-  const room = { claims: inherited.length + count, words };
-  const cited = () =>
-    run.outcome().items.filter(it => it.supported && !inherited.includes(it));
-  const fullness = () =>
-    Math.max(cited().length / count, wordsIn(cited()) / words);
-  const startedAt = run.model.elapsedMs();
-  let offered = 0;
-  let isOutOfTime = false;
-  return {
-    /** A summary that has its lead and three claims is whole, so it does not risk the time limit for one more. */
-    isFull: () =>
-      fullness() >= 1 ||
-      (isOutOfTime && !run.task.isList && cited().length >= FEWEST_CLAIMS),
-    add(claim: Claim): void {
-      const nowMs = run.model.elapsedMs();
-      isOutOfTime =
-        nowMs + (LONG_CLAIM * (nowMs - startedAt)) / ++offered > PLANNED_MS;
-      run.record({ items: withClaim(run.outcome().items, claim, room) });
-      run.show('writing', READING_SHARE + (1 - READING_SHARE) * fullness());
-    },
-  };
+  /** Called when a claim has been checked. */
+  onClaim?(): void;
+  /** True ends the reply where it is. */
+  mustEnd?(): boolean;
 }
 
 /** Has the model write, and checks each claim as it closes. */
 export async function writeClaims(
   run: RunState,
-  { prompt, onAnswer, ...given }: Writing,
+  { prompt, onAnswer, onClaim, mustEnd = () => false, ...given }: Writing,
 ): Promise<Ending> {
   const count = entriesAskedFor(run, given.sentences);
-  const claims = createClaimCollector(run, count);
+  const claims = createClaimCollector(run, given);
   let written = 0;
   let closedUpTo = -1;
 
@@ -84,14 +42,19 @@ export async function writeClaims(
             onAnswer?.();
           }
           if (!claims.isFull() && !echoesExample(draft)) {
-            claims.add(claimFrom(run, given, draft));
+            const claim = checkClaim(run.source, given, draft);
+            claims.add({ ...claim, term: draft.term });
+            onClaim?.();
           }
         }
       }
-      return claims.isFull();
+      return claims.isFull() || mustEnd();
     },
   });
 
+  if (mustEnd()) {
+    return 'cutOff';
+  }
   if (written === 0) {
     const meaning = meaningOfProse(reply, run.kind === 'answer');
     const isResult =

@@ -8,13 +8,13 @@ type Asked = Pick<RunState, 'kind' | 'task' | 'question'>;
 
 const FORMAT = `For each sentence, write one JSON object:
 - "quote": the first five words of the sentence, copied exactly.
-- "claim": the sentence cut to its main statement. Delete its opener, its brackets and its closing side remark. Keep all other words exactly as they are.`;
+- "claim": the sentence word for word, without its fillers, its brackets and its closing side remark. Only delete: never change, add or move a word.`;
 
-/** Without the second example, a small model starts its claim where the quote ends. */
-const EXAMPLE = `Example: for "After a long debate, the board agreed to close the old mill in May, as the engineers had advised." write
-{"quote": "After a long debate, the", "claim": "The board agreed to close the old mill in May."}
-and for "The new pump will cost the town about $900 a year (see Table 2), which is less than the old one." write
-{"quote": "The new pump will cost", "claim": "The new pump will cost the town about $900 a year."}`;
+/** Without the first example, a small model starts its claim where the quote ends. Without the second, it rewords speech. */
+const EXAMPLE = `Example: for "The new pump will cost the town about $900 a year (see Table 2), which is less than the old one." write
+{"quote": "The new pump will cost", "claim": "The new pump will cost the town about $900 a year."}
+and for "So, um, the board is gonna close the the old mill, you know, in May." write
+{"quote": "So, um, the board is", "claim": "The board is gonna close the old mill in May."}`;
 /** Asked only for a sentence's first words, the model quotes any that mentions the term. */
 const GLOSSARY_FORMAT = `For each term, write one JSON object: {"term": "...", "quote": "...", "claim": "..."}
 - "quote": the exact words that define it. They are checked by a text search, so do not change, skip or add any word.

@@ -26,7 +26,7 @@ module.exports = {
   async summary(page, stop) {
     await openApp(page, {
       notes: RECORDED.notes,
-      replies: [...RECORDED.script, reply(INVENTED_CLAIM)],
+      replies: [...RECORDED.script, ...Array(2).fill(reply(INVENTED_CLAIM))],
     });
     await press(page, 'Open sample', 'Summarize');
     await stop('summary', button(page, 'Share'));
@@ -35,7 +35,10 @@ module.exports = {
     await press(page, 'Back to summary', 'Context used');
     await stopAt(stop, 'context-used', byId(page, 'context-passage').nth(2));
     await press(page, 'Regenerate');
-    await stop('summary-unverified', button(page, 'Retry'));
+    await stopAt(stop, 'summary-unverified', text(page, 'unverified claim'));
+    await tab(page, 'Extract');
+    await press(page, 'Extract');
+    await stop('extract-unverified', button(page, 'Retry'));
   },
 
   async 'a summary and its evidence'(page, stop) {

@@ -1,0 +1,109 @@
+import { shownText } from '../../../src/document/snippets';
+import { finishRun, replyOf, textsOf } from '../../support/scriptedRun';
+import { textFile } from '../../support/sourceTexts';
+
+const WANT = 'A ferry pilot wanted one quiet crossing before she retired.';
+const TWIST = 'The stowaway in her engine room had other plans.';
+const SCENES = [
+  'Rain ran down the wheelhouse glass as the ferry left the quay. The pilot turned her head and looked at the harbor lights for a long time. The engine beat slowly under her feet, and the gulls followed the ferry out past the last buoy into the grey water of the sound.',
+  '"Keep the ferry steady," the pilot said.',
+  'The mate nodded and leaned on the rail of the ferry.',
+  'The stowaway had been hiding in the engine room since the morning.',
+].join('\n\n');
+const STORY_NOTE = 'A ferry pilot finds a stowaway on her last crossing.';
+
+const story = (...opening) =>
+  textFile(['THE LAST CROSSING', ...opening, SCENES].join('\n\n'));
+const withStandfirst = story('By The Harbor Desk', `${WANT} ${TWIST}`);
+const citedIn = ({ items }) =>
+  items.map(it => shownText(it.citations[0]).replace('\n', ' '));
+
+async function leadOf(source, note) {
+  return citedIn(await finishRun({ source, notes: [note] }))[0];
+}
+
+test.each([
+  ['under the byline', withStandfirst],
+  ['above it', story(`${WANT} ${TWIST}`, 'BY THE HARBOR DESK')],
+  [
+    "after an editor's note",
+    story(
+      'By The Harbor Desk',
+      '[This piece first ran in our spring issue.]',
+      `${WANT} ${TWIST}`,
+    ),
+  ],
+])('a standfirst %s leads, whole', async (_, source) => {
+  expect(await leadOf(source, STORY_NOTE)).toBe(`${WANT} ${TWIST}`);
+});
+
+test.each([
+  'Copyright stays with the owner, and all rights are reserved by her.',
+  'Department of Marine Studies, University of the Northern Isles.',
+])('%j is no standfirst', async line => {
+  const source = story('By The Harbor Desk', line);
+  expect(await leadOf(source, STORY_NOTE)).not.toBe(line);
+});
+
+test('a meeting leads with what it is for, and leaves out its courtesies', async () => {
+  const purpose =
+    'This meeting is to settle the budget for the new footbridge.';
+  const run = await finishRun({
+    notes: ['The parish council discussed the budget for a new footbridge.'],
+    source: textFile(
+      [
+        `Chair: Welcome to the parish council and its footbridge talks. ${purpose}`,
+        ...['steel', 'oak', 'stone', 'iron', 'larch', 'brick', 'rope'].map(
+          (stuff, at) =>
+            `${at % 2 ? 'Chair' : 'Clerk'}: A deck of ${stuff} on the new footbridge will last about ${at + 2}0 years.`,
+        ),
+      ].join('\n\n'),
+    ),
+  });
+  expect(citedIn(run)[0]).toBe(purpose);
+  expect(citedIn(run).join()).not.toContain('Welcome');
+});
+
+test.each([
+  ['in its paragraph', ' ', true],
+  ['on the line above', '\n', true],
+  ['in another paragraph', '\n\n', false],
+])('a sentence that leans on one %s', async (_, gap, isJoined) => {
+  const dam =
+    'Engineers from the water board inspected the upper dam during the spring.';
+  const leaning =
+    'They found a crack that runs the whole height of the spillway.';
+  const note = 'A crack was found that runs the whole height of the spillway.';
+  expect(await leadOf(textFile(dam + gap + leaning), note)).toBe(
+    isJoined ? `${dam} ${leaning}` : leaning,
+  );
+});
+
+test.each([
+  [`A ferry pilot wanted one quiet crossing. ${TWIST}`, 'model'],
+  [WANT, 'document'],
+  [TWIST, 'document'],
+  [`${WANT} The stowaway had no plans.`, 'document'],
+])(
+  'on two joined sentences, %j is in the words of the %s',
+  async (claim, wording) => {
+    const run = await finishRun({
+      source: withStandfirst,
+      notes: [STORY_NOTE],
+      script: [replyOf(['A ferry pilot wanted one', claim])],
+    });
+    const both = `${WANT} ${TWIST}`;
+    expect(run.items[0]).toMatchObject({
+      wording,
+      citations: [{ excerpt: both }],
+    });
+    expect(textsOf(run)[0]).toBe(wording === 'model' ? claim : both);
+  },
+);
+
+test('a sentence that the document repeats is sent to be written once', async () => {
+  const run = await finishRun({
+    source: textFile(`${WANT}\n\n${TWIST}\n\n${WANT}`),
+  });
+  expect(run.prompts.at(-1).split(WANT)).toHaveLength(2);
+});
