@@ -1,5 +1,7 @@
 import { blocksIn } from '../../document/blocks';
+import { BULLET } from '../../document/parsing/listMarkers';
 import type { SourceText, TextRange } from '../../types/document';
+import type { Block } from '../../types/reading';
 import type { FormulaCounter } from './boilerplate';
 import { contentsShare } from './contents';
 import { createParagraphFinder } from './keyParagraphs';
@@ -23,11 +25,14 @@ const LONGEST_INTRODUCTION = 10_000;
 const OPENS_AS_PROSE =
   /^(?:.{1,60}\n\s*)?(?:.{60}|.{25,}\n.{25}|.*(?:[a-zа-я][.!?]\s|[。，、]))/;
 
+const RUN_IN_TITLE = /^\p{Lu}[\p{Lu} ]{3,40}:/u;
+const OPENS_AS_LIST = new RegExp(`^(?:${BULLET})`);
+
 /** An entry of the contents is followed by dots or by more entries. */
 function leadsToProse(text: string, title: Title): boolean {
   const words = text.slice(title.end, title.end + 500);
   return (
-    OPENS_AS_PROSE.test(words) &&
+    (OPENS_AS_PROSE.test(words) || OPENS_AS_LIST.test(words)) &&
     !/^[.…]/.test(words) &&
     contentsShare(words) === 0
   );
@@ -46,13 +51,13 @@ function sectionUnder(
   const isWrapped =
     own.spans[0]?.start < title.start &&
     /^\s*[a-z]/.test(text.slice(title.start, start));
+  const endsSection = (block: Block) =>
+    block.kind === 'heading'
+      ? block.level <= (own.kind === 'heading' ? own.level : Infinity)
+      : title.isRunIn && RUN_IN_TITLE.test(block.text);
   const end =
-    later.find(
-      block =>
-        block.kind === 'heading' &&
-        block.level <= (own.kind === 'heading' ? own.level : Infinity) &&
-        block.start > start + SHORTEST_SECTION,
-    )?.start ?? limit;
+    later.find(it => it.start > start + SHORTEST_SECTION && endsSection(it))
+      ?.start ?? limit;
 
   const isSection =
     !['aside', 'code', 'footnote'].includes(own.kind) && !isWrapped;

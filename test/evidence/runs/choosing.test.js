@@ -45,6 +45,20 @@ test.each([
   expect(await leadOf(source, STORY_NOTE)).not.toBe(line);
 });
 
+test('a standfirst leads though it is a question', async () => {
+  const question = 'What would you give for one quiet night at sea?';
+  const source = story('By The Harbor Desk', question);
+  expect(await leadOf(source, STORY_NOTE)).toBe(question);
+});
+
+test('a disclaimer in capitals does not lead', async () => {
+  const advice = 'Every chart should carry the date of its survey.';
+  const source = textFile(
+    `THE CHART IS PROVIDED AS IS, WITHOUT ANY PROMISE OF ITS SURVEY DATE.\n\n${advice}`,
+  );
+  expect(await leadOf(source, 'A chart needs a survey date.')).toBe(advice);
+});
+
 test('a meeting leads with what it is for, and leaves out its courtesies', async () => {
   const purpose =
     'This meeting is to settle the budget for the new footbridge.';

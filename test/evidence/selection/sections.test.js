@@ -1,5 +1,6 @@
 import { contains, mergeRanges } from '../../../src/document/ranges';
 import { sampleChunks } from '../../../src/evidence/sampling/sampleChunks';
+import { surveyOf } from '../../../src/evidence/sampling/survey';
 import { markdownFile, textFile } from '../../support/sourceTexts';
 import { fill, prose } from './documents';
 
@@ -101,6 +102,18 @@ test('a document that is a licence opens where its words do', () => {
     `${grant}\n\n${LICENCE.slice(0, 1500)}\n\n${GIST}\n\n${LICENCE.repeat(4)}`,
   );
   expect(reads(source, 'opening', grant)).toBe(true);
+});
+
+test('a closing summary can be a list', () => {
+  const points = '▶ Dredge in spring\n\n▶ Move the buoys';
+  const source = textFile(`${paragraphs(60_000)}Summary\n\n${points}`);
+  expect(reads(source, 'conclusion', points)).toBe(true);
+});
+
+test('a summary under a run-in title ends at the next one', () => {
+  const text = `SUMMARY: ${GIST}\n\nADDRESSES: ${paragraphs(9000)}`;
+  const [summary] = surveyOf(textFile(text), 'summary').sections;
+  expect(text.slice(summary.start, summary.end).trim()).toBe(GIST);
 });
 
 test('a licence is read last, and marked', () => {

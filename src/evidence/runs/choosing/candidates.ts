@@ -49,7 +49,10 @@ export async function weighSentences(run: RunState, sentences: Sentence[]) {
     const words = countWords(said);
     const place = placeOf(run.source, sentence);
     const { terms, pairs } = subjectsOf(said, stopWords);
-    const { signposts, ...signs } = signsIn(said);
+    const { signposts, ...signs } = signsIn({
+      text: said,
+      kind: sentence.kind,
+    });
     const [first] = wordsOf(said.slice(0, 16), lexicon);
     const leansBack =
       signposts === 0 && is(first, 'pronoun', 'and', 'contrast');

@@ -15,13 +15,14 @@ export interface Place {
 const SECTIONS: Record<KeySection['name'], Worth> = {
   summary: worthOf(1.2, 2),
   conclusion: worthOf(1.4, 0.8),
-  standfirst: worthOf(0.5, 3.6),
+  standfirst: worthOf(0.5, 6),
   opening: worthOf(0.3),
-  aim: worthOf(1),
+  aim: worthOf(1, -0.6),
   ending: worthOf(0.3),
 };
 const HALVING_LENGTH = 1800;
 const EARLY = worthOf(0.3, 1.3);
+const OPENS_SUMMARY = worthOf(0, 1);
 const APPARATUS = worthOf(-4);
 
 export function placeOf(source: SourceText, sentence: TextRange): Place {
@@ -36,7 +37,12 @@ export function placeOf(source: SourceText, sentence: TextRange): Place {
   const earliness = opens.name === 'summary' ? 0 : nearnessTo(opens);
   const parts: [Worth, number][] = [[EARLY, earliness]];
   if (section) {
-    parts.push([SECTIONS[section.name], nearnessTo(section)]);
+    const opensSummary =
+      section.name === 'summary' && sentence.start <= section.start;
+    parts.push(
+      [SECTIONS[section.name], nearnessTo(section)],
+      [OPENS_SUMMARY, +opensSummary],
+    );
   }
   return { section: section?.name ?? null, earliness, worth: weighed(parts) };
 }

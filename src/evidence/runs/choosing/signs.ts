@@ -1,15 +1,15 @@
+import type { Sentence } from '../../../types/reading';
 import { weighed, worthOf, type Worth } from './worth';
 
 type Sign = [RegExp, Worth];
 
 /** What keeps a sentence from standing alone, in any language. */
 const FLAWS: Sign[] = [
-  // A question, a piece of a sentence, and one that is left unfinished.
+  // A question, and a piece of a sentence.
   [/[?？]\W*$/, worthOf(-1.5)],
   [/^\P{L}*\p{Ll}/u, worthOf(-2)],
-  [/[^.!?。！？।"'”’»)」』\]]$|—\.?["”]?$/, worthOf(-1.5)],
-  // An editor's note or a copyright line, other people's work, and fine detail.
-  [/^\[|\.\]$|©|^Copyright [(\d]/, worthOf(-2)],
+  // An editor's note or a legal notice, other people's work, and fine detail.
+  [/^\[|\.\]$|©|^Copyright [(\d]|(?:[A-Z]{2,}\W+){8}/, worthOf(-2)],
   [/\[\d|et al\.|https?:|www\./, worthOf(-0.3)],
   [/[(=<±]/, worthOf(-0.2)],
   // A line of dialogue with its "he said".
@@ -20,7 +20,7 @@ const ENGLISH_SIGNS: Sign[] = [
   // It says what came of it all.
   [
     /\b(?:we|results|findings|data|study|trial|analysis) (?:\w+ )?(?:show|found|find|propose|present|report|demonstrat|identif|suggest|indicat|reveal|provide|conclude|develop)|\b(?:decided|voted|recommends|in conclusion|in summary|in short|taken together|overall,)/,
-    worthOf(0.4, 1.2),
+    worthOf(0.4, 1.8),
   ],
   // It says what something is, or what the authors did.
   [/\b(?:is|was|are|were) (?:an?|the|our)\b/, worthOf(0.25)],
@@ -30,6 +30,8 @@ const ENGLISH_SIGNS: Sign[] = [
     /\b(?:table|figure|fig\.?|section|appendix) s?[\da-z]\b(?![^(]*\))|^see |for (?:example|instance)/,
     worthOf(-0.8),
   ],
+  // An answer, which needs its question, and earlier work.
+  [/^(?:yeah|yes|no) ?,|\bprevious(?:ly)?\b/, worthOf(-0.5, -0.8)],
   // Courtesies, small talk and stumbling speech.
   [
     /^(?:\S+, ){0,2}welcome|\b(?:thanks?(?! to)|good (?:morning|afternoon))\b/,
@@ -37,7 +39,7 @@ const ENGLISH_SIGNS: Sign[] = [
   ],
   [/\b(?:i|me|my|your?)\b/, worthOf(-0.35)],
   [
-    /^(?:yeah|yes|no|okay|well|oh|right) ?,|\b(?:kind of|sort of|you know|i mean|like|stuff|things?|something)\b/,
+    /^(?:okay|well|oh|right) ?,|\b(?:kind of|sort of|you know|i mean|like|stuff|things?|something)\b/,
     worthOf(-0.35),
   ],
   [/\b(\w+) \1\b| [b-hj-z] /, worthOf(-0.35)],
@@ -52,18 +54,28 @@ const ENGLISH_SIGNS: Sign[] = [
   ],
 ];
 
+/** A list's items often have no full stop. */
+const UNFINISHED: Sign = [
+  /[^.!?。！？।"'”’»)」』\]]$|—\.?["”]?$/,
+  worthOf(-1.5),
+];
+const UNFINISHED_ITEM: Sign = [/[:,：]$/, UNFINISHED[1]];
 const OF_ITSELF =
   /\b(?:this|present|our) (?:\S+ ){0,4}?(?:study|paper|report|document|guide|publication|specification|work|article|essay|analysis|review|trial|proposal|meeting|session|talk)\b|\bhere,? we\b/;
 const OF_ITS_PURPOSE =
-  /\b(?:aim|aimed|purpose|objective|goal|mission|problem|decision|hypothesi[sz]ed|investigated?)\b/;
+  /\b(?:aim|aimed|purpose|objective|goal|mission|decision|hypothesi[sz]ed|investigated?)\b/;
 
 /** What a sentence's form and wording show, whatever it is about. */
-export function signsIn(text: string) {
+export function signsIn({ text, kind }: Pick<Sentence, 'text' | 'kind'>) {
   const lower = text.toLowerCase();
   const found = (signs: Sign[], words: string) =>
     signs.map(([sign, worth]): [Worth, number] => [worth, +sign.test(words)]);
   return {
-    worth: weighed([...found(FLAWS, text), ...found(ENGLISH_SIGNS, lower)]),
+    worth: weighed([
+      ...found([kind === 'listItem' ? UNFINISHED_ITEM : UNFINISHED], text),
+      ...found(FLAWS, text),
+      ...found(ENGLISH_SIGNS, lower),
+    ]),
     /** From 0 to 2: whether the text speaks of itself, and of what it is for. */
     signposts: +OF_ITSELF.test(lower) + +OF_ITS_PURPOSE.test(lower),
   };
