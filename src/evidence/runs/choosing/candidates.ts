@@ -2,6 +2,7 @@ import { stopWordsFor } from '../../../document/fold/terms';
 import type { Sentence } from '../../../types/reading';
 import { countWords } from '../../wording/countWords';
 import { lexiconOf } from '../../wording/language';
+import type { Lexicon } from '../../wording/lexicons/lexicon';
 import { is, wordsOf } from '../../wording/words';
 import type { RunState } from '../runState';
 import { placeOf, type Place } from './place';
@@ -35,6 +36,19 @@ function withoutSpeaker({ text, speaker }: Sentence): string {
   return text.startsWith(label) ? text.slice(label.length) : text;
 }
 
+/** Remembers first words, since few differ and reading one is slow. */
+function createPointingTest(lexicon: Lexicon) {
+  const known = new Map<string, boolean>();
+  return (sentence: string) => {
+    const first = sentence.slice(0, 16).split(' ')[0];
+    const points =
+      known.get(first) ??
+      is(wordsOf(first, lexicon)[0], 'pronoun', 'and', 'contrast');
+    known.set(first, points);
+    return points;
+  };
+}
+
 export async function weighSentences(run: RunState, sentences: Sentence[]) {
   const middle = Math.floor(sentences.length / 2);
   const taste = sentences
@@ -42,7 +56,7 @@ export async function weighSentences(run: RunState, sentences: Sentence[]) {
     .map(({ text }) => text)
     .join(' ');
   const stopWords = stopWordsFor(taste);
-  const lexicon = lexiconOf(taste);
+  const pointsBack = createPointingTest(lexiconOf(taste));
   const candidates: Candidate[] = [];
   for (const sentence of sentences) {
     const said = withoutSpeaker(sentence);
@@ -53,9 +67,7 @@ export async function weighSentences(run: RunState, sentences: Sentence[]) {
       text: said,
       kind: sentence.kind,
     });
-    const [first] = wordsOf(said.slice(0, 16), lexicon);
-    const leansBack =
-      signposts === 0 && is(first, 'pronoun', 'and', 'contrast');
+    const leansBack = signposts === 0 && pointsBack(said);
     const worth = weighed([
       [place.worth, 1],
       [signs.worth, 1],

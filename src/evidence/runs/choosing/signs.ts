@@ -54,11 +54,11 @@ const ENGLISH_SIGNS: Sign[] = [
   ],
 ];
 
-/** A list's items often have no full stop. */
 const UNFINISHED: Sign = [
   /[^.!?。！？।"'”’»)」』\]]$|—\.?["”]?$/,
   worthOf(-1.5),
 ];
+/** A list's items often have no full stop. */
 const UNFINISHED_ITEM: Sign = [/[:,：]$/, UNFINISHED[1]];
 const OF_ITSELF =
   /\b(?:this|present|our) (?:\S+ ){0,4}?(?:study|paper|report|document|guide|publication|specification|work|article|essay|analysis|review|trial|proposal|meeting|session|talk)\b|\bhere,? we\b/;
@@ -68,14 +68,13 @@ const OF_ITS_PURPOSE =
 /** What a sentence's form and wording show, whatever it is about. */
 export function signsIn({ text, kind }: Pick<Sentence, 'text' | 'kind'>) {
   const lower = text.toLowerCase();
-  const found = (signs: Sign[], words: string) =>
-    signs.map(([sign, worth]): [Worth, number] => [worth, +sign.test(words)]);
+  const ending = kind === 'listItem' ? UNFINISHED_ITEM : UNFINISHED;
+  const found = [ending]
+    .concat(FLAWS)
+    .filter(sign => sign[0].test(text))
+    .concat(ENGLISH_SIGNS.filter(sign => sign[0].test(lower)));
   return {
-    worth: weighed([
-      ...found([kind === 'listItem' ? UNFINISHED_ITEM : UNFINISHED], text),
-      ...found(FLAWS, text),
-      ...found(ENGLISH_SIGNS, lower),
-    ]),
+    worth: weighed(found.map(sign => [sign[1], 1])),
     /** From 0 to 2: whether the text speaks of itself, and of what it is for. */
     signposts: +OF_ITSELF.test(lower) + +OF_ITS_PURPOSE.test(lower),
   };

@@ -10,12 +10,12 @@ export const worthOf = (asClaim: number, asLead = 0): Worth => ({
   asLead,
 });
 
-/** The sum of some worths, each times how far it applies. */
+/** The sum of some worths, each times how far it applies. Taking a pair apart is slow on Hermes. */
 export function weighed(parts: [Worth, number][]): Worth {
   const sum = worthOf(0);
-  for (const [{ asClaim, asLead }, share] of parts) {
-    sum.asClaim += asClaim * share;
-    sum.asLead += asLead * share;
-  }
+  parts.forEach(part => {
+    sum.asClaim += part[0].asClaim * part[1];
+    sum.asLead += part[0].asLead * part[1];
+  });
   return sum;
 }

@@ -8,7 +8,7 @@ export interface Task {
   mostClaims: number;
   /** Sentences are chosen until they have the first, and the claims never pass the second. */
   words?: { enough: number; most: number };
-  /** The model first points at sentences, and then writes from those. */
+  /** The model first takes notes, and then writes from the sentences chosen by them. */
   readsInPasses?: boolean;
   /** "Read more" adds to a list, and writes a summary anew. */
   isList?: boolean;
