@@ -28,7 +28,7 @@ const APPARATUS = worthOf(-4);
 export function placeOf(source: SourceText, sentence: TextRange): Place {
   const { sections, body } = surveyOf(source, 'summary');
   const [opens] = sections;
-  const section = sections.findLast(range => overlaps(range, sentence));
+  const section = sections.filter(range => overlaps(range, sentence)).at(-1);
   if (!section && !body.some(range => overlaps(range, sentence))) {
     return { section: null, earliness: 0, worth: APPARATUS };
   }
