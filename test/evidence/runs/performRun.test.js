@@ -41,6 +41,15 @@ test('a list that breaks off says so', async () => {
   expect(textsOf(cut)).toEqual([BIRDS]);
 });
 
+test("the prompt's own examples are left out when the model echoes them", async () => {
+  const kind = 'actionItems';
+  const { prompts } = await finishRun({ kind });
+  const examples = prompts[0].match(/^\{"quote".*/gm);
+  const script = [[...examples, replyOf([BIRDS, BIRDS])].join('\n')];
+  expect(examples).toHaveLength(2);
+  expect(textsOf(await finishRun({ kind, script }))).toEqual([BIRDS]);
+});
+
 test('a busy model is asked again after the wait that it names', async () => {
   const busy = new ModelError('busy', { retryAfterMs: 7000 });
   const [prompt, waited] = await Promise.all([
