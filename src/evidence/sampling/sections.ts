@@ -1,5 +1,5 @@
 import { blocksIn } from '../../document/blocks';
-import { BULLET } from '../../document/parsing/listMarkers';
+import { isBulleted } from '../../document/parsing/listMarkers';
 import type { SourceText, TextRange } from '../../types/document';
 import type { Block } from '../../types/reading';
 import type { FormulaCounter } from './boilerplate';
@@ -26,13 +26,12 @@ const OPENS_AS_PROSE =
   /^(?:.{1,60}\n\s*)?(?:.{60}|.{25,}\n.{25}|.*(?:[a-zа-я][.!?]\s|[。，、]))/;
 
 const RUN_IN_TITLE = /^\p{Lu}[\p{Lu} ]{3,40}:/u;
-const OPENS_AS_LIST = new RegExp(`^(?:${BULLET})`);
 
 /** An entry of the contents is followed by dots or by more entries. */
 function leadsToProse(text: string, title: Title): boolean {
   const words = text.slice(title.end, title.end + 500);
   return (
-    (OPENS_AS_PROSE.test(words) || OPENS_AS_LIST.test(words)) &&
+    (OPENS_AS_PROSE.test(words) || isBulleted(words)) &&
     !/^[.…]/.test(words) &&
     contentsShare(words) === 0
   );

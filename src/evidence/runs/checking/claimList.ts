@@ -9,7 +9,7 @@ export interface Room {
   words: number;
 }
 
-export const wordsIn = (claims: { text: string }[]) =>
+export const wordsIn = (claims: Claim[]) =>
   claims.reduce((sum, { text }) => sum + countWords(text), 0);
 
 function isSaidAlready(claim: Claim, earlier: Claim): boolean {

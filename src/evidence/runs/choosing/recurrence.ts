@@ -1,14 +1,9 @@
-import type { Place } from './place';
+import type { Candidate } from './candidates';
 import { FADING, type Subjects } from './subjects';
-
-interface Mention extends Subjects {
-  words: number;
-  place: Place;
-}
 
 interface Uses {
   count: number;
-  first: Mention;
+  first: Candidate;
   isKey: boolean;
 }
 
@@ -20,7 +15,7 @@ const NEAR_OPENING = 0.55;
 const FIRST_MENTION = 0.35;
 
 /** From 0 to 1, how much of a sentence the others come back to, and is not yet `said`. `all` are in document order. */
-export function recurrence(all: Mention[], key: keyof Subjects) {
+export function recurrence(all: Candidate[], key: keyof Subjects) {
   const uses = new Map<string, Uses>();
   for (const mention of all) {
     const { section, earliness } = mention.place;
@@ -32,7 +27,7 @@ export function recurrence(all: Mention[], key: keyof Subjects) {
       uses.set(subject, use);
     }
   }
-  function raw(mention: Mention, said?: Set<string>): number {
+  function raw(mention: Candidate, said?: Set<string>): number {
     let sum = 0;
     for (const subject of mention[key]) {
       const { count = 1, first, isKey } = uses.get(subject) ?? {};
@@ -48,6 +43,6 @@ export function recurrence(all: Mention[], key: keyof Subjects) {
   }
   // The very highest are often one formula said again.
   const high = all.map(it => raw(it)).sort((a, b) => b - a)[2] || 1;
-  return (mention: Mention, said?: Set<string>) =>
+  return (mention: Candidate, said?: Set<string>) =>
     Math.min(1, raw(mention, said) / high);
 }
