@@ -27,6 +27,12 @@ test.each([
   expect(run.items.length > 0).toBe(hasAny);
 });
 
+test('a reply that is still arriving is ended at 60 s', async () => {
+  const speed = { reads: 510, writes: 2 };
+  const run = await finishRun({ kind: 'actionItems', speed });
+  expect(Math.floor(run.ms / 1000)).toBe(60);
+});
+
 test('the 60 s cover every request', async () => {
   const run = await finishRun({ speed: { reads: 40, writes: 11 } });
   expect(run.prompts).toHaveLength(2);
