@@ -110,6 +110,15 @@ test.each([
   expect(check(text, text, text).text).toBe(tidied);
 });
 
+test('a claim that tidies its quote is not added to it', () => {
+  const said =
+    'Uh seventy percent of the users find uh most of the lamps ugly .';
+  const claim = 'seventy percent of the users find most of the lamps ugly.';
+  expect(check(said, said, claim).text).toBe(
+    'Seventy percent of the users find most of the lamps ugly.',
+  );
+});
+
 test('a claim that runs on from its quote is read with it', () => {
   expect(
     check(VOTE, 'The council voted', 'eight to one to close the pier.'),

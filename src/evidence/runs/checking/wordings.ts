@@ -1,25 +1,24 @@
-import { isUnspaced } from '../../../document/fold/terms';
+import { isUnspaced, wordsOf } from '../../../document/fold/terms';
 import { lexiconOf } from '../../wording/language';
-import { is, wordsOf } from '../../wording/words';
+import { withoutPreamble } from '../../wording/preamble';
 
 const POINTERS =
   / ?\[\d[\d\s,–-]*\](?:[,–-] ?\[\d+\])*| \((?:see )?(?:Fig|Table)[^()]{1,24}\)/g;
 const STUTTER = /(^| )(\p{Ll}{1,3})(?: \2)+(?= )/gu;
 const STRAY_BEFORE_MARK = /[ ;:](?=[,.](?: |$))/g;
-const SPEAKER_AND_OPENER = /^((?:[^:,]{1,40}: )?)([^,:]{1,24}), /;
+const SPEAKER = /^[^:,]{1,40}: /;
 const HESITATION = /\b(?:[Uu][mh]|[Ee]rm)\b(?: ?,)? /g;
 
 const capitalized = (text: string) =>
   text.replace(/^[a-zà-ÿ](?=[a-zà-ÿ'’]*[ ,])/, letter => letter.toUpperCase());
 
 function withoutOpener(claim: string): string {
-  const [whole, speaker, opener] = SPEAKER_AND_OPENER.exec(claim) ?? [];
-  const isSpare =
-    whole !== undefined &&
-    wordsOf(opener, lexiconOf(claim)).every(word => is(word, 'spare'));
-  return isSpare
-    ? speaker + capitalized(claim.slice(whole.length))
-    : capitalized(claim);
+  const whole = withoutPreamble(claim);
+  const [speaker = ''] = SPEAKER.exec(whole) ?? [];
+  const said = withoutPreamble(whole.slice(speaker.length));
+  return speaker + said === whole
+    ? capitalized(whole)
+    : speaker + capitalized(said);
 }
 
 /** A model copies what makes sense only on the page: "However,", "[12]", "um". */
@@ -33,12 +32,19 @@ function tidied(claim: string): string {
   );
 }
 
+function restates(claim: string, quote: string): boolean {
+  const [claimed, quoted] = [claim, quote].map(wordsOf);
+  const opening = claimed.slice(0, quoted.length);
+  const shared = quoted.filter(word => opening.includes(word));
+  return claim.includes(quote) || 2 * shared.length >= quoted.length;
+}
+
 /** What the model may have meant to say, the best to show first. Each has yet to be checked. */
 export function wordingsOf(claim: string, quotes: string[]): string[] {
   // A claim that starts in lower case often runs on from its quote.
   const runsOn =
     quotes.length === 1 &&
-    !claim.includes(quotes[0]) &&
+    !restates(claim, quotes[0]) &&
     !/^\P{L}?\p{Lu}/u.test(claim);
   const space = isUnspaced(claim) ? '' : ' ';
   const meant = runsOn ? [quotes[0] + space + claim, claim] : [claim];
