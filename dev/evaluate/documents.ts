@@ -10,7 +10,7 @@ export interface TestDocument {
   id: string;
   genre: string;
   source: SourceText;
-  /** Summaries written by people. PDFs have none. */
+  /** Summaries written by people. Files have none. */
   references: string[];
 }
 
@@ -20,6 +20,10 @@ const rowSchema = z.object({
   references: z.array(z.string()),
 });
 
+type IdTest = (id: string) => boolean;
+
+const genreOf = (id: string) => id.split('-')[0];
+
 function readTexts(corpusDir: string): TestDocument[] {
   return readFileSync(join(corpusDir, 'summaries.jsonl'), 'utf8')
     .trim()
@@ -27,28 +31,31 @@ function readTexts(corpusDir: string): TestDocument[] {
     .map(line => rowSchema.parse(JSON.parse(line)))
     .map(({ text, ...row }) => ({
       ...row,
-      genre: row.id.split('-')[0],
+      genre: genreOf(row.id),
       source: unpaged('text', text),
     }));
 }
 
-async function readPdfs(corpusDir: string): Promise<TestDocument[]> {
+async function readFiles(corpusDir: string, isWanted: IdTest) {
   const dir = join(corpusDir, 'documents');
-  const names = readdirSync(dir).filter(name => name.endsWith('.pdf'));
-  const pdfs: TestDocument[] = [];
+  const names = readdirSync(dir).filter(isWanted);
+  const files: TestDocument[] = [];
   for (const id of names.sort()) {
     const source = await readSource(join(dir, id)).catch((error: Error) => {
       console.error(`Skipped ${id}: ${error.message}`);
     });
-    // The entailment judge reads only English.
-    if (
-      source &&
-      languageOf(source.text.slice(source.text.length / 3)) === 'English'
-    ) {
-      pdfs.push({ id, genre: 'pdf', source, references: [] });
+    if (source) {
+      files.push({ id, genre: genreOf(id), source, references: [] });
     }
   }
-  return pdfs;
+  return files;
+}
+
+export async function readCorpus(corpusDir: string, isWanted: IdTest) {
+  return [
+    ...readTexts(corpusDir).filter(({ id }) => isWanted(id)),
+    ...(await readFiles(corpusDir, isWanted)),
+  ];
 }
 
 /** Every second text and PDF is reported on. The others are for tuning. A single file stands for itself. */
@@ -60,8 +67,13 @@ export async function readDocuments(
     const source = await readSource(corpusDir);
     return [{ id: corpusDir, genre: source.kind, source, references: [] }];
   }
+  // The entailment judge reads only English.
+  const pdfs = (await readFiles(corpusDir, id => id.endsWith('.pdf'))).filter(
+    ({ source: { text } }) =>
+      languageOf(text.slice(text.length / 3)) === 'English',
+  );
   const remainder = half === 'tuning' ? 0 : 1;
-  return [readTexts(corpusDir), await readPdfs(corpusDir)].flatMap(documents =>
+  return [readTexts(corpusDir), pdfs].flatMap(documents =>
     documents.filter((_, index) => index % 2 === remainder),
   );
 }

@@ -14,13 +14,18 @@ export interface Result extends RunResult {
   replies: string[];
 }
 
+interface Summary {
+  document: TestDocument;
+  outcome: { items: Claim[] };
+}
+
 const tokenizer = (text: string): string[] =>
   text.toLowerCase().match(/[a-z0-9]+/g) ?? [];
 
 const mean = (values: number[]) =>
   values.reduce((sum, value) => sum + value, 0) / values.length;
 
-function share<T>(values: T[], test: (value: T) => boolean): string {
+export function share<T>(values: T[], test: (value: T) => boolean): string {
   const count = values.filter(test).length;
   return `${Math.round((100 * count) / (values.length || 1))}% (${count} of ${values.length})`;
 }
@@ -34,9 +39,11 @@ const spread = (values: number[]) =>
 export const isCopy = (claim: Claim) =>
   tokenizer(citedSentences(claim)).join() === tokenizer(claim.text).join();
 
-/** ROUGE-1 and ROUGE-2 of the summary and of each baseline cut to its length. */
-function rougeOf({ outcome, document: { source, references } }: Result) {
-  const ours = tokenizer(outcome.items.map(({ text }) => text).join(' '));
+/** ROUGE-1 and ROUGE-2 of the summary as shown, with its speakers, and of each baseline cut to its length. */
+function rougeOf({ outcome, document: { source, references } }: Summary) {
+  const ours = tokenizer(
+    outcome.items.flatMap(({ term, text }) => [term, text]).join(' '),
+  );
   const scores = (words: string[]) =>
     [1, 2].map(n =>
       words.length < n
@@ -51,22 +58,34 @@ function rougeOf({ outcome, document: { source, references } }: Result) {
   return [ours, ...baselines].map(scores);
 }
 
-/** F1 times 100, by kind of text. */
-export function rougeTable(results: Result[]) {
-  const scored = results
+/** A row for each kind of text, and one for all. */
+export function byGenre<One extends Summary>(
+  all: One[],
+  rowOf: (some: One[]) => object,
+) {
+  const genres = new Set(all.map(({ document }) => document.genre));
+  return Object.fromEntries([
+    ...[...genres].map(genre => [
+      genre,
+      rowOf(all.filter(({ document }) => document.genre === genre)),
+    ]),
+    ['all', rowOf(all)],
+  ]);
+}
+
+/** F1 times 100. */
+export function rougeTable(summaries: Summary[]) {
+  const names = ['Citelamp', ...Object.keys(BASELINES)];
+  const scored = summaries
     .filter(({ document }) => document.references.length > 0)
-    .map(result => ({ genre: result.document.genre, all: rougeOf(result) }));
-  const row = (genre: string) => {
-    const some = scored.filter(it => genre === 'all' || it.genre === genre);
+    .map(summary => ({ ...summary, scores: rougeOf(summary) }));
+  return byGenre(scored, some => {
     const cell = (at: number) =>
       [0, 1]
-        .map(n => (100 * mean(some.map(({ all }) => all[at][n]))).toFixed(1))
+        .map(n => (100 * mean(some.map(it => it.scores[at][n]))).toFixed(2))
         .join(' / ');
-    const names = ['Citelamp', ...Object.keys(BASELINES)];
     return Object.fromEntries(names.map((name, at) => [name, cell(at)]));
-  };
-  const genres = [...new Set(scored.map(({ genre }) => genre)), 'all'];
-  return Object.fromEntries(genres.map(genre => [genre, row(genre)]));
+  });
 }
 
 export function claimTable(results: Result[], entailed: Set<Claim> | null) {

@@ -70,9 +70,10 @@ function newStem(word: string): string {
  * The stems of the words that carry meaning, in order and with repeats. Without
  * spaces to go by, each few neighbouring characters are a term.
  */
-export function termsOf(text: string, stopWords?: StopWords): string[] {
-  const words = wordsOf(text);
-  const leftAside = stopWords ?? stopWordsAmong(words);
+export function termsAmong(
+  words: string[],
+  leftAside = stopWordsAmong(words),
+): string[] {
   const terms: string[] = [];
   for (const word of words) {
     if (isUnspaced(word)) {
@@ -85,4 +86,8 @@ export function termsOf(text: string, stopWords?: StopWords): string[] {
     }
   }
   return terms;
+}
+
+export function termsOf(text: string, stopWords?: StopWords): string[] {
+  return termsAmong(wordsOf(text), stopWords);
 }

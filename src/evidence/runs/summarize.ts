@@ -1,5 +1,6 @@
 import { contains, mergeRanges } from '../../document/ranges';
 import { sentencesIn } from '../../document/sentences';
+import type { Sentence } from '../../types/reading';
 import { chooseSentences } from './choosing/chooseSentences';
 import { TAKING_NOTES } from './reading/notes';
 import { inOrder, notCitedBefore } from './reading/passages';
@@ -27,12 +28,12 @@ function earlierSummary({ source, task, earlier }: RunState) {
 export async function summarize(run: RunState): Promise<void> {
   const earlier = earlierSummary(run);
   const { answers: notes, sentences } = await readInPasses(run, TAKING_NOTES);
-  const open = statementsAmong(
-    notCitedBefore(run, inOrder([...earlier.sentences, ...sentences])),
-  );
-  const chosen = await chooseSentences(run, open, { notes, earlier });
+  const read = inOrder([...earlier.sentences, ...sentences]);
+  const open = new Set(notCitedBefore(run, statementsAmong(read)));
+  const isOpen = (sentence: Sentence) => open.has(sentence);
+  const chosen = await chooseSentences(run, read, { notes, earlier, isOpen });
   await writeFromSentences(run, chosen);
-  const isFull = run.task.isList && chosen.length < open.length;
+  const isFull = run.task.isList && chosen.length < open.size;
   if (isFull && run.outcome().ending === 'complete') {
     run.record({ ending: 'capped' });
   }

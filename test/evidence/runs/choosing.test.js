@@ -1,5 +1,10 @@
 import { shownText } from '../../../src/document/snippets';
-import { finishRun, replyOf, textsOf } from '../../support/scriptedRun';
+import {
+  finishRun,
+  numberedProse,
+  replyOf,
+  textsOf,
+} from '../../support/scriptedRun';
 import { textFile } from '../../support/sourceTexts';
 
 const WANT = 'A ferry pilot wanted one quiet crossing before she retired.';
@@ -43,12 +48,6 @@ test.each([
 ])('%j is no standfirst', async line => {
   const source = story('By The Harbor Desk', line);
   expect(await leadOf(source, STORY_NOTE)).not.toBe(line);
-});
-
-test('a standfirst leads though it is a question', async () => {
-  const question = 'What would you give for one quiet night at sea?';
-  const source = story('By The Harbor Desk', question);
-  expect(await leadOf(source, STORY_NOTE)).toBe(question);
 });
 
 test('a disclaimer in capitals does not lead', async () => {
@@ -120,4 +119,48 @@ test('a sentence that the document repeats is sent to be written once', async ()
     source: textFile(`${WANT}\n\n${TWIST}\n\n${WANT}`),
   });
   expect(run.prompts.at(-1).split(WANT)).toHaveLength(2);
+});
+
+/** The lines of the request in which the model writes. */
+async function sentToWrite(text, note) {
+  const run = await finishRun({
+    source: textFile(text),
+    notes: note ? [note] : [],
+  });
+  return run.prompts.at(-1).match(/(?<=^- )[^"].*/gm);
+}
+
+test.each([
+  ['These cracks let water into the turbine hall.', true],
+  ['This report explains how the dam will be mended.', false],
+  ['But the water board has no money for the work.', true],
+  ['Although it is old, the dam will stay in use.', false],
+])('%j is joined to the sentence before it: %s', async (next, isJoined) => {
+  const first = 'Engineers found three cracks in the spillway.';
+  const sent = await sentToWrite(`${first} ${next}`, next);
+  expect(sent.includes(`${first} ${next}`)).toBe(isJoined);
+  expect(sent.includes(next)).toBe(!isJoined);
+});
+
+test("a speaker's name and first stumbles are not sent, so they cannot spoil a quote", async () => {
+  const sent = await sentToWrite(
+    'Ana: Hello.\n\nBen: Okay , um the pump is too small for the field .\n\nAna: It is not.\n\nBen: It is.\n',
+  );
+  expect(sent).toContain('the pump is too small for the field .');
+});
+
+test("a short text's summary is not all of it", async () => {
+  const sent = await sentToWrite(numberedProse(400));
+  expect(sent).toHaveLength(4);
+});
+
+test.each([
+  'The lamps on the quay and how long they burned',
+  'Which lamp on the quay burned all night?',
+  'Thank you for keeping each lamp on the quay burning all night.',
+  '- Night lamp: a lamp on the quay that burned all night.',
+])('%j is not chosen, since it claims nothing', async line => {
+  const sent = await sentToWrite(`${line}\n\n${SCENES}`, line);
+  expect(sent).toHaveLength(4);
+  expect(sent.join()).not.toContain('lamp');
 });

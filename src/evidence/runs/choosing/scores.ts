@@ -1,57 +1,62 @@
-import type { StopWords } from '../../../document/fold/terms';
+import { wordsOf } from '../../../document/fold/terms';
 import { unpaged } from '../../../document/pages';
 import { sentencesIn } from '../../../document/sentences';
+import type { SourceText } from '../../../types/document';
 import type { Sentence } from '../../../types/reading';
 import type { Steps } from '../../sampling/steps';
-import type { Candidate } from './candidates';
-import { recurrence } from './recurrence';
+import { candidatesAmong, stopWordsOf, type Candidate } from './candidates';
+import { worthOf, type Worth } from './scorer/worth';
 import { closenessTo, subjectsOf } from './subjects';
-import { weighed, worthOf, type Worth } from './worth';
 
 /** What steers the choice: the model's notes and, for "Read more", the summary so far. */
 export interface Guidance {
   notes: string[];
   earlier: { lead?: string; sentences: Sentence[] };
+  /** False for a sentence that must not be chosen, though it tells of the others. */
+  isOpen(sentence: Sentence): boolean;
 }
 
-const NOTED = worthOf(2.6);
-const NOTED_FIRST = worthOf(0, 1.2);
+export interface Scored extends Worth {
+  own: Candidate;
+}
+
+const NOTED = 1.2;
+const NOTED_FOR_LEAD = 0.5;
 /** Earlier notes are not kept, so for "Read more" their sentences count as this close. */
 const NOTED_BEFORE = 0.5;
-const RECURRING_TERMS = worthOf(1.9, 0.3);
-const RECURRING_PAIRS = worthOf(1.5, -0.7);
 
 function firstSentenceOf(note: string): string {
   const whole = { start: 0, end: note.length };
   return sentencesIn(unpaged('text', note), whole).at(0)?.text ?? '';
 }
 
-/** Gives a candidate's whole worth: its own, and that of its subjects which are not yet `said`. */
+/** The candidates in document order, each with its own worth and that of saying what was noted. */
 export function* scoringSteps(
-  candidates: Candidate[],
-  stopWords: StopWords,
+  source: SourceText,
+  sentences: Sentence[],
   { notes, earlier }: Guidance,
-): Steps<(candidate: Candidate, said?: Set<string>) => Worth> {
+): Steps<Scored[]> {
+  const all = yield* candidatesAmong(source, sentences);
+  if (all.length === 0) {
+    return [];
+  }
+  const worths = yield* worthOf(source, all);
+  const stopWords = stopWordsOf(sentences);
   const closeness = (texts: string[]) =>
-    closenessTo(subjectsOf(texts.join('\n'), stopWords), candidates);
+    closenessTo(subjectsOf(wordsOf(texts.join('\n')), stopWords), all);
+  const toNotes = closeness(notes);
+  yield;
   const toMainPoint = closeness(
     earlier.lead ? [earlier.lead] : notes.map(firstSentenceOf),
   );
-  const toNotes = closeness(notes);
   const chosenBefore = new Set(earlier.sentences.map(({ start }) => start));
-  yield;
-  const recurringTerms = recurrence(candidates, 'terms');
-  yield;
-  const recurringPairs = recurrence(candidates, 'pairs');
-  yield;
-  return (it, said) => {
-    const least = chosenBefore.has(it.sentence.start) ? NOTED_BEFORE : 0;
-    return weighed([
-      [it.worth, 1],
-      [NOTED, Math.max(least, toNotes(it, said))],
-      [NOTED_FIRST, toMainPoint(it, said)],
-      [RECURRING_TERMS, recurringTerms(it, said)],
-      [RECURRING_PAIRS, recurringPairs(it, said)],
-    ]);
-  };
+  return all.map((own, at) => {
+    const least = chosenBefore.has(own.sentence.start) ? NOTED_BEFORE : 0;
+    const noted = Math.max(least, toNotes[at]);
+    return {
+      own,
+      asClaim: worths[at].asClaim + NOTED * noted,
+      asLead: worths[at].asLead + NOTED_FOR_LEAD * (noted + toMainPoint[at]),
+    };
+  });
 }

@@ -1,8 +1,17 @@
-import { extentOf, readingOf, spanOf } from '../../../document/reading';
+import {
+  extentOf,
+  readingOf,
+  sliceReading,
+  spanOf,
+} from '../../../document/reading';
 import { isUnspaced } from '../../../document/fold/terms';
 import type { SourceText } from '../../../types/document';
 import type { Sentence } from '../../../types/reading';
+import { lexiconOf } from '../../wording/language';
+import { withoutPreamble } from '../../wording/preamble';
+import { is, wordsOf } from '../../wording/words';
 import type { Candidate } from './candidates';
+import { sectionOf } from './traits/place';
 
 /** What one claim is to rest on: a sentence, or neighbouring ones that read as one. */
 export interface Statement extends Sentence {
@@ -10,7 +19,8 @@ export interface Statement extends Sentence {
 }
 
 const MOST_SENTENCES = 3;
-const WITHIN_PARAGRAPH = /^[^\S\n]{0,20}\n?[^\S\n]{0,20}$/;
+/** "These effects" points back, but "this report" and "there is" do not. */
+const MAY_POINT_BACK = ['this', 'these', 'there'];
 
 function joined(sentences: Sentence[]): Statement {
   if (sentences.length === 1) {
@@ -29,34 +39,42 @@ function joined(sentences: Sentence[]): Statement {
   };
 }
 
+/** Whether it opens with a word such as "he" or "but". */
+function leansOn(before: Candidate, { said, words, terms }: Candidate) {
+  if (MAY_POINT_BACK.includes(words[0])) {
+    return before.terms.includes(terms[0]);
+  }
+  const lexicon = lexiconOf(`${before.said} ${said}`);
+  const [first] = wordsOf(said.slice(0, 16).split(' ')[0], lexicon);
+  return is(first, 'pronoun') || (is(first, 'and') && is(first, 'contrast'));
+}
+
 /** A sentence with those that it needs: the one that it leans on, or the rest of its standfirst. */
 export function statementOf(
-  { text }: SourceText,
-  candidates: Candidate[],
+  source: SourceText,
+  all: Candidate[],
   own: Candidate,
 ): Statement {
-  const followsOn = (at: number) =>
-    at > 0 &&
-    at < candidates.length &&
-    WITHIN_PARAGRAPH.test(
-      text.slice(
-        candidates[at - 1].sentence.end,
-        candidates[at].sentence.start,
-      ),
-    );
-  const inStandfirst = own.place.section === 'standfirst';
-  let first = candidates.indexOf(own);
+  const inStandfirst = sectionOf(source, own.sentence)?.name === 'standfirst';
+  let first = all.indexOf(own);
   let end = first + 1;
   const hasRoom = () => end - first < MOST_SENTENCES;
   while (
     hasRoom() &&
-    followsOn(first) &&
-    (inStandfirst || candidates[first].leansBack)
+    all[first].followsOn &&
+    (inStandfirst || leansOn(all[first - 1], all[first]))
   ) {
     first -= 1;
   }
-  while (hasRoom() && followsOn(end) && inStandfirst) {
+  while (hasRoom() && all[end]?.followsOn && inStandfirst) {
     end += 1;
   }
-  return joined(candidates.slice(first, end).map(it => it.sentence));
+  const whole = joined(all.slice(first, end).map(it => it.sentence));
+  // The model quotes the first words, and would retype a speaker's name or a stumble.
+  const { sentence, said } = all[first];
+  const start = sentence.text.length - withoutPreamble(said).length;
+  return {
+    ...whole,
+    ...sliceReading(whole, { start, end: whole.text.length }),
+  };
 }

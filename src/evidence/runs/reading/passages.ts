@@ -30,7 +30,7 @@ export function inOrder(sentences: Sentence[]): Sentence[] {
   return [...byStart.values()].sort((a, b) => a.start - b.start);
 }
 
-function sentencesOfChunks(source: SourceText, chunks: Chunk[]) {
+export function sentencesOfChunks(source: SourceText, chunks: Chunk[]) {
   return inOrder(chunks.flatMap(chunk => sentencesOfChunk(source, chunk)));
 }
 

@@ -19,7 +19,7 @@ export interface Pass<Answer> {
 const WRITING = { promptTokens: 700, replyTokens: 290 };
 /** Android refuses an app that makes many requests in a row. */
 const MOST_PASSES = 8;
-const CHUNKS_A_PASS = 12;
+export const CHUNKS_A_PASS = 12;
 /** Beyond this a fast phone would keep the user waiting for little gain. */
 const CHUNKS_A_RUN = 56;
 /** A pass with time for fewer tokens is not worth its reply. */
