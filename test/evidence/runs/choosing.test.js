@@ -1,4 +1,5 @@
 import { shownText } from '../../../src/document/snippets';
+import { ModelError } from '../../../src/types/errors';
 import {
   finishRun,
   numberedProse,
@@ -48,6 +49,12 @@ test.each([
 ])('%j is no standfirst', async line => {
   const source = story('By The Harbor Desk', line);
   expect(await leadOf(source, STORY_NOTE)).not.toBe(line);
+});
+
+test('a standfirst leads though it is a question', async () => {
+  const question = 'What would you give for one quiet night at sea?';
+  const source = story('By The Harbor Desk', question);
+  expect(await leadOf(source, STORY_NOTE)).toBe(question);
 });
 
 test('a disclaimer in capitals does not lead', async () => {
@@ -127,7 +134,8 @@ async function sentToWrite(text, note) {
     source: textFile(text),
     notes: note ? [note] : [],
   });
-  return run.prompts.at(-1).match(/(?<=^- )[^"].*/gm);
+  const [, list] = run.prompts.at(-1).split('\n\n');
+  return list.match(/(?<=^- ).*/gm);
 }
 
 test.each([
@@ -158,9 +166,26 @@ test.each([
   'The lamps on the quay and how long they burned',
   'Which lamp on the quay burned all night?',
   'Thank you for keeping each lamp on the quay burning all night.',
+  'Permission is hereby granted to any person to copy this plan of a lamp.',
   '- Night lamp: a lamp on the quay that burned all night.',
 ])('%j is not chosen, since it claims nothing', async line => {
-  const sent = await sentToWrite(`${line}\n\n${SCENES}`, line);
+  const sent = await sentToWrite(
+    [line, WANT, SCENES, TWIST].join('\n\n'),
+    STORY_NOTE,
+  );
   expect(sent).toHaveLength(4);
   expect(sent.join()).not.toContain('lamp');
+});
+
+test("rambling speech gives four claims, even in the document's words", async () => {
+  const turns = ['roof', 'pump', 'gate', 'barn', 'well', 'fence'].map(
+    (thing, at) =>
+      `${at % 2 ? 'Ana' : 'Ben'}: Okay , so , um , you know , we decided to mend the ${thing} ${'and then , um , to paint it '.repeat(at < 2 ? 8 : 0)}.`,
+  );
+  const { items } = await finishRun({
+    source: textFile(turns.join('\n\n')),
+    script: [new ModelError('busy', { retryAfterMs: 3_600_000 })],
+  });
+  expect(items).toHaveLength(4);
+  expect(textsOf({ items }).join()).not.toContain('paint');
 });

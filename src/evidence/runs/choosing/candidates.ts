@@ -1,7 +1,10 @@
 import { stopWordsFor, wordsOf } from '../../../document/fold/terms';
+import { overlaps } from '../../../document/ranges';
 import type { SourceText } from '../../../types/document';
 import type { Sentence } from '../../../types/reading';
+import type { KeySection } from '../../sampling/sections';
 import type { Steps } from '../../sampling/steps';
+import { surveyOf } from '../../sampling/survey';
 import { countWords } from '../../wording/countWords';
 import { statementsAmong } from '../reading/sentenceList';
 import { subjectsOf, type Subjects } from './subjects';
@@ -13,6 +16,7 @@ export interface Candidate extends Subjects {
   words: string[];
   wordCount: number;
   heading: Candidate | null;
+  section: KeySection | undefined;
   /** It is in one paragraph with the candidate before it. */
   followsOn: boolean;
 }
@@ -22,7 +26,7 @@ const WITHIN_PARAGRAPH = /^[^\S\n]{0,20}\n?[^\S\n]{0,20}$/;
 /** Further on, a heading that was not read may lie between. */
 const HEADING_REACH = 1500;
 
-function withoutSpeaker({ text, speaker }: Sentence): string {
+export function withoutSpeaker({ text, speaker }: Sentence): string {
   const label = `${speaker}: `;
   return text.startsWith(label) ? text.slice(label.length) : text;
 }
@@ -35,9 +39,10 @@ export function stopWordsOf(sentences: Sentence[]) {
 
 /** Those of the sentences, given in document order, that a claim could rest on. */
 export function* candidatesAmong(
-  { text }: SourceText,
+  source: SourceText,
   sentences: Sentence[],
 ): Steps<Candidate[]> {
+  const { sections } = surveyOf(source, 'summary');
   const stopWords = stopWordsOf(sentences);
   const statements = new Set(statementsAmong(sentences));
   const candidates: Candidate[] = [];
@@ -58,10 +63,11 @@ export function* candidatesAmong(
       said,
       words,
       heading,
+      section: sections.filter(it => overlaps(it, sentence)).at(-1),
       wordCount: countWords(said),
       followsOn:
         before?.kind === sentence.kind &&
-        WITHIN_PARAGRAPH.test(text.slice(before.end, sentence.start)),
+        WITHIN_PARAGRAPH.test(source.text.slice(before.end, sentence.start)),
     };
     if (statements.has(sentence)) {
       candidates.push(candidate);

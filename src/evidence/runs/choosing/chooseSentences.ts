@@ -6,7 +6,7 @@ import { inOrder } from '../reading/passages';
 import type { RunState } from '../runState';
 import { costOf } from './flaws';
 import { scoringSteps, type Guidance, type Scored } from './scores';
-import { statementOf, type Statement } from './statements';
+import { asSent, statementOf, type Statement } from './statements';
 import { likeness } from './subjects';
 
 interface Option extends Scored {
@@ -19,6 +19,7 @@ interface Option extends Scored {
 export const FEWEST_CLAIMS = 4;
 /** Kept free for each of those still to come. */
 const SHORT_CLAIM_WORDS = 22;
+const LONGEST_CLAIM_WORDS = 65;
 /** Times the fourth power of their likeness, so that only near repeats lose much. */
 const SAID_AGAIN = 9;
 /** A sentence below these is not worth having just because it is short enough. */
@@ -44,7 +45,10 @@ function onePerPart<T>(all: T[], parts: number, scoreOf: (one: T) => number) {
 /** The best to follow those chosen. All must fit untrimmed, or the last would be lost, which is often the outcome. */
 function nextOf(options: Option[], chosen: Option[], wordsLeft: number) {
   const toCome = FEWEST_CLAIMS - chosen.length - 1;
-  const room = wordsLeft - SHORT_CLAIM_WORDS * Math.max(0, toCome);
+  const room = Math.min(
+    LONGEST_CLAIM_WORDS,
+    wordsLeft - SHORT_CLAIM_WORDS * Math.max(0, toCome),
+  );
   const isNew = ({ statement }: Option) =>
     chosen.every(
       it =>
@@ -86,8 +90,8 @@ export async function chooseSentences(
   const all = scored.map(it => it.own);
   const open = scored.filter(it => guidance.isOpen(it.own.sentence));
   if (kind === 'outline') {
-    return onePerPart(open, task.mostClaims, it => it.asClaim).map(
-      it => it.own.sentence,
+    return onePerPart(open, task.mostClaims, it => it.asClaim).map(it =>
+      asSent(it.own.sentence),
     );
   }
 
@@ -95,7 +99,7 @@ export async function chooseSentences(
     bestFirst(open, scoreOf)
       .slice(0, SHORTLIST)
       .map((it): Option => {
-        const statement = statementOf(source, all, it.own);
+        const statement = statementOf(all, it.own);
         const words = countWords(statement.text);
         return { ...it, statement, words, cost: costOf(it.own, words) };
       });
@@ -125,6 +129,6 @@ export async function chooseSentences(
     chosen.push(next);
     words += next.words;
   }
-  const statements = chosen.map(it => it.statement);
+  const statements = chosen.map(it => asSent(it.statement));
   return [...statements.slice(0, 1), ...inOrder(statements.slice(1))];
 }

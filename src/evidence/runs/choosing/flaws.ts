@@ -5,6 +5,9 @@ const COURTESY =
   /^(?:\S+ ?, ){0,2}welcome|\b(?:thanks?(?! to)|good (?:morning|afternoon))\b/i;
 /** An editor's note, a copyright line or a disclaimer in capitals. */
 const NOTICE = /^\[|\.\]$|©|^Copyright [(\d]|(?:\b[A-Z]{2,}\W+){8}/;
+/** The stock sentences of the common software licences, which many documents quote. */
+const LICENCE =
+  /^(?:Permission is hereby|Redistribution and use|The above copyright|This \w+ is (?:free software|distributed in)|You should have received a copy)/;
 const GLOSSARY_ENTRY = /^[^:,.]{2,30}: (?:an?|the) /;
 
 const CLAIMS_NOTHING = 4;
@@ -17,9 +20,10 @@ function claimsNothing(own: Candidate): boolean {
   const isTitle = sentence.start === 0 && !isFinished(own);
   return (
     isTitle ||
-    isQuestion(own) ||
+    (isQuestion(own) && own.section?.name !== 'standfirst') ||
     COURTESY.test(said) ||
     NOTICE.test(said) ||
+    LICENCE.test(said) ||
     (sentence.kind === 'listItem' && GLOSSARY_ENTRY.test(said))
   );
 }

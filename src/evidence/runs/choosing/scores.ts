@@ -22,6 +22,8 @@ export interface Scored extends Worth {
 
 const NOTED = 1.2;
 const NOTED_FOR_LEAD = 0.5;
+/** A standfirst can be coy, but a story has few other sentences that tell of all of it. */
+const STANDFIRST = 3;
 /** Earlier notes are not kept, so for "Read more" their sentences count as this close. */
 const NOTED_BEFORE = 0.5;
 
@@ -36,10 +38,10 @@ export function* scoringSteps(
   sentences: Sentence[],
   { notes, earlier }: Guidance,
 ): Steps<Scored[]> {
-  const all = yield* candidatesAmong(source, sentences);
-  if (all.length === 0) {
+  if (sentences.length === 0) {
     return [];
   }
+  const all = yield* candidatesAmong(source, sentences);
   const worths = yield* worthOf(source, all);
   const stopWords = stopWordsOf(sentences);
   const closeness = (texts: string[]) =>
@@ -56,7 +58,10 @@ export function* scoringSteps(
     return {
       own,
       asClaim: worths[at].asClaim + NOTED * noted,
-      asLead: worths[at].asLead + NOTED_FOR_LEAD * (noted + toMainPoint[at]),
+      asLead:
+        worths[at].asLead +
+        NOTED_FOR_LEAD * (noted + toMainPoint[at]) +
+        (own.section?.name === 'standfirst' ? STANDFIRST : 0),
     };
   });
 }

@@ -5,13 +5,11 @@ import {
   spanOf,
 } from '../../../document/reading';
 import { isUnspaced } from '../../../document/fold/terms';
-import type { SourceText } from '../../../types/document';
 import type { Sentence } from '../../../types/reading';
 import { lexiconOf } from '../../wording/language';
 import { withoutPreamble } from '../../wording/preamble';
 import { is, wordsOf } from '../../wording/words';
-import type { Candidate } from './candidates';
-import { sectionOf } from './traits/place';
+import { withoutSpeaker, type Candidate } from './candidates';
 
 /** What one claim is to rest on: a sentence, or neighbouring ones that read as one. */
 export interface Statement extends Sentence {
@@ -50,12 +48,8 @@ function leansOn(before: Candidate, { said, words, terms }: Candidate) {
 }
 
 /** A sentence with those that it needs: the one that it leans on, or the rest of its standfirst. */
-export function statementOf(
-  source: SourceText,
-  all: Candidate[],
-  own: Candidate,
-): Statement {
-  const inStandfirst = sectionOf(source, own.sentence)?.name === 'standfirst';
+export function statementOf(all: Candidate[], own: Candidate): Statement {
+  const inStandfirst = own.section?.name === 'standfirst';
   let first = all.indexOf(own);
   let end = first + 1;
   const hasRoom = () => end - first < MOST_SENTENCES;
@@ -69,12 +63,12 @@ export function statementOf(
   while (hasRoom() && all[end]?.followsOn && inStandfirst) {
     end += 1;
   }
-  const whole = joined(all.slice(first, end).map(it => it.sentence));
-  // The model quotes the first words, and would retype a speaker's name or a stumble.
-  const { sentence, said } = all[first];
-  const start = sentence.text.length - withoutPreamble(said).length;
-  return {
-    ...whole,
-    ...sliceReading(whole, { start, end: whole.text.length }),
-  };
+  return joined(all.slice(first, end).map(it => it.sentence));
+}
+
+/** The model quotes the first words, and would retype a speaker's name or a stumble. */
+export function asSent(statement: Statement): Statement {
+  const end = statement.text.length;
+  const start = end - withoutPreamble(withoutSpeaker(statement)).length;
+  return { ...statement, ...sliceReading(statement, { start, end }) };
 }

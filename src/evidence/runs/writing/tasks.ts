@@ -24,7 +24,7 @@ export const TASKS: Record<RunKind, Task> = {
   summary: {
     request: shortenEach,
     mostClaims: 7,
-    words: { enough: 105, most: 150 },
+    words: { enough: 108, most: 150 },
     readsInPasses: true,
   },
   keyPoints: { ...LIST, request: shortenEach, readsInPasses: true },

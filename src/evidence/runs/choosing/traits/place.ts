@@ -1,5 +1,5 @@
 import { overlaps } from '../../../../document/ranges';
-import type { SourceText, TextRange } from '../../../../types/document';
+import type { SourceText } from '../../../../types/document';
 import { surveyOf } from '../../../sampling/survey';
 import type { Candidate } from '../candidates';
 import { isFinished } from './form';
@@ -11,11 +11,6 @@ const FULL_SENTENCE_WORDS = 8;
 const nearness = (distance: number, halving: number) =>
   1 / (1 + Math.max(0, distance) / halving);
 
-export function sectionOf(source: SourceText, sentence: TextRange) {
-  const { sections } = surveyOf(source, 'summary');
-  return sections.filter(section => overlaps(section, sentence)).at(-1);
-}
-
 /** Tells where the candidate at an index stands: in its document, its section and its paragraph. */
 export function placesOf(source: SourceText, all: Candidate[]) {
   const { sections, body } = surveyOf(source, 'summary');
@@ -26,9 +21,8 @@ export function placesOf(source: SourceText, all: Candidate[]) {
     isFinished(it) && it.wordCount >= FULL_SENTENCE_WORDS ? full++ : full,
   );
   return (at: number) => {
-    const { sentence, heading, followsOn } = all[at];
+    const { sentence, section, heading, followsOn } = all[at];
     const { start, end } = sentence;
-    const section = sectionOf(source, sentence);
     const isFrontMatter = end <= opens.start;
     return {
       progress: start / length,
