@@ -1,4 +1,8 @@
+import { sliceReading } from '../../../src/document/reading';
+import { sentencesIn } from '../../../src/document/sentences';
 import { shownText } from '../../../src/document/snippets';
+import { chooseSentences } from '../../../src/evidence/runs/choosing/chooseSentences';
+import { TASKS } from '../../../src/evidence/runs/writing/tasks';
 import { ModelError } from '../../../src/types/errors';
 import {
   finishRun,
@@ -6,7 +10,7 @@ import {
   replyOf,
   textsOf,
 } from '../../support/scriptedRun';
-import { textFile } from '../../support/sourceTexts';
+import { textFile, wholeOf } from '../../support/sourceTexts';
 
 const WANT = 'A ferry pilot wanted one quiet crossing before she retired.';
 const TWIST = 'The stowaway in her engine room had other plans.';
@@ -188,4 +192,23 @@ test("rambling speech gives four claims, even in the document's words", async ()
   });
   expect(items).toHaveLength(4);
   expect(textsOf({ items }).join()).not.toContain('paint');
+});
+
+test('a piece of a long sentence counts as all of it', async () => {
+  const source = textFile(
+    `We found that the ferry was safe ${'and that it ran on time '.repeat(14)}all year.\n\n${[WANT, SCENES, TWIST].join('\n\n')}`,
+  );
+  const [long, ...others] = sentencesIn(source, wholeOf(source));
+  const range = { start: 0, end: 'We found that the ferry was safe'.length };
+  const chosen = await chooseSentences(
+    { source, kind: 'summary', task: TASKS.summary, pause: async () => {} },
+    [{ ...long, ...range, ...sliceReading(long, range) }, ...others],
+    {
+      notes: ['The ferry was safe.'],
+      earlier: { sentences: [] },
+      isOpen: () => true,
+    },
+  );
+  expect(chosen).toHaveLength(4);
+  expect(chosen.map(it => it.start)).not.toContain(0);
 });

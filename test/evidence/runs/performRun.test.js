@@ -51,7 +51,8 @@ test("the prompt's own examples are left out when the model echoes them", async 
   const kind = 'actionItems';
   const { prompts } = await finishRun({ kind });
   const examples = prompts[0].match(/^\{"quote".*/gm);
-  const script = [[...examples, replyOf([BIRDS, BIRDS])].join('\n')];
+  const altered = examples[0].replace('a year.', 'a year (see Table 2)');
+  const script = [[...examples, altered, replyOf([BIRDS, BIRDS])].join('\n')];
   expect(examples).toHaveLength(2);
   expect(textsOf(await finishRun({ kind, script }))).toEqual([BIRDS]);
 });

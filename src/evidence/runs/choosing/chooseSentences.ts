@@ -2,6 +2,7 @@ import { overlaps } from '../../../document/ranges';
 import type { Sentence } from '../../../types/reading';
 import { withPauses } from '../../sampling/steps';
 import { countWords } from '../../wording/countWords';
+import { inDocumentsWords } from '../checking/checkClaim';
 import { inOrder } from '../reading/passages';
 import type { RunState } from '../runState';
 import { costOf } from './flaws';
@@ -11,6 +12,7 @@ import { likeness } from './subjects';
 
 interface Option extends Scored {
   statement: Statement;
+  /** In the document's words, which is more if only a piece of the sentence was read. */
   words: number;
   cost: number;
 }
@@ -100,7 +102,7 @@ export async function chooseSentences(
       .slice(0, SHORTLIST)
       .map((it): Option => {
         const statement = statementOf(all, it.own);
-        const words = countWords(statement.text);
+        const words = countWords(inDocumentsWords(source, [statement]).text);
         return { ...it, statement, words, cost: costOf(it.own, words) };
       });
   const leads = shortlist(it => it.asLead);

@@ -41,8 +41,8 @@ export async function writeClaims(
           if (written++ === 0) {
             onAnswer?.();
           }
-          if (!claims.isFull() && !echoesExample(draft)) {
-            const claim = checkClaim(run.source, given, draft);
+          const claim = checkClaim(run.source, given, draft);
+          if (!claims.isFull() && (claim.supported || !echoesExample(draft))) {
             claims.add({ ...claim, term: draft.term });
             onClaim?.();
           }

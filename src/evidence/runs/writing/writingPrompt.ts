@@ -21,8 +21,8 @@ const GLOSSARY_FORMAT = `For each term, write one JSON object: {"term": "...", "
 - "claim": the term with its definition, in the sentence's own words.`;
 
 /** A model with little to list can pad its reply with an example, which says nothing of the document. */
-export function echoesExample({ claim }: Draft): boolean {
-  return EXAMPLE.includes(JSON.stringify(claim));
+export function echoesExample({ claim, quotes }: Draft): boolean {
+  return [claim, ...quotes].some(it => EXAMPLE.includes(JSON.stringify(it)));
 }
 
 export function entriesAskedFor({ task }: Asked, sentences: Sentence[]) {
