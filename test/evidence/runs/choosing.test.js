@@ -195,11 +195,11 @@ test("rambling speech gives four claims, even in the document's words", async ()
 });
 
 test('a piece of a long sentence counts as all of it', async () => {
-  const source = textFile(
-    `We found that the ferry was safe ${'and that it ran on time '.repeat(14)}all year.\n\n${[WANT, SCENES, TWIST].join('\n\n')}`,
-  );
+  const piece = 'Our study found that the pilot kept the ferry safe all year.';
+  const whole = `${'The ferry ran on time and '.repeat(14)}${piece}`;
+  const source = textFile([whole, WANT, SCENES, TWIST].join('\n\n'));
   const [long, ...others] = sentencesIn(source, wholeOf(source));
-  const range = { start: 0, end: 'We found that the ferry was safe'.length };
+  const range = { start: whole.indexOf(piece), end: whole.length };
   const chosen = await chooseSentences(
     { source, kind: 'summary', task: TASKS.summary, pause: async () => {} },
     [{ ...long, ...range, ...sliceReading(long, range) }, ...others],
@@ -210,5 +210,5 @@ test('a piece of a long sentence counts as all of it', async () => {
     },
   );
   expect(chosen).toHaveLength(4);
-  expect(chosen.map(it => it.start)).not.toContain(0);
+  expect(chosen.map(it => it.start)).not.toContain(range.start);
 });
