@@ -1,3 +1,4 @@
+import { contains } from '../../src/document/ranges';
 import { inDocumentsWords } from '../../src/evidence/runs/checking/checkClaim';
 import { chooseSentences } from '../../src/evidence/runs/choosing/chooseSentences';
 import { TASKS } from '../../src/evidence/runs/writing/tasks';
@@ -10,12 +11,15 @@ const NO_NOTES = { notes: [], earlier: { sentences: [] }, isOpen: () => true };
 
 async function choiceIn(document: TestDocument, labels?: Labels) {
   const { source } = document;
+  const read = sentencesRead(source);
   const chosen = await chooseSentences(
     { source, kind: 'summary', task: TASKS.summary, pause: async () => {} },
-    sentencesRead(source),
+    read,
     NO_NOTES,
   );
-  const marks = chosen.map(it => (it.parts ?? [it]).map(markOf));
+  const marks = chosen.map(it =>
+    read.filter(one => contains(it, one)).map(markOf),
+  );
   const among = (labelled: string[]) =>
     marks.map(own => own.some(mark => labelled.includes(mark)));
   const isLabelled = labels !== undefined && labels.key.length > 0;

@@ -212,3 +212,9 @@ test('a piece of a long sentence counts as all of it', async () => {
   expect(chosen).toHaveLength(4);
   expect(chosen.map(it => it.start)).not.toContain(range.start);
 });
+
+test('a finding that is repeated many times leaves room for other claims', async () => {
+  const finding = 'We found that the new ferry cut the crossing time by half.';
+  const sent = await sentToWrite(`${finding}\n\n`.repeat(40) + SCENES, finding);
+  expect(sent.length).toBeGreaterThanOrEqual(4);
+});

@@ -35,8 +35,8 @@ function tidied(claim: string): string {
 function restates(claim: string, quote: string): boolean {
   const [claimed, quoted] = [claim, quote].map(wordsOf);
   const opening = claimed.slice(0, quoted.length);
-  const shared = quoted.filter(word => opening.includes(word));
-  return claim.includes(quote) || 2 * shared.length >= quoted.length;
+  const shared = opening.filter(word => quoted.includes(word));
+  return claim.includes(quote) || 2 * shared.length >= opening.length;
 }
 
 /** What the model may have meant to say, the best to show first. Each has yet to be checked. */

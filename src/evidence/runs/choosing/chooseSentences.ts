@@ -36,6 +36,12 @@ function bestFirst<T>(all: T[], scoreOf: (one: T) => number): T[] {
     .map(({ one }) => one);
 }
 
+/** A document can say one thing often enough to fill a shortlist. */
+function distinct(all: Scored[]): Scored[] {
+  const said = new Set<string>();
+  return all.filter(({ own }) => !said.has(own.said) && said.add(own.said));
+}
+
 /** The best of each of so many equal parts, in order. */
 function onePerPart<T>(all: T[], parts: number, scoreOf: (one: T) => number) {
   const edge = (part: number) => Math.round((part * all.length) / parts);
@@ -51,11 +57,9 @@ function nextOf(options: Option[], chosen: Option[], wordsLeft: number) {
     LONGEST_CLAIM_WORDS,
     wordsLeft - SHORT_CLAIM_WORDS * Math.max(0, toCome),
   );
-  const isNew = ({ statement }: Option) =>
+  const isNew = ({ statement, own }: Option) =>
     chosen.every(
-      it =>
-        !overlaps(statement, it.statement) &&
-        statement.text !== it.statement.text,
+      it => !overlaps(statement, it.statement) && own.said !== it.own.said,
     );
   const ranked = bestFirst(options.filter(isNew), it => {
     const alike = Math.max(
@@ -98,7 +102,7 @@ export async function chooseSentences(
   }
 
   const shortlist = (scoreOf: (one: Scored) => number) =>
-    bestFirst(open, scoreOf)
+    distinct(bestFirst(open, scoreOf))
       .slice(0, SHORTLIST)
       .map((it): Option => {
         const statement = statementOf(all, it.own);
