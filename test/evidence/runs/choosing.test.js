@@ -144,6 +144,7 @@ async function sentToWrite(text, note) {
 
 test.each([
   ['These cracks let water into the turbine hall.', true],
+  ['This damage will take a year to mend.', true],
   ['This report explains how the dam will be mended.', false],
   ['But the water board has no money for the work.', true],
   ['Although it is old, the dam will stay in use.', false],

@@ -18,7 +18,8 @@ export interface Statement extends Sentence {
 
 const MOST_SENTENCES = 3;
 /** "These effects" points back, but "this report" and "there is" do not. */
-const MAY_POINT_BACK = ['this', 'these', 'there'];
+const NEEDS_NOTHING =
+  /^(?:there|th(?:is|ese) (?:\S+ ){0,2}?(?:study|paper|report|document|guide|publication|specification|work|article|post|essay|chapter|lesson|analysis|review|trial|proposal|policy|agreement|meeting|session|talk|results|findings|data))\b/i;
 
 function joined(sentences: Sentence[]): Statement {
   if (sentences.length === 1) {
@@ -38,9 +39,9 @@ function joined(sentences: Sentence[]): Statement {
 }
 
 /** Whether it opens with a word such as "he" or "but". */
-function leansOn(before: Candidate, { said, words, terms }: Candidate) {
-  if (MAY_POINT_BACK.includes(words[0])) {
-    return before.terms.includes(terms[0]);
+function leansOn(before: Candidate, { said }: Candidate) {
+  if (NEEDS_NOTHING.test(said)) {
+    return false;
   }
   const lexicon = lexiconOf(`${before.said} ${said}`);
   const [first] = wordsOf(said.slice(0, 16).split(' ')[0], lexicon);
