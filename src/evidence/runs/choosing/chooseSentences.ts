@@ -96,7 +96,8 @@ export async function chooseSentences(
   const all = scored.map(it => it.own);
   const open = scored.filter(it => guidance.isOpen(it.own.sentence));
   if (kind === 'outline') {
-    return onePerPart(open, task.mostClaims, it => it.asClaim).map(it =>
+    const alone = (it: Scored) => it.asClaim - costOf(it.own, it.own.wordCount);
+    return onePerPart(open, task.mostClaims, alone).map(it =>
       asSent(it.own.sentence),
     );
   }
