@@ -145,7 +145,7 @@ def save(scorer, words, folder):
         "scores": torch.stack([0.4 * key + 0.6 * written, lead], 1),
     }
     write("layers.json", ((name, it.double().round(decimals=3).tolist()) for name, it in layers.items()))
-    write("vocabulary.json", zip(words, (scorer.table()[1:] / UNIT).round().int().tolist()))
+    write("words.json", zip(words, (scorer.table()[1:] / UNIT).round().int().tolist()))
 
 
 def main(examples_path, folder):

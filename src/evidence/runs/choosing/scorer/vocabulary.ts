@@ -1,5 +1,5 @@
 import type { Candidate } from '../candidates';
-import table from './vocabulary.json';
+import table from './words.json';
 
 /** A word's row holds, in this order, its weights: in a pair as second and as first, as an opening, and in a heading. */
 const PAIR = 6;
