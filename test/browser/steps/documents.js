@@ -60,7 +60,7 @@ const CLASSROOM_PAGES = [
   'Each room had a sensor on its inner wall. Rooms with blinds were 2.8 degrees cooler at noon than the bare rooms next door. The gap lasted into the evening.',
   'Ceiling fans cooled the front desks, and their motors hummed through lessons. Painted roofs need a fresh coat every six years.',
   'Eight in ten teachers said that afternoon lessons had become easier. Caretakers found the blinds simple to mend.',
-  'The board met in June. The school board will fit blinds to 300 classrooms by 2031, starting on the top floors of the oldest buildings.',
+  'The board met in June. The school board will fit blinds to 300 classrooms by 2031, starting on the top floors of the oldest buildings. It is a big job. A crew of two is to go to a new site on each day of the week. If it is wet, they are to put it off to the next dry day. No one has to be in. The keys are to be left in a box by the gate, and put back at the end of the day. A room is to be out of use for an hour or so. If a blind is bent or slow to roll up, the crew is to swap it at no cost.',
 ];
 
 /** As text unless a test needs its pages, since a PDF takes longer to import. */
