@@ -41,8 +41,11 @@ export async function writeClaims(
           if (written++ === 0) {
             onAnswer?.();
           }
+          if (claims.isFull()) {
+            continue;
+          }
           const claim = checkClaim(run.source, given, draft);
-          if (!claims.isFull() && (claim.supported || !echoesExample(draft))) {
+          if (claim.supported || !echoesExample(draft)) {
             claims.add({ ...claim, term: draft.term });
             onClaim?.();
           }

@@ -15,8 +15,11 @@ export interface Worth {
 function weighed(start: number[], rows: number[][], inputs: number[]) {
   const sums = start.slice();
   inputs.forEach((input, at) => {
+    if (input === 0) {
+      return;
+    }
     const row = rows[at];
-    for (let column = input === 0 ? 0 : row.length; column-- > 0;) {
+    for (let column = 0, { length } = row; column < length; column++) {
       sums[column] += input * row[column];
     }
   });
